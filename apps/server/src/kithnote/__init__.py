@@ -1,0 +1,1 @@
+"""The Kithnote API server and its background worker."""

@@ -1,0 +1,1 @@
+"""The items that can be observed, with their units and ranges."""

@@ -1,0 +1,32 @@
+from importlib.resources import files
+
+import yaml
+
+from kithnote.catalog.schemas import Catalog, CatalogItem, Condition
+
+OTHER_CODE = "other"
+SYSTOLIC_CODE = "blood_pressure_systolic"
+DIASTOLIC_CODE = "blood_pressure_diastolic"
+
+CATALOG = Catalog.model_validate(
+    yaml.safe_load(files("kithnote.catalog").joinpath("catalog.yaml").read_text(encoding="utf-8"))
+)
+ITEMS_BY_CODE: dict[str, CatalogItem] = {item.code: item for item in CATALOG.items}
+CONDITIONS_BY_CODE: dict[str, Condition] = {
+    condition.code: condition for condition in CATALOG.conditions
+}
+
+
+def get_condition_label(condition: str) -> str:
+    """Return the label of a condition code, or `condition` itself if it is free text."""
+    known_condition = CONDITIONS_BY_CODE.get(condition)
+    return known_condition.label if known_condition else condition
+
+
+def search_item_codes(term: str) -> list[str]:
+    """Return the codes of items whose label or a synonym contains `term`, ignoring case."""
+    return [
+        item.code
+        for item in CATALOG.items
+        if any(term.lower() in name.lower() for name in [item.label, *item.synonyms])
+    ]

@@ -1,0 +1,1 @@
+"""Conversion of a caregiver's message into observations. No database access."""
