@@ -1,0 +1,317 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "unit_system",
+            sa.Enum("us", "metric", name="unitsystem", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "glucose_unit",
+            sa.Enum("mg/dL", "mmol/L", name="glucoseunit", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("previous_refresh_token_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint(
+            "previous_refresh_token_hash", name=op.f("uq_auth_sessions_previous_refresh_token_hash")
+        ),
+        sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_auth_sessions_refresh_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "circles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("person_name", sa.Text(), nullable=False),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column("conditions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("baseline_notes", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_circles_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_circles")),
+    )
+    op.create_index(op.f("ix_circles_owner_id"), "circles", ["owner_id"], unique=False)
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender",
+            sa.Enum("user", "assistant", name="sender", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "input_mode",
+            sa.Enum("text", "voice", name="inputmode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "sync_state",
+            sa.Enum("queued", "sent", "failed", name="syncstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "open", "saved", "discarded", name="reviewstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("draft_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_chat_messages_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["circle_id"],
+            ["circles.id"],
+            name=op.f("fk_chat_messages_circle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_author_id"), "chat_messages", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_chat_messages_circle_id_sent_at_id"),
+        "chat_messages",
+        ["circle_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "contributor", "viewer", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sensitive_access", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "role <> 'owner' OR sensitive_access",
+            name=op.f("ck_memberships_owner_has_sensitive_access"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_memberships_circle_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("circle_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_index(
+        "uq_memberships_owner",
+        "memberships",
+        ["circle_id"],
+        unique=True,
+        postgresql_where=sa.text("role = 'owner'"),
+    )
+    op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"],
+            ["circles.id"],
+            name=op.f("fk_outgoing_mails_circle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_next_attempt_at"),
+        "outgoing_mails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "observations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("source_text", sa.Text(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "physical",
+                "nutrition",
+                "activity",
+                "mood",
+                "incident",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("item_code", sa.Text(), nullable=False),
+        sa.Column("value_number", sa.Numeric(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("canonical_value", sa.Numeric(), nullable=True),
+        sa.Column("value_text", sa.Text(), nullable=True),
+        sa.Column(
+            "adl_level",
+            sa.Enum(
+                "independent",
+                "supervision",
+                "limited",
+                "extensive",
+                "total",
+                name="adllevel",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "none", "mild", "moderate", "severe", name="severity", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sensitive", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "saved", "deleted", name="observationstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_observations_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["circle_id"],
+            ["circles.id"],
+            name=op.f("fk_observations_circle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_message_id"],
+            ["chat_messages.id"],
+            name=op.f("fk_observations_source_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_observations")),
+    )
+    op.create_index(op.f("ix_observations_author_id"), "observations", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_observations_circle_id_item_code_observed_at"),
+        "observations",
+        ["circle_id", "item_code", "observed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_observations_circle_id_observed_at_id"),
+        "observations",
+        ["circle_id", "observed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_observations_source_message_id"),
+        "observations",
+        ["source_message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_observations_status_updated_at"),
+        "observations",
+        ["status", "updated_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'saved'"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_observations_status_updated_at"),
+        table_name="observations",
+        postgresql_where=sa.text("status <> 'saved'"),
+    )
+    op.drop_index(op.f("ix_observations_source_message_id"), table_name="observations")
+    op.drop_index(op.f("ix_observations_circle_id_observed_at_id"), table_name="observations")
+    op.drop_index(
+        op.f("ix_observations_circle_id_item_code_observed_at"), table_name="observations"
+    )
+    op.drop_index(op.f("ix_observations_author_id"), table_name="observations")
+    op.drop_table("observations")
+    op.drop_index(op.f("ix_outgoing_mails_next_attempt_at"), table_name="outgoing_mails")
+    op.drop_table("outgoing_mails")
+    op.drop_index(
+        "uq_memberships_owner", table_name="memberships", postgresql_where=sa.text("role = 'owner'")
+    )
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_index(op.f("ix_chat_messages_circle_id_sent_at_id"), table_name="chat_messages")
+    op.drop_index(op.f("ix_chat_messages_author_id"), table_name="chat_messages")
+    op.drop_table("chat_messages")
+    op.drop_index(op.f("ix_circles_owner_id"), table_name="circles")
+    op.drop_table("circles")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("verification_codes")
+    op.drop_table("users")
+    op.drop_table("rate_limit_counters")
