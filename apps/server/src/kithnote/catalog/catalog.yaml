@@ -5,33 +5,41 @@
 conditions:
   - code: dementia
     label: Dementia
+    aliases: [alzheimer's, alzheimers, alzheimer's disease]
     daily_item_codes: [confusion, sleep, fluid_intake]
   - code: heart_failure
     label: Heart failure
+    aliases: [chf, congestive heart failure]
     daily_item_codes: [weight, shortness_of_breath, leg_swelling]
   - code: diabetes
     label: Diabetes
+    aliases: [type 1 diabetes, type 2 diabetes, diabetic]
     daily_item_codes: [blood_glucose]
   - code: copd
     label: COPD
+    aliases: [emphysema]
     daily_item_codes: [oxygen_saturation, shortness_of_breath, cough]
   - code: parkinsons
     label: Parkinson’s
+    aliases: [parkinson's, parkinsons, parkinson's disease]
     daily_item_codes: [tremor, gait_freezing, bowel_movement]
   - code: cancer
     label: Cancer
     daily_item_codes: [temperature, pain, fluid_intake]
   - code: hypertension
     label: High blood pressure
+    aliases: [hypertension]
     daily_item_codes: [blood_pressure_systolic]
   - code: stroke
     label: Stroke
     daily_item_codes: [blood_pressure_systolic, ambulation]
   - code: kidney_disease
     label: Kidney disease
+    aliases: [ckd, chronic kidney disease]
     daily_item_codes: [weight, blood_pressure_systolic, fluid_intake]
   - code: atrial_fibrillation
     label: Atrial fibrillation
+    aliases: [afib, a-fib]
     daily_item_codes: [heart_rate]
   - code: arthritis
     label: Arthritis

@@ -45,6 +45,7 @@ class CatalogItem(ApiModel):
 class Condition(ApiModel):
     code: str
     label: str
+    aliases: list[str] = Field(default=[], exclude=True)
     daily_item_codes: list[str] = Field(description="Items to check daily, most important first.")
 
 

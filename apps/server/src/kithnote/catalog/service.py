@@ -23,6 +23,15 @@ def get_condition_label(condition: str) -> str:
     return known_condition.label if known_condition else condition
 
 
+def normalize_condition(condition: str) -> str:
+    """Return the code that `condition` names, so that a typed "CHF" enables the same rules."""
+    name = condition.lower().replace("’", "'")
+    for known_condition in CATALOG.conditions:
+        if name in [known_condition.label.lower(), *known_condition.aliases]:
+            return known_condition.code
+    return condition
+
+
 def search_item_codes(term: str) -> list[str]:
     """Return the codes of items whose label or a synonym contains `term`, ignoring case."""
     return [

@@ -1,0 +1,8 @@
+"""The production API entry point: `uvicorn kithnote.asgi:app`."""
+
+from kithnote.config import Settings
+from kithnote.gateways import create_gateways
+from kithnote.main import create_app
+
+settings = Settings()
+app = create_app(settings, create_gateways(settings))

@@ -1,0 +1,1 @@
+"""Passwords, verification codes, sessions and tokens."""

@@ -1,0 +1,35 @@
+"""Password hashing. Argon2 runs in a thread because it blocks for over 100 ms."""
+
+import asyncio
+import unicodedata
+
+from passlib.context import CryptContext
+
+from kithnote.errors import InvalidInputError
+
+MIN_PASSWORD_LENGTH = 8
+
+_CRYPT_CONTEXT = CryptContext(schemes=["argon2"])
+
+
+def validate_new_password(password: str) -> None:
+    if len(password) < MIN_PASSWORD_LENGTH:
+        raise InvalidInputError(
+            "password_too_short", f"password must have at least {MIN_PASSWORD_LENGTH} characters."
+        )
+
+
+async def hash_password(password: str) -> str:
+    return await asyncio.to_thread(_CRYPT_CONTEXT.hash, _normalize_password(password))
+
+
+async def verify_password(password: str, password_hash: str | None) -> bool:
+    """Check `password`. A `password_hash` of None fails in the same time as a mismatch."""
+    return await asyncio.to_thread(
+        _CRYPT_CONTEXT.verify, _normalize_password(password), password_hash
+    )
+
+
+def _normalize_password(password: str) -> str:
+    # Keyboards differ in whether "é" is one code point or two.
+    return unicodedata.normalize("NFC", password)

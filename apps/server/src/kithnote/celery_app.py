@@ -1,0 +1,8 @@
+"""The production worker entry point: `celery -A kithnote.celery_app worker` and `… beat`."""
+
+from kithnote.config import Settings
+from kithnote.gateways import create_gateways
+from kithnote.worker import create_worker
+
+settings = Settings()
+app = create_worker(settings, create_gateways(settings))

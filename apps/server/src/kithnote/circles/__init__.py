@@ -1,0 +1,1 @@
+"""Circles, memberships and the rules of access to them."""

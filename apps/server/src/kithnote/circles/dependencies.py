@@ -1,0 +1,32 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+
+from kithnote.auth.dependencies import CurrentUser
+from kithnote.circles.access import CircleAccess, get_circle_access, require_role
+from kithnote.circles.models import Role
+from kithnote.http.dependencies import DatabaseSession
+
+
+async def get_member_access(
+    circle_id: UUID, user: CurrentUser, session: DatabaseSession
+) -> CircleAccess:
+    return await get_circle_access(session, user, circle_id)
+
+
+MemberAccess = Annotated[CircleAccess, Depends(get_member_access)]
+
+
+async def get_contributor_access(access: MemberAccess) -> CircleAccess:
+    require_role(access, Role.OWNER, Role.CONTRIBUTOR)
+    return access
+
+
+async def get_owner_access(access: MemberAccess) -> CircleAccess:
+    require_role(access, Role.OWNER)
+    return access
+
+
+ContributorAccess = Annotated[CircleAccess, Depends(get_contributor_access)]
+OwnerAccess = Annotated[CircleAccess, Depends(get_owner_access)]

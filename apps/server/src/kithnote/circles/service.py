@@ -1,0 +1,48 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kithnote.circles.access import CircleAccess, get_circle_access
+from kithnote.circles.care_plan import CareContactsUpdate, VitalRangesUpdate
+from kithnote.circles.models import Circle, Membership, Role
+from kithnote.circles.schemas import CircleCreate, CircleFields
+from kithnote.errors import NotFoundError
+from kithnote.events import Event, EventName, publish_event
+from kithnote.users.models import User
+
+
+async def create_circle(session: AsyncSession, owner: User, fields: CircleCreate) -> CircleAccess:
+    inserted_id = await session.scalar(
+        insert(Circle)
+        .values(owner_id=owner.id, **fields.model_dump())
+        .on_conflict_do_nothing(index_elements=[Circle.id])
+        .returning(Circle.id)
+    )
+    if inserted_id:
+        session.add(
+            Membership(
+                circle_id=fields.id, user_id=owner.id, role=Role.OWNER, sensitive_access=True
+            )
+        )
+    return await get_circle_access(session, owner, fields.id)
+
+
+async def update_circle(
+    session: AsyncSession,
+    circle: Circle,
+    fields: CircleFields | VitalRangesUpdate | CareContactsUpdate,
+) -> None:
+    for field_name, value in fields.model_dump(mode="json").items():
+        setattr(circle, field_name, value)
+    await publish_event(session, Event(name=EventName.CIRCLE_UPDATED, circle_id=circle.id))
+
+
+async def lock_circle(session: AsyncSession, circle_id: UUID) -> None:
+    """Serialize writes to one circle until `session` commits."""
+    locked_id = await session.scalar(
+        select(Circle.id).where(Circle.id == circle_id).with_for_update(key_share=True)
+    )
+    if locked_id is None:
+        raise NotFoundError("circle_not_found", "circle_id was deleted during the request.")

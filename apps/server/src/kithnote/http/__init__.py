@@ -1,0 +1,1 @@
+"""HTTP infrastructure shared by all routers."""

@@ -1,0 +1,44 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from kithnote.config import Settings
+from kithnote.database import create_database_engine, create_session_factory
+from kithnote.gateways import Gateways
+from kithnote.http.body_limit import BodyLimitMiddleware
+from kithnote.http.problems import PROBLEM_MEDIA_TYPE, Problem, register_error_handlers
+from kithnote.rate_limits.service import RateLimiter
+from kithnote.routers import ROUTERS
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    engine = create_database_engine(settings.database_url, pool_size=15, max_overflow=0)
+    rate_limit_engine = create_database_engine(settings.database_url, pool_size=2, max_overflow=0)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+        await rate_limit_engine.dispose()
+
+    app = FastAPI(
+        title="Kithnote",
+        version=version("kithnote"),
+        lifespan=manage_lifespan,
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": Problem, "content": {PROBLEM_MEDIA_TYPE: {}}}},
+    )
+    app.state.settings = settings
+    app.state.gateways = gateways
+    app.state.session_factory = create_session_factory(engine)
+    app.state.rate_limiter = RateLimiter(rate_limit_engine, settings.rate_limit_multiplier)
+
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,1 @@
+"""Chat messages and the rules of sharing them."""

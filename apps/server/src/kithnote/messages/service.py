@@ -1,0 +1,79 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kithnote.circles.access import CircleAccess
+from kithnote.circles.models import Membership
+from kithnote.errors import NotFoundError
+from kithnote.events import Event, EventName, publish_event
+from kithnote.messages.models import ChatMessage, ReviewStatus, Sender, SyncState
+
+MAX_MESSAGE_LENGTH = 8000
+
+
+def is_message_readable_by(membership: Membership) -> ColumnElement[bool]:
+    """A message is private to its author until shared, whatever the reader's sensitive access."""
+    return and_(
+        ChatMessage.circle_id == membership.circle_id,
+        or_(ChatMessage.is_shared, ChatMessage.author_id == membership.user_id),
+    )
+
+
+async def get_own_message(
+    session: AsyncSession, access: CircleAccess, message_id: UUID
+) -> ChatMessage:
+    message = await session.scalar(
+        select(ChatMessage).where(
+            ChatMessage.id == message_id,
+            ChatMessage.circle_id == access.circle.id,
+            ChatMessage.author_id == access.user.id,
+            ChatMessage.sender == Sender.USER,
+        )
+    )
+    if message is None:
+        raise NotFoundError("message_not_found", "The user has no such message in this circle.")
+    return message
+
+
+async def mark_message_saved(
+    session: AsyncSession, message: ChatMessage, *, is_shared: bool
+) -> None:
+    message.review_status = ReviewStatus.SAVED
+    message.is_shared = is_shared
+    await publish_event(
+        session,
+        Event(
+            name=EventName.MESSAGE_NEW if is_shared else EventName.MESSAGE_UPDATED,
+            circle_id=message.circle_id,
+            ids=[message.id],
+            user_id=None if is_shared else message.author_id,
+        ),
+    )
+
+
+async def unshare_messages(
+    session: AsyncSession, circle_id: UUID, message_ids: Collection[UUID]
+) -> None:
+    """Make messages private permanently: only a message's first save can share it."""
+    if not message_ids:
+        return
+    result = await session.scalars(
+        update(ChatMessage)
+        .where(ChatMessage.id.in_(message_ids), ChatMessage.is_shared)
+        .values(is_shared=False)
+        .returning(ChatMessage.id)
+    )
+    if unshared_ids := list(result):
+        await publish_event(
+            session, Event(name=EventName.MESSAGE_UPDATED, circle_id=circle_id, ids=unshared_ids)
+        )
+
+
+def is_awaiting_review() -> ColumnElement[bool]:
+    """Select messages whose content is lost unless their author acts."""
+    return and_(
+        ChatMessage.review_status == ReviewStatus.OPEN,
+        or_(ChatMessage.draft_ids != [], ChatMessage.sync_state == SyncState.FAILED),
+    )

@@ -1,0 +1,60 @@
+"""Conversion of submitted rows to stored values, identical for chat and manual entry."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Any, TypeVar
+
+from kithnote.catalog.enums import Category, ItemKind, Severity
+from kithnote.catalog.schemas import CatalogItem, Unit
+from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
+from kithnote.catalog.units import STORED_DECIMALS, convert_to_canonical, find_unit, round_number
+from kithnote.observations.schemas import ObservationFields
+
+RowT = TypeVar("RowT", bound=ObservationFields)
+
+BLOOD_PRESSURE_CODES = (SYSTOLIC_CODE, DIASTOLIC_CODE)
+
+
+def find_entered_unit(row: ObservationFields, item: CatalogItem) -> Unit | None:
+    return find_unit(item, row.unit or item.unit or "")
+
+
+def build_column_values(row: ObservationFields) -> dict[str, Any]:
+    """Return the `Observation` column values of `row`, with defaults and derived values."""
+    item = ITEMS_BY_CODE[row.item_code]
+    values = row.model_dump() | {
+        "severity": row.severity or _get_default_severity(row, item),
+        "value_text": _normalize_value_text(row, item),
+        "unit": None,
+        "canonical_value": None,
+    }
+    unit = find_entered_unit(row, item)
+    if row.value_number is not None and unit is not None:
+        values["value_number"] = round_number(row.value_number, STORED_DECIMALS)
+        values["unit"] = unit.symbol
+        values["canonical_value"] = convert_to_canonical(row.value_number, unit)
+    return values
+
+
+def separate_blood_pressure_pairs(rows: Sequence[RowT]) -> list[RowT]:
+    """Move each repeated reading one second later, so that `observed_at` identifies one pair."""
+    occurrence_counts: Counter[tuple[str, datetime]] = Counter()
+    separated_rows = []
+    for row in rows:
+        offset = timedelta(seconds=occurrence_counts[row.item_code, row.observed_at])
+        separated_rows.append(row.model_copy(update={"observed_at": row.observed_at + offset}))
+        if row.item_code in BLOOD_PRESSURE_CODES:
+            occurrence_counts[row.item_code, row.observed_at] += 1
+    return separated_rows
+
+
+def _get_default_severity(row: ObservationFields, item: CatalogItem) -> Severity:
+    is_problem = item.kind == ItemKind.SYMPTOM or row.category == Category.INCIDENT
+    return Severity.MILD if is_problem else Severity.NONE
+
+
+def _normalize_value_text(row: ObservationFields, item: CatalogItem) -> str | None:
+    if row.value_text and row.value_text.upper() in item.text_readings:
+        return row.value_text.upper()
+    return row.value_text or None

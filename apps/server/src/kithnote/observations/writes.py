@@ -1,0 +1,96 @@
+"""Changes to saved observations. `use_cases.write_observations` adds their consequences."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kithnote.circles.access import CircleAccess, require_role
+from kithnote.circles.models import Role
+from kithnote.database import get_current_time
+from kithnote.errors import ConflictError, ForbiddenError
+from kithnote.observations.models import Observation, ObservationStatus
+from kithnote.observations.normalization import build_column_values
+from kithnote.observations.queries import is_in_record_of, is_same_reading_as
+from kithnote.observations.reads import get_observation
+from kithnote.observations.schemas import ObservationCreate, ObservationFields
+
+
+async def insert_observations(
+    session: AsyncSession,
+    access: CircleAccess,
+    rows: Sequence[ObservationCreate],
+    source_message_id: UUID | None,
+    status: ObservationStatus = ObservationStatus.SAVED,
+) -> list[Observation]:
+    """Insert `rows`, which must not be empty, and return the new ones.
+
+    A row whose id exists is a replay. It is skipped, so it undoes no edit and revives no deletion.
+    """
+    now = get_current_time()
+    values = [
+        build_column_values(row)
+        | {
+            "circle_id": access.circle.id,
+            "author_id": access.user.id,
+            "source_message_id": source_message_id,
+            "source_text": row.source_text if source_message_id else None,
+            "status": status,
+            "created_at": now,
+            "updated_at": now,
+        }
+        for row in rows
+    ]
+    statement = insert(Observation).on_conflict_do_nothing().returning(Observation)
+    inserted = list(await session.scalars(statement.execution_options(render_nulls=True), values))
+    if len(inserted) < len(rows):
+        await _require_own_ids(session, access, [row.id for row in rows])
+    return inserted
+
+
+async def _require_own_ids(
+    session: AsyncSession, access: CircleAccess, observation_ids: list[UUID]
+) -> None:
+    own_row_count = await session.scalar(
+        select(func.count()).where(
+            Observation.id.in_(observation_ids),
+            Observation.circle_id == access.circle.id,
+            Observation.author_id == access.user.id,
+        )
+    )
+    if own_row_count != len(observation_ids):
+        raise ConflictError("id_in_use", "An observation id belongs to another author or circle.")
+
+
+async def get_own_observation(
+    session: AsyncSession, access: CircleAccess, observation_id: UUID
+) -> Observation:
+    observation = await get_observation(session, access, observation_id)
+    if observation.author_id != access.user.id:
+        raise ForbiddenError("not_author", "Only the author can change an observation.")
+    return observation
+
+
+def apply_edit(observation: Observation, row: ObservationFields) -> None:
+    for column_name, value in build_column_values(row).items():
+        setattr(observation, column_name, value)
+    observation.updated_at = observation.edited_at = get_current_time()
+
+
+async def mark_reading_deleted(
+    session: AsyncSession, access: CircleAccess, observation_id: UUID
+) -> list[Observation]:
+    """Mark an observation deleted, with the other half of a blood pressure, and return them."""
+    requested = await get_observation(session, access, observation_id)
+    if requested.author_id != access.user.id:
+        require_role(access, Role.OWNER)
+    statement = select(Observation).where(
+        is_in_record_of(access.membership), is_same_reading_as(requested)
+    )
+    observations = list(await session.scalars(statement))
+    for observation in observations:
+        observation.status = ObservationStatus.DELETED
+        observation.updated_at = get_current_time()
+    return observations

@@ -1,0 +1,1 @@
+"""Request limits that hold across processes."""

@@ -1,0 +1,60 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from hashlib import sha256
+from math import ceil
+
+from sqlalchemy import case
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from kithnote.database import get_current_time
+from kithnote.errors import RateLimitError
+from kithnote.rate_limits.models import RateLimitCounter
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_request_count: int
+    window: timedelta
+
+
+class RateLimiter:
+    """Counts requests in windows that start at a subject's first request.
+
+    `engine` must not be the request engine: a count has to survive the rollback of a failed
+    request, and taking a second connection from one pool can deadlock it.
+    """
+
+    def __init__(self, engine: AsyncEngine, multiplier: int) -> None:
+        self._engine = engine
+        self._multiplier = multiplier
+
+    async def enforce_limit(self, limit: RateLimit, subject: object) -> None:
+        """Count one request by `subject`, and raise `RateLimitError` if it exceeds `limit`."""
+        now = get_current_time()
+        is_expired = RateLimitCounter.expires_at <= now
+        statement = (
+            insert(RateLimitCounter)
+            .values(
+                key_hash=sha256(f"{limit.name}:{subject}".encode()).hexdigest(),
+                request_count=1,
+                expires_at=now + limit.window,
+            )
+            .on_conflict_do_update(
+                index_elements=[RateLimitCounter.key_hash],
+                set_={
+                    "request_count": case(
+                        (is_expired, 1), else_=RateLimitCounter.request_count + 1
+                    ),
+                    "expires_at": case(
+                        (is_expired, now + limit.window), else_=RateLimitCounter.expires_at
+                    ),
+                },
+            )
+            .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
+        )
+        async with self._engine.begin() as connection:
+            request_count, expires_at = (await connection.execute(statement)).one()
+        if request_count > limit.max_request_count * self._multiplier:
+            raise RateLimitError(ceil((expires_at - now).total_seconds()))

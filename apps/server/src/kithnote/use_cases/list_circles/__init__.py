@@ -1,0 +1,1 @@
+"""A user's circles with the state of each record."""

@@ -1,0 +1,1 @@
+"""Saving, editing and deleting observations, with their consequences."""

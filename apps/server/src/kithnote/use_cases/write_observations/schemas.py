@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from kithnote.observations.schemas import (
+    MAX_ROW_COUNT,
+    ObservationCreate,
+    ObservationFields,
+    ObservationResponse,
+)
+from kithnote.schemas import ApiModel
+
+
+class SaveRequest(ApiModel):
+    source_message_id: UUID | None = None
+    share_message: bool = Field(
+        default=False,
+        description="Share the source message, unless a row is sensitive or a draft was removed.",
+    )
+    observations: list[ObservationCreate] = Field(min_length=1, max_length=MAX_ROW_COUNT)
+
+
+class EditRequest(ApiModel):
+    observations: list[ObservationFields] = Field(min_length=1, max_length=MAX_ROW_COUNT)
+
+
+class WriteResponse(ApiModel):
+    observations: list[ObservationResponse]

@@ -1,0 +1,1 @@
+"""User profiles and unit preferences."""

@@ -1,0 +1,55 @@
+"""The Celery application. Job state lives in our tables, so a lost task only delays its work."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import timedelta
+from functools import partial
+
+from celery import Celery
+
+from kithnote.auth.tasks import purge_expired_credentials
+from kithnote.config import Settings
+from kithnote.database import SessionFactory, parse_database_url, run_database_job
+from kithnote.gateways import Gateways
+from kithnote.mail.tasks import deliver_due_mails
+from kithnote.observations.tasks import purge_deleted_observations, purge_expired_drafts
+from kithnote.rate_limits.tasks import purge_expired_counters
+
+RETRY_INTERVAL = timedelta(seconds=10)
+PURGE_INTERVAL = timedelta(minutes=15)
+
+
+@dataclass(frozen=True)
+class PeriodicJob:
+    interval: timedelta
+    run: Callable[[SessionFactory], Awaitable[None]]
+
+
+def build_periodic_jobs(gateways: Gateways) -> dict[str, PeriodicJob]:
+    return {
+        "deliver_due_mails": PeriodicJob(
+            RETRY_INTERVAL, partial(deliver_due_mails, gateway=gateways.mail)
+        ),
+        "purge_deleted_observations": PeriodicJob(PURGE_INTERVAL, purge_deleted_observations),
+        "purge_expired_counters": PeriodicJob(PURGE_INTERVAL, purge_expired_counters),
+        "purge_expired_credentials": PeriodicJob(PURGE_INTERVAL, purge_expired_credentials),
+        "purge_expired_drafts": PeriodicJob(PURGE_INTERVAL, purge_expired_drafts),
+    }
+
+
+def create_worker(settings: Settings, gateways: Gateways) -> Celery:
+    database_url = parse_database_url(settings.database_url).render_as_string(hide_password=False)
+    worker = Celery("kithnote", broker=settings.celery_broker_url or f"sqla+{database_url}")
+    jobs = build_periodic_jobs(gateways)
+
+    @worker.task(name="run_job", shared=False)
+    def run_job(job_name: str) -> None:
+        run_database_job(settings.database_url, jobs[job_name].run)
+
+    for job_name, job in jobs.items():
+        interval_seconds = job.interval.total_seconds()
+        # Expiry keeps runs from accumulating while no worker consumes them.
+        worker.add_periodic_task(
+            interval_seconds, run_job.s(job_name), name=job_name, expires=interval_seconds
+        )
+    return worker

@@ -1,0 +1,111 @@
+import re
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+EMAIL = "anna@example.com"
+PASSWORD = "blue kettle on the stove"
+NEW_PASSWORD = "green teapot on the shelf"
+
+
+@pytest.fixture
+def request_code(client, gateways):
+    async def request_code(email=EMAIL):
+        await client.post("/auth/verification-codes", json={"email": email})
+        return re.search(r"\d{6}", gateways.mail.mails[-1].body).group()
+
+    return request_code
+
+
+@pytest.fixture
+def sign_in(client):
+    async def sign_in(**overrides):
+        body = {"email": EMAIL, "password": PASSWORD, **overrides}
+        return await client.post("/auth/session", json=body)
+
+    return sign_in
+
+
+@pytest.fixture
+async def account(request_code, sign_in):
+    return (await sign_in(verificationCode=await request_code())).json()
+
+
+async def test_mailed_code_creates_account_without_display_name(account):
+    assert (account["user"]["email"], account["user"]["displayName"]) == (EMAIL, "")
+
+
+@pytest.mark.parametrize("email", [EMAIL, "Anna@Example.com", " anna@example.com "])
+async def test_password_signs_in_however_the_email_is_typed(account, sign_in, email):
+    response = await sign_in(email=email)
+
+    assert response.json()["user"]["id"] == account["user"]["id"]
+
+
+async def test_wrong_password_and_unknown_email_get_the_same_response(account, sign_in):
+    wrong_password = await sign_in(password=NEW_PASSWORD)
+    unknown_email = await sign_in(email="nobody@example.com")
+
+    assert wrong_password.status_code == 401
+    assert wrong_password.json() == unknown_email.json()
+
+
+async def test_code_may_contain_a_space(request_code, sign_in):
+    code = await request_code()
+
+    response = await sign_in(verificationCode=f"{code[:3]} {code[3:]}")
+
+    assert response.status_code == 200
+
+
+async def test_code_works_once(request_code, sign_in):
+    code = await request_code()
+    await sign_in(verificationCode=code)
+
+    response = await sign_in(verificationCode=code)
+
+    assert response.json()["code"] == "invalid_verification_code"
+
+
+async def test_code_expires_after_ten_minutes(request_code, sign_in, time_machine):
+    code = await request_code()
+    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=11))
+
+    response = await sign_in(verificationCode=code)
+
+    assert response.json()["code"] == "invalid_verification_code"
+
+
+async def test_code_of_another_address_is_rejected(request_code, sign_in):
+    response = await sign_in(verificationCode=await request_code("other@example.com"))
+
+    assert response.json()["code"] == "invalid_verification_code"
+
+
+async def test_short_password_is_rejected(request_code, sign_in):
+    response = await sign_in(password="short", verificationCode=await request_code())
+
+    assert response.json()["code"] == "password_too_short"
+
+
+async def test_password_reset_invalidates_old_password(account, request_code, sign_in):
+    await sign_in(password=NEW_PASSWORD, verificationCode=await request_code())
+
+    assert (await sign_in(password=PASSWORD)).status_code == 401
+
+
+async def test_password_reset_revokes_other_sessions(account, request_code, sign_in, client):
+    await sign_in(password=NEW_PASSWORD, verificationCode=await request_code())
+
+    headers = {"Authorization": f"Bearer {account['accessToken']}"}
+    assert (await client.get("/me", headers=headers)).status_code == 401
+
+
+async def test_eleventh_code_attempt_is_rate_limited(request_code, sign_in):
+    code = await request_code()
+    for _ in range(10):
+        await sign_in(verificationCode="wrong")
+
+    response = await sign_in(verificationCode=code)
+
+    assert response.status_code == 429

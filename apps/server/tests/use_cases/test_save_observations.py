@@ -1,0 +1,75 @@
+import asyncio
+
+import pytest
+
+from tests.factories.observations import (
+    build_row,
+    edit_observation,
+    post_rows,
+    save_observation,
+    save_rows,
+)
+
+
+@pytest.mark.parametrize(
+    ("item_code", "value", "unit", "expected_unit", "expected_canonical_value"),
+    [
+        ("weight", 71.4, None, "kg", 71.4),
+        ("weight", 154, "lbs", "lb", 69.853),
+        ("temperature", 100.4, "F", "°F", 38),
+        ("blood_glucose", 5.5, "mmol/l", "mmol/L", 99.086),
+    ],
+)
+async def test_value_is_stored_as_entered_with_its_canonical_value(
+    owner, item_code, value, unit, expected_unit, expected_canonical_value
+):
+    observation = await save_observation(owner, item_code, value, unit=unit)
+
+    assert (observation["valueNumber"], observation["unit"]) == (value, expected_unit)
+    assert observation["canonicalValue"] == expected_canonical_value
+
+
+@pytest.mark.parametrize(
+    ("item_code", "expected"), [("cough", "mild"), ("fall", "mild"), ("lunch", "none")]
+)
+async def test_default_severity(owner, item_code, expected):
+    assert (await save_observation(owner, item_code))["severity"] == expected
+
+
+async def test_viewer_cannot_save_observation(viewer):
+    assert (await post_rows(viewer, build_row("cough"))).status_code == 403
+
+
+async def test_concurrent_identical_saves_store_one_row(owner):
+    row = build_row("fall")
+
+    await asyncio.gather(save_rows(owner, row), save_rows(owner, row))
+
+    assert len(await owner.list_items("observations")) == 1
+
+
+async def test_replayed_save_keeps_a_later_edit(owner):
+    row = build_row("weight", 70)
+    await save_rows(owner, row)
+    await edit_observation(owner, row, valueNumber=71)
+
+    body = await save_rows(owner, row)
+
+    assert body["observations"][0]["valueNumber"] == 71
+
+
+async def test_replayed_save_does_not_revive_a_deleted_row(owner):
+    row = build_row("cough")
+    await save_rows(owner, row)
+    await owner.delete(f"observations/{row['id']}")
+
+    await save_rows(owner, row)
+
+    assert await owner.list_items("observations") == []
+
+
+async def test_id_of_another_authors_row_is_a_conflict(owner, contributor):
+    row = build_row("cough")
+    await save_rows(owner, row)
+
+    assert (await post_rows(contributor, row)).status_code == 409
