@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from kithnote.catalog.enums import AdlLevel, Category, Severity
 from kithnote.database import Base, get_current_time
+from kithnote.medications.models import Medication
 
 DRAFT_LIFETIME = timedelta(hours=24)
 DELETED_RETENTION = timedelta(days=30)
@@ -24,6 +25,9 @@ class Observation(Base):
     __table_args__ = (
         Index(None, "circle_id", "observed_at", "id"),
         Index(None, "circle_id", "item_code", "observed_at"),
+        Index(
+            None, "medication_id", "observed_at", postgresql_where=text("medication_id IS NOT NULL")
+        ),
         Index(None, "status", "updated_at", postgresql_where=text("status <> 'saved'")),
     )
 
@@ -46,6 +50,11 @@ class Observation(Base):
     value_text: Mapped[str | None]
     adl_level: Mapped[AdlLevel | None]
     severity: Mapped[Severity]
+    medication_id: Mapped[UUID | None] = mapped_column(ForeignKey(Medication.id))
+    medication_name: Mapped[str | None]
+    """Copied when the dose is recorded, so that renaming a medication rewrites no history."""
+    scheduled_at: Mapped[datetime | None]
+    """The slot of the medication's schedule that a dose answers."""
     observed_at: Mapped[datetime]
     sensitive: Mapped[bool]
     status: Mapped[ObservationStatus]

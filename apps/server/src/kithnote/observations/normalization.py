@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from decimal import Decimal
 from typing import Any, TypeVar
 
 from kithnote.catalog.enums import Category, ItemKind, Severity
@@ -14,6 +15,13 @@ from kithnote.observations.schemas import ObservationFields
 RowT = TypeVar("RowT", bound=ObservationFields)
 
 BLOOD_PRESSURE_CODES = (SYSTOLIC_CODE, DIASTOLIC_CODE)
+DOSE_GIVEN_CODE = "medication_taken"
+DOSE_MISSED_CODE = "medication_missed"
+DOSE_REFUSED_CODE = "medication_refused"
+DOSE_CODES = (DOSE_GIVEN_CODE, DOSE_MISSED_CODE, DOSE_REFUSED_CODE)
+
+# Drafts are not validated, and rounding a larger number can exceed the precision of Decimal.
+_MAX_STORED_NUMBER = Decimal(10) ** 15
 
 
 def find_entered_unit(row: ObservationFields, item: CatalogItem) -> Unit | None:
@@ -26,14 +34,16 @@ def build_column_values(row: ObservationFields) -> dict[str, Any]:
     values = row.model_dump() | {
         "severity": row.severity or _get_default_severity(row, item),
         "value_text": _normalize_value_text(row, item),
+        "scheduled_at": row.scheduled_at if row.medication_id else None,
         "unit": None,
         "canonical_value": None,
     }
-    unit = find_entered_unit(row, item)
-    if row.value_number is not None and unit is not None:
-        values["value_number"] = round_number(row.value_number, STORED_DECIMALS)
-        values["unit"] = unit.symbol
-        values["canonical_value"] = convert_to_canonical(row.value_number, unit)
+    if row.value_number is not None:
+        number = max(-_MAX_STORED_NUMBER, min(row.value_number, _MAX_STORED_NUMBER))
+        values["value_number"] = round_number(number, STORED_DECIMALS)
+        if unit := find_entered_unit(row, item):
+            values["unit"] = unit.symbol
+            values["canonical_value"] = convert_to_canonical(number, unit)
     return values
 
 

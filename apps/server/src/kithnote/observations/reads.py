@@ -80,5 +80,6 @@ def _build_filters(query: ObservationQuery, circle: Circle) -> Iterator[ColumnEl
         yield or_(
             Observation.item_code.in_(search_item_codes(term)),
             Observation.value_text.icontains(term, autoescape=True),
+            Observation.medication_name.icontains(term, autoescape=True),
             READABLE_SOURCE_TEXT.icontains(term, autoescape=True),
         )

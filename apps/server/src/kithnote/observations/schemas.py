@@ -28,6 +28,13 @@ class ObservationFields(ApiModel):
         default=None, description="Defaults to mild for symptoms and incidents, otherwise none."
     )
     sensitive: bool = False
+    medication_id: UUID | None = Field(
+        default=None, description="The listed medication of a given, missed or refused dose."
+    )
+    scheduled_at: Timestamp | None = Field(
+        default=None,
+        description="The slot that a dose answers. Ignored without medicationId.",
+    )
 
 
 class ObservationCreate(ObservationFields):
@@ -49,6 +56,9 @@ class ObservationResponse(ApiModel):
     value_text: str | None
     adl_level: AdlLevel | None
     severity: Severity
+    medication_id: UUID | None
+    medication_name: str | None = Field(description="Its name when the dose was recorded.")
+    scheduled_at: datetime | None
     observed_at: datetime
     local_date: date = Field(description="The day of observedAt in the circle's time zone.")
     sensitive: bool

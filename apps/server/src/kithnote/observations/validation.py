@@ -8,7 +8,7 @@ from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, OTHER_CODE, SYSTOLIC_CODE
 from kithnote.errors import FieldError, InvalidInputError
-from kithnote.observations.normalization import find_entered_unit
+from kithnote.observations.normalization import DOSE_CODES, find_entered_unit
 from kithnote.observations.schemas import ObservationFields
 
 MAX_FUTURE_OFFSET = timedelta(hours=1)
@@ -21,6 +21,10 @@ def validate_rows(rows: Sequence[ObservationFields], now: datetime) -> None:
         for row_index, row in enumerate(rows)
         for field_error in [*_check_row(row, now), *_check_against_other_rows(row, rows)]
     ]
+    raise_for_field_errors(field_errors)
+
+
+def raise_for_field_errors(field_errors: Sequence[FieldError]) -> None:
     if field_errors:
         raise InvalidInputError(
             "invalid_observations", "No observation was saved; see errors.", field_errors
@@ -44,6 +48,18 @@ def _check_row(row: ObservationFields, now: datetime) -> Iterator[FieldError]:
         yield FieldError("observedAt", "in_future", "observedAt is over 1 hour in the future.")
     if number_error := _check_number(row, item):
         yield number_error
+    if row.medication_id:
+        yield from _check_dose(row)
+
+
+def _check_dose(row: ObservationFields) -> Iterator[FieldError]:
+    if row.item_code not in DOSE_CODES:
+        yield FieldError("medicationId", "not_applicable", f"{row.item_code} is not a dose.")
+    elif row.sensitive:
+        # A member who cannot see a dose would give it again.
+        yield FieldError(
+            "sensitive", "not_applicable", "A dose with medicationId cannot be sensitive."
+        )
 
 
 def _check_number(row: ObservationFields, item: CatalogItem) -> FieldError | None:

@@ -11,6 +11,7 @@ from kithnote.circles.access import CircleAccess, require_role
 from kithnote.circles.models import Role
 from kithnote.database import get_current_time
 from kithnote.errors import ConflictError, ForbiddenError
+from kithnote.observations.medication_names import resolve_medication_names
 from kithnote.observations.models import Observation, ObservationStatus
 from kithnote.observations.normalization import build_column_values
 from kithnote.observations.queries import is_in_record_of, is_same_reading_as
@@ -29,6 +30,7 @@ async def insert_observations(
 
     A row whose id exists is a replay. It is skipped, so it undoes no edit and revives no deletion.
     """
+    medication_names = await resolve_medication_names(session, access.circle, rows)
     now = get_current_time()
     values = [
         build_column_values(row)
@@ -37,11 +39,12 @@ async def insert_observations(
             "author_id": access.user.id,
             "source_message_id": source_message_id,
             "source_text": row.source_text if source_message_id else None,
+            "medication_name": medication_name,
             "status": status,
             "created_at": now,
             "updated_at": now,
         }
-        for row in rows
+        for row, medication_name in zip(rows, medication_names, strict=True)
     ]
     statement = insert(Observation).on_conflict_do_nothing().returning(Observation)
     inserted = list(await session.scalars(statement.execution_options(render_nulls=True), values))
@@ -71,6 +74,20 @@ async def get_own_observation(
     if observation.author_id != access.user.id:
         raise ForbiddenError("not_author", "Only the author can change an observation.")
     return observation
+
+
+async def apply_edits(
+    session: AsyncSession,
+    access: CircleAccess,
+    observations: Sequence[Observation],
+    rows: Sequence[ObservationFields],
+) -> None:
+    """Replace the fields of each of `observations` with those of the row at the same index."""
+    medication_names = await resolve_medication_names(session, access.circle, rows)
+    for observation, row, medication_name in zip(observations, rows, medication_names, strict=True):
+        if row.medication_id != observation.medication_id:
+            observation.medication_name = medication_name
+        apply_edit(observation, row)
 
 
 def apply_edit(observation: Observation, row: ObservationFields) -> None:
