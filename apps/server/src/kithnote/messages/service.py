@@ -40,16 +40,30 @@ async def get_own_message(
 async def mark_message_saved(
     session: AsyncSession, message: ChatMessage, *, is_shared: bool
 ) -> None:
-    message.review_status = ReviewStatus.SAVED
+    _close_message(message, ReviewStatus.SAVED)
     message.is_shared = is_shared
+    if is_shared:
+        event = Event(name=EventName.MESSAGE_NEW, circle_id=message.circle_id, ids=[message.id])
+        await publish_event(session, event)
+    else:
+        await publish_to_author(session, EventName.MESSAGE_UPDATED, message)
+
+
+async def mark_message_discarded(session: AsyncSession, message: ChatMessage) -> None:
+    _close_message(message, ReviewStatus.DISCARDED)
+    await publish_to_author(session, EventName.MESSAGE_UPDATED, message)
+
+
+def _close_message(message: ChatMessage, review_status: ReviewStatus) -> None:
+    message.review_status = review_status
+    message.sync_state = SyncState.SENT
+    message.next_attempt_at = None
+
+
+async def publish_to_author(session: AsyncSession, name: EventName, message: ChatMessage) -> None:
     await publish_event(
         session,
-        Event(
-            name=EventName.MESSAGE_NEW if is_shared else EventName.MESSAGE_UPDATED,
-            circle_id=message.circle_id,
-            ids=[message.id],
-            user_id=None if is_shared else message.author_id,
-        ),
+        Event(name=name, circle_id=message.circle_id, ids=[message.id], user_id=message.author_id),
     )
 
 
