@@ -79,6 +79,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_circles_owner_id"), "circles", ["owner_id"], unique=False)
     op.create_table(
+        "allergies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("reaction", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_allergies_circle_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_allergies")),
+    )
+    op.create_index(op.f("ix_allergies_circle_id"), "allergies", ["circle_id"], unique=False)
+    op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -110,6 +122,14 @@ def upgrade() -> None:
         sa.Column("is_shared", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_fully_captured", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("emergency_kind", sa.Text(), nullable=True),
+        sa.Column("asked_item_code", sa.Text(), nullable=True),
+        sa.Column("cited_observation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("links", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_chat_messages_author_id"), ondelete="CASCADE"
         ),
@@ -119,10 +139,29 @@ def upgrade() -> None:
             name=op.f("fk_chat_messages_circle_id"),
             ondelete="CASCADE",
         ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["chat_messages.id"],
+            name=op.f("fk_chat_messages_reply_to_id"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint("reply_to_id", name=op.f("uq_chat_messages_reply_to_id")),
     )
     op.create_index(
-        op.f("ix_chat_messages_author_id"), "chat_messages", ["author_id"], unique=False
+        op.f("ix_chat_messages_author_id_circle_id_sent_at"),
+        "chat_messages",
+        ["author_id", "circle_id", "sent_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_chat_messages_awaiting_review",
+        "chat_messages",
+        ["circle_id", "author_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "review_status = 'open' AND (draft_ids <> '{}' OR sync_state = 'failed')"
+        ),
     )
     op.create_index(
         op.f("ix_chat_messages_circle_id_sent_at_id"),
@@ -130,6 +169,30 @@ def upgrade() -> None:
         ["circle_id", "sent_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_chat_messages_next_attempt_at"),
+        "chat_messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_table(
+        "medications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("dose", sa.Text(), nullable=False),
+        sa.Column("daily_times", postgresql.ARRAY(sa.Time()), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("stop_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_medications_circle_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medications")),
+    )
+    op.create_index(op.f("ix_medications_circle_id"), "medications", ["circle_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -233,6 +296,9 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("medication_id", sa.Uuid(), nullable=True),
+        sa.Column("medication_name", sa.Text(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sensitive", sa.Boolean(), nullable=False),
         sa.Column(
@@ -253,6 +319,9 @@ def upgrade() -> None:
             ["circles.id"],
             name=op.f("fk_observations_circle_id"),
             ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["medication_id"], ["medications.id"], name=op.f("fk_observations_medication_id")
         ),
         sa.ForeignKeyConstraint(
             ["source_message_id"],
@@ -276,6 +345,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_observations_medication_id_observed_at"),
+        "observations",
+        ["medication_id", "observed_at"],
+        unique=False,
+        postgresql_where=sa.text("medication_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_observations_source_message_id"),
         "observations",
         ["source_message_id"],
@@ -297,6 +373,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("status <> 'saved'"),
     )
     op.drop_index(op.f("ix_observations_source_message_id"), table_name="observations")
+    op.drop_index(
+        op.f("ix_observations_medication_id_observed_at"),
+        table_name="observations",
+        postgresql_where=sa.text("medication_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_observations_circle_id_observed_at_id"), table_name="observations")
     op.drop_index(
         op.f("ix_observations_circle_id_item_code_observed_at"), table_name="observations"
@@ -310,9 +391,25 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_medications_circle_id"), table_name="medications")
+    op.drop_table("medications")
+    op.drop_index(
+        op.f("ix_chat_messages_next_attempt_at"),
+        table_name="chat_messages",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_chat_messages_circle_id_sent_at_id"), table_name="chat_messages")
-    op.drop_index(op.f("ix_chat_messages_author_id"), table_name="chat_messages")
+    op.drop_index(
+        "ix_chat_messages_awaiting_review",
+        table_name="chat_messages",
+        postgresql_where=sa.text(
+            "review_status = 'open' AND (draft_ids <> '{}' OR sync_state = 'failed')"
+        ),
+    )
+    op.drop_index(op.f("ix_chat_messages_author_id_circle_id_sent_at"), table_name="chat_messages")
     op.drop_table("chat_messages")
+    op.drop_index(op.f("ix_allergies_circle_id"), table_name="allergies")
+    op.drop_table("allergies")
     op.drop_index(op.f("ix_circles_owner_id"), table_name="circles")
     op.drop_table("circles")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
