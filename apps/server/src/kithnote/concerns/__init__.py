@@ -1,0 +1,1 @@
+"""Concerns: the rules that open them, their wording and their lifecycle."""

@@ -1,0 +1,114 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, and_, case, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kithnote.catalog.enums import Severity
+from kithnote.catalog.service import ITEMS_BY_CODE
+from kithnote.circles.access import CircleAccess, is_visible_to
+from kithnote.concerns.enums import ConcernStatus
+from kithnote.concerns.evidence import Evidence
+from kithnote.concerns.models import Concern
+from kithnote.concerns.next_steps import get_next_step_template
+from kithnote.concerns.schemas import MAX_CONCERN_COUNT, ConcernQuery, ConcernResponse
+from kithnote.concerns.wording import describe_concern
+from kithnote.errors import NotFoundError
+from kithnote.local_time import get_local_date
+from kithnote.pagination import Page, build_page, paginate_statement
+from kithnote.users.service import select_display_name
+
+ConcernSelect = Select[Concern, str | None, str | None]
+
+_IS_RESOLVED_BY_MEMBER = and_(Concern.resolved_at.is_not(None), Concern.resolution_reason.is_(None))
+_CONCERNS_WITH_NAMES: ConcernSelect = select(
+    Concern,
+    case((Concern.acknowledged_at.is_not(None), select_display_name(Concern.acknowledged_by_id))),
+    case((_IS_RESOLVED_BY_MEMBER, select_display_name(Concern.resolved_by_id))),
+)
+_SEVERITY_RANK = case(*[(Concern.severity == severity, severity.rank) for severity in Severity])
+
+
+def select_concerns(access: CircleAccess) -> ConcernSelect:
+    """Select the concerns that the member may see, for `fetch_concerns`."""
+    return _CONCERNS_WITH_NAMES.where(is_visible_to(Concern, access.membership))
+
+
+async def fetch_concerns(
+    session: AsyncSession, access: CircleAccess, statement: ConcernSelect
+) -> list[ConcernResponse]:
+    return [_build_response(access, *row) for row in await session.execute(statement)]
+
+
+async def list_unresolved_concerns(
+    session: AsyncSession, access: CircleAccess, observation_ids: list[UUID] | None = None
+) -> list[ConcernResponse]:
+    """Return open and acknowledged concerns, the most severe first and then the newest."""
+    statement = (
+        select_concerns(access)
+        .where(Concern.status.in_([ConcernStatus.OPEN, ConcernStatus.ACKNOWLEDGED]))
+        .order_by(_SEVERITY_RANK.desc(), Concern.observed_at.desc(), Concern.rule, Concern.id)
+        .limit(MAX_CONCERN_COUNT)
+    )
+    if observation_ids is not None:
+        statement = statement.where(Concern.observation_ids.overlap(observation_ids))
+    return await fetch_concerns(session, access, statement)
+
+
+async def list_concerns(
+    session: AsyncSession, access: CircleAccess, query: ConcernQuery
+) -> Page[ConcernResponse]:
+    statement = select_concerns(access)
+    if query.status:
+        statement = statement.where(Concern.status == query.status)
+    if query.observation_id:
+        statement = statement.where(Concern.observation_ids.contains([query.observation_id]))
+    responses = await fetch_concerns(
+        session, access, paginate_statement(statement, Concern.observed_at, Concern.id, query)
+    )
+    return build_page(responses, query, lambda response: (response.observed_at, response.id))
+
+
+async def get_concerns(
+    session: AsyncSession, access: CircleAccess, concern_ids: Collection[UUID]
+) -> list[ConcernResponse]:
+    """Return every one of `concern_ids`. A hidden one raises the same error as a missing one."""
+    statement = (
+        select_concerns(access)
+        .where(Concern.id.in_(concern_ids))
+        .order_by(Concern.observed_at.desc(), Concern.id.desc())
+    )
+    responses = await fetch_concerns(session, access, statement)
+    if len(responses) < len(set(concern_ids)):
+        raise NotFoundError("concern_not_found", "A concern id is not in this circle.")
+    return responses
+
+
+async def get_concern(
+    session: AsyncSession, access: CircleAccess, concern_id: UUID
+) -> ConcernResponse:
+    [response] = await get_concerns(session, access, [concern_id])
+    return response
+
+
+def _build_response(
+    access: CircleAccess,
+    concern: Concern,
+    acknowledged_by_name: str | None,
+    resolved_by_name: str | None,
+) -> ConcernResponse:
+    evidence = Evidence.model_validate(concern.evidence)
+    item = ITEMS_BY_CODE[concern.item_code]
+    description = describe_concern(concern.rule, item, evidence, access.user.unit_preferences)
+    next_step = get_next_step_template(concern.rule, item.code, concern.severity, evidence)
+    return ConcernResponse.model_validate(
+        {
+            **vars(concern),
+            "title": description.title,
+            "facts": description.facts,
+            "next_step": next_step.format(name=access.circle.person_name),
+            "local_date": get_local_date(concern.observed_at, access.circle.zone_info),
+            "acknowledged_by_name": acknowledged_by_name,
+            "resolved_by_name": resolved_by_name,
+        }
+    )

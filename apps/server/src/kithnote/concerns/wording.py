@@ -1,0 +1,107 @@
+"""The title and facts of a concern, in the reader's units."""
+
+from dataclasses import dataclass
+from textwrap import shorten
+
+from kithnote.catalog.enums import AdlLevel, Severity
+from kithnote.catalog.schemas import CatalogItem, Unit
+from kithnote.catalog.service import OTHER_CODE
+from kithnote.catalog.units import (
+    UnitPreferences,
+    convert_from_canonical,
+    format_quantity,
+    get_preferred_unit,
+)
+from kithnote.concerns.enums import ConcernRule
+from kithnote.concerns.evidence import Evidence
+
+MAX_QUOTE_LENGTH = 140
+
+_ADL_LEVEL_PHRASES = {
+    AdlLevel.INDEPENDENT: "no help",
+    AdlLevel.SUPERVISION: "supervision",
+    AdlLevel.LIMITED: "a little help",
+    AdlLevel.EXTENSIVE: "a lot of help",
+    AdlLevel.TOTAL: "full help",
+}
+
+
+@dataclass(frozen=True)
+class Description:
+    title: str
+    facts: str
+
+
+def describe_concern(
+    rule: ConcernRule, item: CatalogItem, evidence: Evidence, preferences: UnitPreferences
+) -> Description:
+    match rule:
+        case ConcernRule.GLUCOSE | ConcernRule.VITAL_OUT_OF_RANGE:
+            return _describe_vital(item, evidence, get_preferred_unit(item, preferences))
+        case ConcernRule.WEIGHT_GAIN:
+            return _describe_weight_gain(evidence, get_preferred_unit(item, preferences))
+        case ConcernRule.ADL_DECLINE:
+            return _describe_adl_decline(item, evidence)
+        case ConcernRule.REPEATED_FALLS:
+            period = _format_period(evidence.day_count)
+            return Description("Repeated falls", f"{evidence.deviation} falls {period}")
+        case ConcernRule.INCIDENT:
+            return _describe_incident(item, evidence)
+        case _:
+            return _describe_symptom(item, evidence)
+
+
+def _describe_vital(item: CatalogItem, evidence: Evidence, unit: Unit) -> Description:
+    direction = "Low" if evidence.deviation < 0 else "High"
+    title = f"{direction} {item.label.lower()}"
+    values = [convert_from_canonical(value, unit) for value in evidence.values]
+    if not values:
+        return Description(title, f"The meter showed {'LO' if evidence.deviation < 0 else 'HI'}")
+    if len(values) == 2:
+        return Description(f"{direction} blood pressure", f"{values[0]}/{values[1]} {unit.symbol}")
+    facts = format_quantity(values[0], unit)
+    if evidence.normal_range:
+        range_min = convert_from_canonical(evidence.normal_range.min, unit)
+        range_max = convert_from_canonical(evidence.normal_range.max, unit)
+        facts += f" (expected {range_min} to {range_max})"
+    return Description(title, facts)
+
+
+def _describe_weight_gain(evidence: Evidence, unit: Unit) -> Description:
+    earlier, later = (convert_from_canonical(value, unit) for value in evidence.values)
+    return Description(
+        f"Weight up {format_quantity(later - earlier, unit)}",
+        f"{earlier} to {format_quantity(later, unit)} {_format_period(evidence.day_count)}",
+    )
+
+
+def _describe_adl_decline(item: CatalogItem, evidence: Evidence) -> Description:
+    usual, current = (_ADL_LEVEL_PHRASES[list(AdlLevel)[int(score)]] for score in evidence.values)
+    return Description(f"More help with {item.label.lower()}", f"Needed {current}, usually {usual}")
+
+
+def _describe_incident(item: CatalogItem, evidence: Evidence) -> Description:
+    title = "Incident" if item.code == OTHER_CODE else item.label
+    # Mild is the default, so it may not be the author's assessment.
+    is_rated = evidence.reported_severity.rank > Severity.MILD.rank
+    summary = f"Logged as {evidence.reported_severity if is_rated else 'an incident'}"
+    return Description(title, _format_quote(evidence) or summary)
+
+
+def _describe_symptom(item: CatalogItem, evidence: Evidence) -> Description:
+    title = "Severe symptom" if item.code == OTHER_CODE else item.label
+    summary = f"Logged as {evidence.reported_severity}"
+    if evidence.values:
+        summary = f"Rated {format_quantity(evidence.values[0], item.units[0])}"
+    quote = _format_quote(evidence)
+    return Description(title, f"{summary}: {quote}" if quote else summary)
+
+
+def _format_quote(evidence: Evidence) -> str:
+    return shorten(evidence.value_text or "", MAX_QUOTE_LENGTH, placeholder="…")
+
+
+def _format_period(day_count: int) -> str:
+    if day_count == 0:
+        return "on the same day"
+    return "in 1 day" if day_count == 1 else f"in {day_count} days"

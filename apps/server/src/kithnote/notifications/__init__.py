@@ -1,0 +1,1 @@
+"""Notifications, stored with the write that causes them and retried until delivered."""
