@@ -10,18 +10,28 @@ from kithnote.gateways import Gateways
 from kithnote.http.body_limit import BodyLimitMiddleware
 from kithnote.http.problems import PROBLEM_MEDIA_TYPE, Problem, register_error_handlers
 from kithnote.rate_limits.service import RateLimiter
+from kithnote.realtime.listener import run_listener
+from kithnote.realtime.server import SOCKET_PATH, RealtimeServer
 from kithnote.routers import ROUTERS
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     engine = create_database_engine(settings.database_url, pool_size=15, max_overflow=0)
     rate_limit_engine = create_database_engine(settings.database_url, pool_size=2, max_overflow=0)
+    # A separate pool keeps requests responsive while all phones reconnect after a restart.
+    realtime_engine = create_database_engine(
+        settings.database_url, pool_size=2, max_overflow=0, isolation_level="AUTOCOMMIT"
+    )
+    realtime_server = RealtimeServer(create_session_factory(realtime_engine), settings.secret_key)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with run_listener(settings.database_url, realtime_server):
+            yield
+        await realtime_server.shut_down()
         await engine.dispose()
         await rate_limit_engine.dispose()
+        await realtime_engine.dispose()
 
     app = FastAPI(
         title="Kithnote",
@@ -41,4 +51,5 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount(SOCKET_PATH, realtime_server.asgi_app)
     return app

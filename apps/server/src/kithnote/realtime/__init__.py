@@ -1,0 +1,1 @@
+"""Delivery of change events to phones over Socket.IO."""
