@@ -66,6 +66,12 @@ def upgrade() -> None:
         "circles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "owner_role",
+            sa.Enum("owner", "contributor", "viewer", name="role", native_enum=False, length=40),
+            sa.Computed("'owner'", persisted=True),
+            nullable=False,
+        ),
         sa.Column("person_name", sa.Text(), nullable=False),
         sa.Column("birth_year", sa.Integer(), nullable=True),
         sa.Column("conditions", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -74,6 +80,14 @@ def upgrade() -> None:
         sa.Column("vital_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("care_contacts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id", "owner_id", "owner_role"],
+            ["memberships.circle_id", "memberships.user_id", "memberships.role"],
+            name="fk_circles_owner_membership",
+            initially="DEFERRED",
+            deferrable=True,
+            use_alter=True,
+        ),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_circles_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_circles")),
     )
@@ -177,6 +191,57 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "contributor", "viewer", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sensitive_access", sa.Boolean(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "revoked",
+                "expired",
+                name="invitestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("accepted_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("role <> 'owner'", name=op.f("ck_invites_role_is_not_owner")),
+        sa.ForeignKeyConstraint(
+            ["accepted_by"], ["users.id"], name=op.f("fk_invites_accepted_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_invites_circle_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_invites_created_by"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+    )
+    op.create_index(op.f("ix_invites_accepted_by"), "invites", ["accepted_by"], unique=False)
+    op.create_index(op.f("ix_invites_circle_id"), "invites", ["circle_id"], unique=False)
+    op.create_index(op.f("ix_invites_created_by"), "invites", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_invites_expires_at"),
+        "invites",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "medications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -216,6 +281,9 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("circle_id", "user_id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint(
+            "circle_id", "user_id", "role", name=op.f("uq_memberships_circle_id_user_id_role")
+        ),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_index(
@@ -364,9 +432,150 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status <> 'saved'"),
     )
+    op.create_table(
+        "concerns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("observation_id", sa.Uuid(), nullable=False),
+        sa.Column("observation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "rule",
+            sa.Enum(
+                "glucose",
+                "vital_out_of_range",
+                "red_flag_symptom",
+                "confusion",
+                "heart_failure_symptom",
+                "fever_with_cancer",
+                "incident",
+                "severe_symptom",
+                "weight_gain",
+                "adl_decline",
+                "repeated_falls",
+                name="concernrule",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "physical",
+                "nutrition",
+                "activity",
+                "mood",
+                "incident",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("item_code", sa.Text(), nullable=False),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "none", "mild", "moderate", "severe", name="severity", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sensitive", sa.Boolean(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "acknowledged",
+                "resolved",
+                name="concernstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("acknowledged_by_id", sa.Uuid(), nullable=True),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column(
+            "resolution_reason",
+            sa.Enum(
+                "evidence_deleted",
+                "evidence_changed",
+                name="resolutionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_by_id"],
+            ["users.id"],
+            name=op.f("fk_concerns_acknowledged_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_concerns_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_concerns_circle_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["observation_id"],
+            ["observations.id"],
+            name=op.f("fk_concerns_observation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by_id"],
+            ["users.id"],
+            name=op.f("fk_concerns_resolved_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_concerns")),
+    )
+    op.create_index(
+        op.f("ix_concerns_circle_id_observed_at_id"),
+        "concerns",
+        ["circle_id", "observed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_concerns_circle_id_status"), "concerns", ["circle_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_concerns_circle_id_updated_at"),
+        "concerns",
+        ["circle_id", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_concerns_observation_id"), "concerns", ["observation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_concerns_observation_ids"),
+        "concerns",
+        ["observation_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_concerns_observation_ids"), table_name="concerns", postgresql_using="gin"
+    )
+    op.drop_index(op.f("ix_concerns_observation_id"), table_name="concerns")
+    op.drop_index(op.f("ix_concerns_circle_id_updated_at"), table_name="concerns")
+    op.drop_index(op.f("ix_concerns_circle_id_status"), table_name="concerns")
+    op.drop_index(op.f("ix_concerns_circle_id_observed_at_id"), table_name="concerns")
+    op.drop_table("concerns")
     op.drop_index(
         op.f("ix_observations_status_updated_at"),
         table_name="observations",
@@ -393,6 +602,15 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_medications_circle_id"), table_name="medications")
     op.drop_table("medications")
+    op.drop_index(
+        op.f("ix_invites_expires_at"),
+        table_name="invites",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_invites_created_by"), table_name="invites")
+    op.drop_index(op.f("ix_invites_circle_id"), table_name="invites")
+    op.drop_index(op.f("ix_invites_accepted_by"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(
         op.f("ix_chat_messages_next_attempt_at"),
         table_name="chat_messages",
