@@ -1,0 +1,2 @@
+export type { AxiosInstance as ApiClient } from 'axios';
+export type * from './generated/schema';

@@ -1,0 +1,5 @@
+export type HapticPattern = 'selection' | 'success' | 'error';
+
+export interface Haptics {
+  triggerFeedback: (pattern: HapticPattern) => void;
+}
