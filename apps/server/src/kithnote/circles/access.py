@@ -52,6 +52,7 @@ async def get_circle_access(session: AsyncSession, user: User, circle_id: UUID) 
         select(Circle, Membership)
         .join(Membership, Membership.circle_id == Circle.id)
         .where(Circle.id == circle_id, Membership.user_id == user.id)
+        .execution_options(populate_existing=True)
     )
     row = result.first()
     if row is None:

@@ -6,6 +6,7 @@ from fastapi import Depends
 from kithnote.auth.dependencies import CurrentUser
 from kithnote.circles.access import CircleAccess, get_circle_access, require_role
 from kithnote.circles.models import Role
+from kithnote.circles.service import lock_circle
 from kithnote.http.dependencies import DatabaseSession
 
 
@@ -18,12 +19,21 @@ async def get_member_access(
 MemberAccess = Annotated[CircleAccess, Depends(get_member_access)]
 
 
+async def lock_member_access(access: MemberAccess, session: DatabaseSession) -> CircleAccess:
+    await lock_circle(session, access.circle.id)
+    return await get_circle_access(session, access.user, access.circle.id)
+
+
+# Read again under the circle's lock, so no membership changes until the request commits.
+LockedMemberAccess = Annotated[CircleAccess, Depends(lock_member_access)]
+
+
 async def get_contributor_access(access: MemberAccess) -> CircleAccess:
     require_role(access, Role.OWNER, Role.CONTRIBUTOR)
     return access
 
 
-async def get_owner_access(access: MemberAccess) -> CircleAccess:
+async def get_owner_access(access: LockedMemberAccess) -> CircleAccess:
     require_role(access, Role.OWNER)
     return access
 

@@ -4,7 +4,15 @@ from typing import Any
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,9 +27,23 @@ class Role(StrEnum):
 
 class Circle(Base):
     __tablename__ = "circles"
+    __table_args__ = (
+        # This requires at least one owner, and uq_memberships_owner allows at most one. The check
+        # runs at commit, because creation and transfer each take several statements.
+        ForeignKeyConstraint(
+            ["id", "owner_id", "owner_role"],
+            ["memberships.circle_id", "memberships.user_id", "memberships.role"],
+            name="fk_circles_owner_membership",
+            deferrable=True,
+            initially="DEFERRED",
+            use_alter=True,
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    owner_role: Mapped[Role] = mapped_column(Computed("'owner'", persisted=True))
+    """A constant, because a foreign key can match only columns."""
     person_name: Mapped[str]
     birth_year: Mapped[int | None]
     conditions: Mapped[list[str]]
@@ -48,6 +70,7 @@ class Membership(Base):
             unique=True,
             postgresql_where=text("role = 'owner'"),
         ),
+        UniqueConstraint("circle_id", "user_id", "role"),
         CheckConstraint("role <> 'owner' OR sensitive_access", name="owner_has_sensitive_access"),
     )
 

@@ -33,6 +33,11 @@ async def update_circle(
     return CircleResponse.from_membership(access.circle, access.membership)
 
 
+@router.delete("/{circle_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_circle(access: OwnerAccess, session: DatabaseSession) -> None:
+    await service.delete_circle(session, access.circle.id)
+
+
 @router.put("/{circle_id}/vital-ranges")
 async def update_vital_ranges(
     body: VitalRangesUpdate, access: OwnerAccess, session: DatabaseSession

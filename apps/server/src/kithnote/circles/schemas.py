@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Self
+from typing import Literal, Self
 from uuid import UUID, uuid4
 from zoneinfo import available_timezones
 
@@ -10,6 +10,9 @@ from kithnote.circles.care_plan import CareContact, VitalRange
 from kithnote.circles.models import Circle, Membership, Role
 from kithnote.database import get_current_time
 from kithnote.schemas import ApiModel, Name, Text
+
+# Only a transfer makes an owner.
+AssignableRole = Literal[Role.CONTRIBUTOR, Role.VIEWER]
 
 _TIME_ZONES = available_timezones() - {"localtime", "Factory"}
 

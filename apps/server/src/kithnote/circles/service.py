@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -37,6 +37,35 @@ async def update_circle(
     for field_name, value in fields.model_dump(mode="json").items():
         setattr(circle, field_name, value)
     await publish_event(session, Event(name=EventName.CIRCLE_UPDATED, circle_id=circle.id))
+
+
+async def delete_circle(session: AsyncSession, circle_id: UUID) -> None:
+    """Delete a locked circle and, through cascading foreign keys, its whole record."""
+    member_ids = await session.scalars(
+        select(Membership.user_id).where(Membership.circle_id == circle_id)
+    )
+    for member_id in member_ids:
+        await publish_removal_notice(session, circle_id, member_id)
+    await session.execute(delete(Circle).where(Circle.id == circle_id))
+
+
+async def publish_member_change(session: AsyncSession, circle_id: UUID, *user_ids: UUID) -> None:
+    await publish_event(
+        session, Event(name=EventName.MEMBER_CHANGED, circle_id=circle_id, ids=list(user_ids))
+    )
+
+
+async def publish_removal_notice(session: AsyncSession, circle_id: UUID, user_id: UUID) -> None:
+    """Publish the one event of a circle that reaches a user who is no longer its member."""
+    await publish_event(
+        session,
+        Event(name=EventName.MEMBER_CHANGED, circle_id=circle_id, ids=[user_id], user_id=user_id),
+    )
+
+
+async def count_members(session: AsyncSession, circle_id: UUID) -> int:
+    result = await session.execute(select(func.count()).where(Membership.circle_id == circle_id))
+    return result.scalar_one()
 
 
 async def lock_circle(session: AsyncSession, circle_id: UUID) -> None:

@@ -1,0 +1,1 @@
+"""Single-use codes that admit a new member to a circle."""

@@ -1,0 +1,1 @@
+"""The members of a circle: roles, ownership, muting, leaving and removal."""

@@ -1,0 +1,1 @@
+"""Support requests and feedback, mailed to the operator."""

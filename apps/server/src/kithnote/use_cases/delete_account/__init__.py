@@ -1,0 +1,1 @@
+"""Deletion of an account across all of its circles."""

@@ -1,0 +1,79 @@
+from collections.abc import Sequence
+
+from sqlalchemy import delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kithnote.auth.models import VerificationCode
+from kithnote.auth.sessions import revoke_all_auth_sessions
+from kithnote.circles.models import Circle, Membership
+from kithnote.circles.service import count_members, delete_circle
+from kithnote.errors import ConflictError, FieldError
+from kithnote.invites.models import Invite
+from kithnote.mail.models import OutgoingMail
+from kithnote.members.service import remove_member
+from kithnote.observations.models import Observation
+from kithnote.users.models import User
+
+
+async def delete_account(session: AsyncSession, user: User) -> None:
+    """Delete `user`. Foreign keys delete their messages and detach their observations."""
+    circles = await _lock_user_and_circles(session, user)
+    await _require_no_other_members(
+        session, [circle for circle in circles if circle.owner_id == user.id]
+    )
+    for circle in circles:
+        if circle.owner_id == user.id:
+            await delete_circle(session, circle.id)
+        else:
+            await remove_member(session, circle.id, user.id)
+
+    # A source text quotes a message, so it is deleted with the messages.
+    await session.execute(
+        update(Observation)
+        .where(Observation.author_id == user.id, Observation.source_text.is_not(None))
+        .values(source_text=None)
+    )
+    await _delete_email_references(session, user.email)
+    await revoke_all_auth_sessions(session, user.id)
+    await session.execute(delete(User).where(User.id == user.id))
+
+
+async def _lock_user_and_circles(session: AsyncSession, user: User) -> Sequence[Circle]:
+    """Return the user's circles, none of which can be added, joined or transferred until commit."""
+    locked_circles = (
+        select(Circle)
+        .join(Membership, Membership.circle_id == Circle.id)
+        .where(Membership.user_id == user.id)
+        .order_by(Circle.id)
+        .with_for_update(of=Circle, key_share=True)
+    )
+    # A save locks its circle and then its author, so the opposite order could deadlock.
+    await session.execute(locked_circles)
+    await session.execute(select(User.id).where(User.id == user.id).with_for_update())
+    # The second read includes a circle that the user created or joined between the two locks.
+    return (await session.scalars(locked_circles)).all()
+
+
+async def _require_no_other_members(session: AsyncSession, circles: Sequence[Circle]) -> None:
+    circle_errors = [
+        FieldError(field=str(circle.id), code="has_other_members", message=circle.person_name)
+        for circle in circles
+        if await count_members(session, circle.id) > 1
+    ]
+    if circle_errors:
+        raise ConflictError(
+            "ownership_transfer_required",
+            "The user owns circles that have other members; see errors.",
+            circle_errors,
+        )
+
+
+async def _delete_email_references(session: AsyncSession, email: str) -> None:
+    """Delete `email` from the rows that hold it without a foreign key to the user."""
+    await session.execute(delete(VerificationCode).where(VerificationCode.email == email))
+    await session.execute(update(Invite).where(Invite.email == email).values(email=None))
+    # Invite and support mails identify their sender in the body.
+    is_from_user = OutgoingMail.body.contains(f"<{email}>", autoescape=True)
+    await session.execute(
+        delete(OutgoingMail).where((OutgoingMail.recipient == email) | is_from_user)
+    )
