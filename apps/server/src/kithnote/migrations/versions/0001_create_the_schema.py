@@ -191,6 +191,31 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("android", "ios", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -318,6 +343,67 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "activity_cursors",
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("seen_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id", "user_id"],
+            ["memberships.circle_id", "memberships.user_id"],
+            name=op.f("fk_activity_cursors_circle_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("circle_id", "user_id", name=op.f("pk_activity_cursors")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "concern",
+                "observation",
+                "note",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("observation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("sensitive", sa.Boolean(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["circle_id", "user_id"],
+            ["memberships.circle_id", "memberships.user_id"],
+            name=op.f("fk_notifications_circle_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_next_attempt_at"), "notifications", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
+    op.create_table(
         "observations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -433,6 +519,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'saved'"),
     )
     op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("observation_id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["observation_id"],
+            ["observations.id"],
+            name=op.f("fk_attachments_observation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_observation_id"), "attachments", ["observation_id"], unique=False
+    )
+    op.create_table(
         "concerns",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -514,6 +618,7 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["acknowledged_by_id"],
             ["users.id"],
@@ -536,6 +641,12 @@ def upgrade() -> None:
             ["resolved_by_id"],
             ["users.id"],
             name=op.f("fk_concerns_resolved_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by_id"],
+            ["users.id"],
+            name=op.f("fk_concerns_updated_by_id"),
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_concerns")),
@@ -565,9 +676,24 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
     )
+    op.create_table(
+        "stored_images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id"],
+            ["attachments.id"],
+            name=op.f("fk_stored_images_attachment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_images")),
+        sa.UniqueConstraint("attachment_id", name=op.f("uq_stored_images_attachment_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("stored_images")
     op.drop_index(
         op.f("ix_concerns_observation_ids"), table_name="concerns", postgresql_using="gin"
     )
@@ -576,6 +702,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_concerns_circle_id_status"), table_name="concerns")
     op.drop_index(op.f("ix_concerns_circle_id_observed_at_id"), table_name="concerns")
     op.drop_table("concerns")
+    op.drop_index(op.f("ix_attachments_observation_id"), table_name="attachments")
+    op.drop_table("attachments")
     op.drop_index(
         op.f("ix_observations_status_updated_at"),
         table_name="observations",
@@ -593,6 +721,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_observations_author_id"), table_name="observations")
     op.drop_table("observations")
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_next_attempt_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_table("activity_cursors")
     op.drop_index(op.f("ix_outgoing_mails_next_attempt_at"), table_name="outgoing_mails")
     op.drop_table("outgoing_mails")
     op.drop_index(
@@ -611,6 +744,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_circle_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_accepted_by"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(
         op.f("ix_chat_messages_next_attempt_at"),
         table_name="chat_messages",
