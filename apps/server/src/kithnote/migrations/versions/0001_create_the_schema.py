@@ -80,14 +80,6 @@ def upgrade() -> None:
         sa.Column("vital_ranges", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("care_contacts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["id", "owner_id", "owner_role"],
-            ["memberships.circle_id", "memberships.user_id", "memberships.role"],
-            name="fk_circles_owner_membership",
-            initially="DEFERRED",
-            deferrable=True,
-            use_alter=True,
-        ),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_circles_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_circles")),
     )
@@ -499,9 +491,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_observations_medication_id_observed_at"),
+        op.f("ix_observations_medication_id_item_code_observed_at"),
         "observations",
-        ["medication_id", "observed_at"],
+        ["medication_id", "item_code", "observed_at"],
         unique=False,
         postgresql_where=sa.text("medication_id IS NOT NULL"),
     )
@@ -677,6 +669,31 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("observation_id", sa.Uuid(), nullable=False),
+        sa.Column("concern_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_notes_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["concern_id"], ["concerns.id"], name=op.f("fk_notes_concern_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["observation_id"],
+            ["observations.id"],
+            name=op.f("fk_notes_observation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+    )
+    op.create_index(op.f("ix_notes_author_id"), "notes", ["author_id"], unique=False)
+    op.create_index(op.f("ix_notes_concern_id"), "notes", ["concern_id"], unique=False)
+    op.create_index(op.f("ix_notes_observation_id"), "notes", ["observation_id"], unique=False)
+    op.create_table(
         "stored_images",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("attachment_id", sa.Uuid(), nullable=True),
@@ -690,10 +707,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_images")),
         sa.UniqueConstraint("attachment_id", name=op.f("uq_stored_images_attachment_id")),
     )
+    op.create_foreign_key(
+        "fk_circles_owner_membership",
+        "circles",
+        "memberships",
+        ["id", "owner_id", "owner_role"],
+        ["circle_id", "user_id", "role"],
+        deferrable=True,
+        initially="DEFERRED",
+    )
 
 
 def downgrade() -> None:
+    op.drop_constraint("fk_circles_owner_membership", "circles")
     op.drop_table("stored_images")
+    op.drop_index(op.f("ix_notes_observation_id"), table_name="notes")
+    op.drop_index(op.f("ix_notes_concern_id"), table_name="notes")
+    op.drop_index(op.f("ix_notes_author_id"), table_name="notes")
+    op.drop_table("notes")
     op.drop_index(
         op.f("ix_concerns_observation_ids"), table_name="concerns", postgresql_using="gin"
     )
@@ -711,7 +742,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_observations_source_message_id"), table_name="observations")
     op.drop_index(
-        op.f("ix_observations_medication_id_observed_at"),
+        op.f("ix_observations_medication_id_item_code_observed_at"),
         table_name="observations",
         postgresql_where=sa.text("medication_id IS NOT NULL"),
     )
