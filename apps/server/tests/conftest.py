@@ -6,6 +6,7 @@ from sqlalchemy import create_engine
 
 from dev.databases import create_temporary_database
 from dev.mail_gateway import FakeMailGateway
+from dev.push_gateway import FakePushGateway
 from dev.settings import DevSettings
 from kithnote.circles.models import Role
 from kithnote.database import Base, parse_database_url
@@ -43,7 +44,7 @@ def settings(database_url, tmp_path):
 
 @pytest.fixture
 def gateways(settings):
-    return replace(create_gateways(settings), mail=FakeMailGateway())
+    return replace(create_gateways(settings), mail=FakeMailGateway(), push=FakePushGateway())
 
 
 @pytest.fixture

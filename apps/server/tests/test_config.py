@@ -1,7 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
-from kithnote.config import Settings
+from kithnote.config import ModelSettings, Settings
 
 
 def test_production_settings_require_a_secret_key(monkeypatch):
@@ -9,3 +9,8 @@ def test_production_settings_require_a_secret_key(monkeypatch):
 
     with pytest.raises(ValidationError, match="secret_key"):
         Settings()
+
+
+def test_model_address_requires_a_model_name():
+    with pytest.raises(ValidationError, match="MODEL_NAME"):
+        ModelSettings(model_base_url="http://127.0.0.1:1/v1", model_name=None)

@@ -2,20 +2,24 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from traceback import format_tb
+from uuid import UUID
 
 import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.assistant.context import build_extraction_input
-from kithnote.assistant.drafts import build_draft_rows, split_at_row_limit
+from kithnote.assistant.drafts import DraftRows, build_draft_rows
+from kithnote.assistant.replies.composition import FAILURE_TEXT, compose_reply
 from kithnote.assistant.replies.reply import Reply, store_reply
-from kithnote.circles.access import CircleAccess, get_circle_access, require_role
-from kithnote.circles.models import Role
+from kithnote.circles.access import CircleAccess, get_circle_access
 from kithnote.circles.service import lock_circle
 from kithnote.events import EventName
 from kithnote.extraction.coverage import is_fully_captured
 from kithnote.extraction.emergency import detect_emergency
-from kithnote.extraction.types import ExtractionError, Extractor
+from kithnote.extraction.types import ExtractionError, ExtractionInput, Extractor
+from kithnote.medications.models import Medication
+from kithnote.medications.service import list_active_medications
 from kithnote.messages.models import ChatMessage, ReviewStatus, SyncState
 from kithnote.messages.service import get_own_message, publish_to_author
 from kithnote.observations.drafts import delete_drafts, list_drafts
@@ -44,29 +48,57 @@ async def needs_extraction(
 
 async def attempt_extraction(
     session: AsyncSession, access: CircleAccess, extractor: Extractor, message: ChatMessage
-) -> CircleAccess:
-    extraction_input = await build_extraction_input(session, access, message)
+) -> None:
+    """Commit `session`, extract, then store the outcome in a transaction that the caller commits.
+
+    The first commit makes the message durable and frees the connection for the extraction.
+    """
+    medications = await list_active_medications(session, access.circle)
+    extraction_input = await build_extraction_input(session, access, message, medications)
     emergency_kind = detect_emergency(extraction_input)
+    if emergency_kind and message.sync_state == SyncState.QUEUED:
+        # The advice reaches the phone with message:new, without waiting for a slow model.
+        await store_reply(session, message, Reply([], emergency_kind))
     await session.commit()
-    session.expunge_all()
-    try:
-        rows = build_draft_rows(await extractor.extract_observations(extraction_input))
-    except ExtractionError as error:
-        logger.warning("extraction_failed", message_id=str(message.id), reason=str(error))
-        rows = None
+
+    drafts = await _extract_drafts(extractor, extraction_input, medications, message.id)
+
+    # Meanwhile, the membership can change, the message can close, or another attempt can finish.
     await lock_circle(session, access.circle.id)
     access = await get_circle_access(session, access.user, access.circle.id)
-    require_role(access, Role.OWNER, Role.CONTRIBUTOR)
     message = await get_own_message(session, access, message.id)
     if not await needs_extraction(session, access, message):
-        return access
-    if rows is None:
+        return
+
+    if drafts is None:
+        reply = Reply([FAILURE_TEXT], emergency_kind)
         await _record_failure(session, message)
-        await store_reply(session, message, Reply(["I couldn’t read this."], emergency_kind))
     else:
-        await _store_drafts(session, access, message, split_at_row_limit(rows)[0])
-        await store_reply(session, message, Reply(["Thanks."], emergency_kind))
-    return access
+        reply = await compose_reply(session, access, extraction_input, drafts, emergency_kind)
+        await _store_drafts(session, access, message, drafts.rows)
+    await store_reply(session, message, reply)
+
+
+async def _extract_drafts(
+    extractor: Extractor,
+    extraction_input: ExtractionInput,
+    medications: Sequence[Medication],
+    message_id: UUID,
+) -> DraftRows | None:
+    """Return None on any failure, so that the author is offered a retry and manual entry."""
+    try:
+        return build_draft_rows(await extractor.extract_observations(extraction_input), medications)
+    except ExtractionError as error:
+        logger.warning("extraction_failed", message_id=str(message_id), reason=str(error))
+    except Exception as error:
+        # The exception's message is left out because it can quote health text.
+        logger.error(
+            "extraction_crashed",
+            message_id=str(message_id),
+            error_type=type(error).__name__,
+            traceback="".join(format_tb(error.__traceback__)),
+        )
+    return None
 
 
 async def _record_failure(session: AsyncSession, message: ChatMessage) -> None:

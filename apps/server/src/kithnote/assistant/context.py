@@ -1,21 +1,31 @@
 """What an extractor is told besides the message itself."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import not_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kithnote.assistant.readings import load_readings, select_first_per_item
+from kithnote.assistant.wording import Reader, describe_reading
 from kithnote.catalog.service import CATALOG
 from kithnote.circles.access import CircleAccess
 from kithnote.extraction.types import ExtractionInput, HistoryMessage
+from kithnote.medications.models import Medication
 from kithnote.messages.models import ChatMessage, Sender
+from kithnote.observations.models import Observation
 
 HISTORY_MESSAGE_COUNT = 10
 HISTORY_DURATION = timedelta(hours=24)
+MAX_SUMMARY_LENGTH = 2000
+SUMMARY_READING_COUNT = 40
 
 
 async def build_extraction_input(
-    session: AsyncSession, access: CircleAccess, message: ChatMessage
+    session: AsyncSession,
+    access: CircleAccess,
+    message: ChatMessage,
+    medications: Sequence[Medication],
 ) -> ExtractionInput:
     return ExtractionInput(
         text=message.text,
@@ -24,8 +34,30 @@ async def build_extraction_input(
         units=access.user.unit_preferences,
         catalog=CATALOG,
         history=await _load_history(session, message),
+        context_summary=await _build_context_summary(session, access, message),
         conditions=access.circle.conditions,
+        medication_names=[medication.name for medication in medications],
     )
+
+
+async def _build_context_summary(
+    session: AsyncSession, access: CircleAccess, message: ChatMessage
+) -> str:
+    """Return the baseline notes and the latest non-sensitive reading of each recent item.
+
+    It is computed for each message, so no save, edit or deletion can leave it stale.
+    """
+    readings = await load_readings(
+        session, access, not_(Observation.sensitive), limit=SUMMARY_READING_COUNT
+    )
+    reader = Reader.from_access(access, message.sent_at)
+    summary = access.circle.baseline_notes[:MAX_SUMMARY_LENGTH]
+    for reading in select_first_per_item(readings):
+        line = f"\n{describe_reading(reading, reader)}"
+        if len(summary) + len(line) > MAX_SUMMARY_LENGTH:
+            break
+        summary += line
+    return summary.strip()
 
 
 async def _load_history(session: AsyncSession, message: ChatMessage) -> list[HistoryMessage]:

@@ -59,6 +59,7 @@ async def get_message(
 
 
 @router.post("/messages/{message_id}/discard", status_code=HTTPStatus.NO_CONTENT)
-async def discard_message(message_id: UUID, access: MemberAccess, session: DatabaseSession) -> None:
-    """Close an own message without saving. An author who became a viewer can still do so."""
+async def discard_message(
+    message_id: UUID, access: ContributorAccess, session: DatabaseSession
+) -> None:
     await service.discard_message(session, access, message_id)

@@ -24,7 +24,7 @@ async def send_message(
     if message is None:
         message = await _get_repeated_message(session, access, request)
     if await needs_extraction(session, access, message):
-        access = await attempt_extraction(session, access, extractor, message)
+        await attempt_extraction(session, access, extractor, message)
     return await get_exchange(session, access, message.id)
 
 

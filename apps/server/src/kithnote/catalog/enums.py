@@ -43,6 +43,11 @@ class AdlLevel(StrEnum):
         """0 for INDEPENDENT through 4 for TOTAL."""
         return list(AdlLevel).index(self)
 
+    @property
+    def label(self) -> str:
+        labels = ["No help", "Supervision", "A little help", "A lot of help", "Full help"]
+        return labels[self.score]
+
 
 class UnitSystem(StrEnum):
     US = "us"

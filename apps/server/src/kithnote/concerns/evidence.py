@@ -3,7 +3,6 @@ from decimal import Decimal
 from pydantic import BaseModel
 
 from kithnote.catalog.enums import Severity
-from kithnote.circles.care_plan import NormalRange
 
 
 class Evidence(BaseModel, frozen=True):
@@ -13,7 +12,8 @@ class Evidence(BaseModel, frozen=True):
     """Distance from normal on the rule's own scale, and negative for a low reading."""
     values: list[Decimal] = []
     """A reading or pain score; systolic and diastolic; earlier and later weight or ADL score."""
-    normal_range: NormalRange | None = None
+    limit: Decimal | None = None
+    """The end of the normal range that a reading crossed."""
     day_count: int = 0
     """Local days from the earliest observation to the latest."""
     reported_severity: Severity = Severity.NONE

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from kithnote.catalog.enums import Category, Severity
 from kithnote.concerns.enums import ConcernRule, ConcernStatus, ResolutionReason
+from kithnote.concerns.rules.types import Audience
 from kithnote.database import Base, get_current_time
 
 
@@ -52,3 +53,9 @@ class Concern(Base):
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )
+    updated_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    """The member whose write or action last changed the concern."""
+
+    @property
+    def audience(self) -> Audience:
+        return Audience(self.sensitive, self.author_id)

@@ -3,9 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from kithnote.circles.dependencies import MemberAccess
-from kithnote.concerns import reads
-from kithnote.concerns.schemas import ConcernQuery, ConcernResponse
+from kithnote.circles.dependencies import ContributorAccess, MemberAccess
+from kithnote.concerns import reads, service
+from kithnote.concerns.schemas import (
+    ConcernQuery,
+    ConcernResolution,
+    ConcernResponse,
+    ConcernSelection,
+)
 from kithnote.http.dependencies import DatabaseSession
 from kithnote.pagination import Page
 
@@ -24,3 +29,17 @@ async def get_concern(
     concern_id: UUID, access: MemberAccess, session: DatabaseSession
 ) -> ConcernResponse:
     return await reads.get_concern(session, access, concern_id)
+
+
+@router.post("/acknowledge")
+async def acknowledge_concerns(
+    body: ConcernSelection, access: ContributorAccess, session: DatabaseSession
+) -> Page[ConcernResponse]:
+    return Page(items=await service.acknowledge_concerns(session, access, body.concern_ids))
+
+
+@router.post("/resolve")
+async def resolve_concerns(
+    body: ConcernResolution, access: ContributorAccess, session: DatabaseSession
+) -> Page[ConcernResponse]:
+    return Page(items=await service.resolve_concerns(session, access, body.concern_ids, body.note))

@@ -52,18 +52,18 @@ def describe_concern(
 
 
 def _describe_vital(item: CatalogItem, evidence: Evidence, unit: Unit) -> Description:
-    direction = "Low" if evidence.deviation < 0 else "High"
+    is_low = evidence.deviation < 0
+    direction = "Low" if is_low else "High"
     title = f"{direction} {item.label.lower()}"
     values = [convert_from_canonical(value, unit) for value in evidence.values]
     if not values:
-        return Description(title, f"The meter showed {'LO' if evidence.deviation < 0 else 'HI'}")
+        return Description(title, f"The meter showed {'LO' if is_low else 'HI'}")
     if len(values) == 2:
         return Description(f"{direction} blood pressure", f"{values[0]}/{values[1]} {unit.symbol}")
     facts = format_quantity(values[0], unit)
-    if evidence.normal_range:
-        range_min = convert_from_canonical(evidence.normal_range.min, unit)
-        range_max = convert_from_canonical(evidence.normal_range.max, unit)
-        facts += f" (expected {range_min} to {range_max})"
+    if evidence.limit is not None:
+        limit = convert_from_canonical(evidence.limit, unit)
+        facts += f" ({'lower' if is_low else 'upper'} limit {limit})"
     return Description(title, facts)
 
 

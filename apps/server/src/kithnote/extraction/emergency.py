@@ -18,6 +18,7 @@ class EmergencyKind(StrEnum):
     SUICIDE = "suicide"
     SEVERE_HYPOGLYCEMIA = "severe_hypoglycemia"
     MISSING_PERSON = "missing_person"
+    OTHER = "other"
 
 
 _KINDS_BY_PHRASE = {

@@ -8,6 +8,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_JSON_BYTES = 1024 * 1024
 MAX_UPLOAD_BYTES = 15 * 1024 * 1024
+# Boundaries, part headers and text fields do not count against the size of the file.
+MAX_MULTIPART_BYTES = MAX_UPLOAD_BYTES + 16 * 1024
 
 
 class BodyLimitMiddleware:
@@ -19,22 +21,23 @@ class BodyLimitMiddleware:
             await self._app(scope, receive, send)
             return
 
-        max_bytes = MAX_UPLOAD_BYTES if scope["path"].endswith("/attachments") else MAX_JSON_BYTES
+        is_upload = scope["method"] == "POST" and scope["path"].endswith("/attachments")
+        max_bytes = MAX_MULTIPART_BYTES if is_upload else MAX_JSON_BYTES
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            _check_size(declared_bytes, max_bytes)
+            check_size(declared_bytes, max_bytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            _check_size(received_bytes, max_bytes)
+            check_size(received_bytes, max_bytes)
             return message
 
         await self._app(scope, receive_within_limit, send)
 
 
-def _check_size(byte_count: int, max_bytes: int) -> None:
+def check_size(byte_count: int, max_bytes: int) -> None:
     if byte_count > max_bytes:
         raise HTTPException(
             HTTPStatus.REQUEST_ENTITY_TOO_LARGE, f"The request body exceeds {max_bytes} bytes."

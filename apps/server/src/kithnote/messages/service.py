@@ -25,12 +25,14 @@ async def get_own_message(
     session: AsyncSession, access: CircleAccess, message_id: UUID
 ) -> ChatMessage:
     message = await session.scalar(
-        select(ChatMessage).where(
+        select(ChatMessage)
+        .where(
             ChatMessage.id == message_id,
             ChatMessage.circle_id == access.circle.id,
             ChatMessage.author_id == access.user.id,
             ChatMessage.sender == Sender.USER,
         )
+        .execution_options(populate_existing=True)
     )
     if message is None:
         raise NotFoundError("message_not_found", "The user has no such message in this circle.")

@@ -26,7 +26,11 @@ class Observation(Base):
         Index(None, "circle_id", "observed_at", "id"),
         Index(None, "circle_id", "item_code", "observed_at"),
         Index(
-            None, "medication_id", "observed_at", postgresql_where=text("medication_id IS NOT NULL")
+            None,
+            "medication_id",
+            "item_code",
+            "observed_at",
+            postgresql_where=text("medication_id IS NOT NULL"),
         ),
         Index(None, "status", "updated_at", postgresql_where=text("status <> 'saved'")),
     )

@@ -76,6 +76,11 @@ async def get_own_observation(
     return observation
 
 
+def require_author_or_owner(access: CircleAccess, observation: Observation) -> None:
+    if observation.author_id != access.user.id:
+        require_role(access, Role.OWNER)
+
+
 async def apply_edits(
     session: AsyncSession,
     access: CircleAccess,
@@ -101,8 +106,7 @@ async def mark_reading_deleted(
 ) -> list[Observation]:
     """Mark an observation deleted, with the other half of a blood pressure, and return them."""
     requested = await get_observation(session, access, observation_id)
-    if requested.author_id != access.user.id:
-        require_role(access, Role.OWNER)
+    require_author_or_owner(access, requested)
     statement = select(Observation).where(
         is_in_record_of(access.membership), is_same_reading_as(requested)
     )

@@ -7,6 +7,7 @@ from kithnote.auth.models import VerificationCode
 from kithnote.auth.sessions import revoke_all_auth_sessions
 from kithnote.circles.models import Circle, Membership
 from kithnote.circles.service import count_members, delete_circle
+from kithnote.concerns.service import erase_resolution_notes
 from kithnote.errors import ConflictError, FieldError
 from kithnote.invites.models import Invite
 from kithnote.mail.models import OutgoingMail
@@ -33,6 +34,7 @@ async def delete_account(session: AsyncSession, user: User) -> None:
         .where(Observation.author_id == user.id, Observation.source_text.is_not(None))
         .values(source_text=None)
     )
+    await erase_resolution_notes(session, user.id)
     await _delete_email_references(session, user.email)
     await revoke_all_auth_sessions(session, user.id)
     await session.execute(delete(User).where(User.id == user.id))

@@ -15,14 +15,16 @@ router = APIRouter(prefix="/circles/{circle_id}/observations", tags=["observatio
 async def save_observations(
     body: SaveRequest, access: ContributorAccess, session: DatabaseSession
 ) -> WriteResponse:
-    return await service.save_observations(session, access, body)
+    response, _deliveries = await service.save_observations(session, access, body)
+    return response
 
 
 @router.patch("")
 async def edit_observations(
     body: EditRequest, access: ContributorAccess, session: DatabaseSession
 ) -> WriteResponse:
-    return await service.edit_observations(session, access, body)
+    response, _deliveries = await service.edit_observations(session, access, body)
+    return response
 
 
 @router.delete("/{observation_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from kithnote.concerns.schemas import ConcernResponse
 from kithnote.observations.schemas import (
     MAX_ROW_COUNT,
     ObservationCreate,
@@ -26,3 +27,6 @@ class EditRequest(ApiModel):
 
 class WriteResponse(ApiModel):
     observations: list[ObservationResponse]
+    concerns: list[ConcernResponse] = Field(
+        description="The unresolved concerns that cite these observations, most severe first."
+    )

@@ -5,10 +5,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess
 from kithnote.circles.service import lock_circle
+from kithnote.concerns.evaluation import evaluate_write
+from kithnote.concerns.history import take_snapshots
+from kithnote.concerns.models import Concern
+from kithnote.concerns.reads import list_unresolved_concerns
 from kithnote.database import get_current_time
 from kithnote.events import Event, EventName, publish_event
 from kithnote.messages.models import ChatMessage, ReviewStatus
 from kithnote.messages.service import get_own_message, mark_message_saved, unshare_messages
+from kithnote.notifications.models import NotificationKind
+from kithnote.notifications.queueing import QueuedDeliveries, Topic, queue_notifications
 from kithnote.observations import writes
 from kithnote.observations.drafts import delete_drafts
 from kithnote.observations.models import Observation
@@ -20,7 +26,7 @@ from kithnote.use_cases.write_observations.schemas import EditRequest, SaveReque
 
 async def save_observations(
     session: AsyncSession, access: CircleAccess, request: SaveRequest
-) -> WriteResponse:
+) -> tuple[WriteResponse, QueuedDeliveries]:
     """Save all rows or none. A replayed request changes nothing and returns the current state."""
     rows = separate_blood_pressure_pairs(request.observations)
     row_ids = [row.id for row in rows]
@@ -36,12 +42,20 @@ async def save_observations(
         await _close_source_message(session, message, request)
 
     await _publish_changes(session, EventName.OBSERVATION_SAVED, inserted)
-    return WriteResponse(observations=await list_observations_by_id(session, access, row_ids))
+    opened_concerns = await evaluate_write(session, access, after=inserted)
+    deliveries = await _notify_members(session, access, opened_concerns, inserted)
+
+    observations = await list_observations_by_id(session, access, row_ids)
+    is_replay = len(inserted) < len(rows)
+    concerns = []
+    if opened_concerns or is_replay:
+        concerns = await list_unresolved_concerns(session, access, row_ids)
+    return WriteResponse(observations=observations, concerns=concerns), deliveries
 
 
 async def edit_observations(
     session: AsyncSession, access: CircleAccess, request: EditRequest
-) -> WriteResponse:
+) -> tuple[WriteResponse, QueuedDeliveries]:
     """Replace the fields of the author's observations. The last write wins."""
     rows = request.observations
     row_ids = [row.id for row in rows]
@@ -50,23 +64,49 @@ async def edit_observations(
 
     edited = [await writes.get_own_observation(session, access, row_id) for row_id in row_ids]
     previously_public_ids = {observation.id for observation in edited if not observation.sensitive}
-    for observation, row in zip(edited, rows, strict=True):
-        writes.apply_edit(observation, row)
+    before = take_snapshots(edited, access.circle)
+    await writes.apply_edits(session, access, edited, rows)
     await _unshare_sources(
         session, access, [observation for observation in edited if observation.sensitive]
     )
 
     await _publish_changes(session, EventName.OBSERVATION_UPDATED, edited, previously_public_ids)
-    return WriteResponse(observations=await list_observations_by_id(session, access, row_ids))
+    opened_concerns = await evaluate_write(session, access, before=before, after=edited)
+    deliveries = await _notify_members(session, access, opened_concerns)
+
+    observations = await list_observations_by_id(session, access, row_ids)
+    concerns = await list_unresolved_concerns(session, access, row_ids)
+    return WriteResponse(observations=observations, concerns=concerns), deliveries
 
 
 async def delete_observation(
     session: AsyncSession, access: CircleAccess, observation_id: UUID
-) -> None:
+) -> QueuedDeliveries:
     await lock_circle(session, access.circle.id)
     deleted = await writes.mark_reading_deleted(session, access, observation_id)
     await _unshare_sources(session, access, deleted)
     await _publish_changes(session, EventName.OBSERVATION_DELETED, deleted)
+    # A deletion opens a concern if it lowers the mode of an ADL.
+    before = take_snapshots(deleted, access.circle)
+    opened_concerns = await evaluate_write(session, access, before=before)
+    return await _notify_members(session, access, opened_concerns)
+
+
+async def _notify_members(
+    session: AsyncSession,
+    access: CircleAccess,
+    opened_concerns: Sequence[Concern],
+    new_observations: Sequence[Observation] = (),
+) -> QueuedDeliveries:
+    concern_topics = [
+        Topic(NotificationKind.CONCERN, concern.observation_id, concern)
+        for concern in sorted(opened_concerns, key=lambda concern: -concern.severity.rank)
+    ]
+    observation_topics = [
+        Topic(NotificationKind.OBSERVATION, observation.id, observation)
+        for observation in new_observations
+    ]
+    return await queue_notifications(session, access, concern_topics + observation_topics)
 
 
 async def _close_source_message(

@@ -1,0 +1,51 @@
+"""Separation of questions from reports, with or without punctuation."""
+
+import re
+
+_AUXILIARY = r"(?:did|does|do|is|was|are|were|has|have|should|could|would)(?:n't)?|can|will|shall"
+_SUBJECTS = (
+    r"she|he|they|i|we|you|there|any(?:one|body)|some(?:one|body)|"
+    r"(?:my )?(?:mom|mum|dad|mother|father|husband|wife|grandma|grandpa|nan|nana)"
+)
+_NOUN_PHRASE = r"(?: (?!(?:she|he|they|it|i|we|her|his|the)\b)\w+){0,3}?"
+
+# The inverted word order marks a question anywhere in a sentence.
+_OPEN_QUESTION = (
+    rf"(?:when|how|what|why|where)(?:'?s| (?:{_AUXILIARY}))|"
+    rf"how (?:much|many|often|long|well|high|low|bad){_NOUN_PHRASE} (?:{_AUXILIARY})|"
+    rf"(?:what|which) (?:time|day|dose|meds|medications?|medicines?|pills) (?:{_AUXILIARY})|"
+    r"(?:did|has) any(?:one|body)|should i"
+)
+# These mark a question only where a clause starts.
+_CLAUSE_OPENER = (
+    r"what happened|(?:what|how) about|who (?:gave|logged|recorded|took)|how (?:much|many|often)|"
+    r"(?:tell|show|remind|give) me|catch me up|summari[sz]e|is (?:it|this|that)|"
+    r"(?:any|latest) (?=\D*$)"
+)
+_CLAUSE_START = r"(?:^|(?<=[,;:] )|(?<=\band )|(?<=\bbut )|(?<=\balso ))"
+_REPORTED_SPEECH = re.compile(r"\b(?:ask(?:s|ed|ing)|sa(?:ys|id|ying)|knows?|remember)\b( me)?\W*$")
+_SENTENCE_BOUNDARY = re.compile(r"(?<=[?!\n])|(?<=\.)(?!\d)")
+
+
+def find_question_texts(text: str, person_name: str) -> list[str]:
+    """Return each question in `text`, in lower case and without the report that precedes it."""
+    subjects = f"{_SUBJECTS}|{re.escape(person_name.split()[0].lower())}"
+    opener = re.compile(
+        rf"\b(?:{_OPEN_QUESTION})\b|"
+        rf"{_CLAUSE_START}(?:(?:{_AUXILIARY}) (?:{subjects})|{_CLAUSE_OPENER})\b"
+    )
+    return [
+        question_text
+        for sentence in _SENTENCE_BOUNDARY.split(text.lower().replace("’", "'"))
+        for question_text in _split_questions(" ".join(sentence.split()), opener)
+    ]
+
+
+def _split_questions(sentence: str, opener: re.Pattern[str]) -> list[str]:
+    start_indexes = [match.start() for match in opener.finditer(sentence)]
+    if not start_indexes:
+        return [sentence.rpartition(", ")[2]] if re.search(r"\w ?\?$", sentence) else []
+    if _REPORTED_SPEECH.search(sentence[: start_indexes[0]]):
+        return []
+    end_indexes = [*start_indexes[1:], len(sentence)]
+    return [sentence[start:end] for start, end in zip(start_indexes, end_indexes, strict=True)]

@@ -1,0 +1,1 @@
+"""The concern rules: pure functions from observations to findings."""

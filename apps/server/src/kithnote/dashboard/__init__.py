@@ -1,0 +1,1 @@
+"""How the person is today, what needs attention and what changed since a member last looked."""

@@ -1,0 +1,1 @@
+"""The medication schedule, with the doses recorded against it."""

@@ -1,0 +1,1 @@
+"""The care record as FHIR R4 resources."""

@@ -1,0 +1,1 @@
+"""Content of the visit summary, independent of its layout."""

@@ -1,0 +1,23 @@
+from collections.abc import Collection
+from datetime import date, time
+
+from kithnote.medications.models import Medication
+from kithnote.trends.summaries import format_short_date
+
+
+def describe_dosage(medication: Medication) -> str:
+    times = ", ".join(_format_time(daily_time) for daily_time in medication.daily_times)
+    schedule = "as needed" if medication.is_as_needed else f"daily at {times}"
+    return f"{medication.dose}, {schedule}" if medication.dose else schedule
+
+
+def format_full_date(day: date) -> str:
+    return f"{format_short_date(day)}, {day.year}"
+
+
+def format_date_span(dates: Collection[date]) -> str:
+    return " – ".join(format_short_date(day) for day in sorted({min(dates), max(dates)}))
+
+
+def _format_time(value: time) -> str:
+    return f"{value:%I:%M %p}".lstrip("0").replace(":00", "")

@@ -1,0 +1,84 @@
+"""Checks of the model's rows against the message. A model can invent words, codes and numbers."""
+
+import re
+from datetime import datetime, timedelta
+from decimal import Decimal
+
+from kithnote.catalog.enums import ItemKind
+from kithnote.catalog.schemas import CatalogItem, Unit
+from kithnote.catalog.service import ITEMS_BY_CODE, OTHER_CODE
+from kithnote.catalog.units import UnitPreferences, find_unit, get_preferred_unit
+from kithnote.extraction.model.output import ModelRow
+from kithnote.extraction.types import ExtractedObservation, ExtractionInput
+
+MAX_OBSERVATION_AGE = timedelta(days=366)
+
+
+def verify_row(row: ModelRow, extraction_input: ExtractionInput) -> ExtractedObservation | None:
+    """Return the part of `row` that the message supports, or None if its quote is not there."""
+    source_text = _find_quote(row.source_text, extraction_input.text)
+    if source_text is None:
+        return None
+    item = ITEMS_BY_CODE.get(row.item_code, ITEMS_BY_CODE[OTHER_CODE])
+    is_other = item.code == OTHER_CODE
+    value_number, unit = _verify_quantity(row, item, source_text, extraction_input.units)
+    is_listed_medication = row.medication_name in extraction_input.medication_names
+    return ExtractedObservation(
+        category=row.category if is_other else item.category,
+        item_code=item.code,
+        severity=row.severity,
+        observed_at=_verify_time(row.observed_at, extraction_input),
+        source_text=source_text,
+        value_number=value_number,
+        unit=unit,
+        value_text=source_text if is_other else _find_quote(row.value_text, extraction_input.text),
+        adl_level=row.adl_level if item.kind == ItemKind.ADL else None,
+        medication_name=row.medication_name if is_listed_medication else None,
+    )
+
+
+def _find_quote(quote: str | None, text: str) -> str | None:
+    """Return the words of `text` that equal `quote` apart from case, spacing and apostrophes.
+
+    A match cannot split a word or a number, so "weight 71" is not a quote of "weight 71.4".
+    """
+    words = (quote or "").replace("’", "'").split()
+    if not words:
+        return None
+    pattern = r"\s+".join(map(re.escape, words)).replace("'", "['’]")
+    match = re.search(rf"(?<!\w)(?!(?<=\d[.,])\d){pattern}(?!\w|(?<=\d)[.,]\d)", text, re.I)
+    return match[0] if match else None
+
+
+def _verify_quantity(
+    row: ModelRow, item: CatalogItem, source_text: str, preferences: UnitPreferences
+) -> tuple[Decimal | None, str | None]:
+    """Return the number and unit symbol. An unsupported number is left for Review to ask for."""
+    if row.value_number is None or not item.units:
+        return None, None
+    value = Decimal(str(row.value_number))
+    unit = find_unit(item, row.unit) if row.unit else _infer_unit(item, value, preferences)
+    if unit is None or not _is_supported_number(value, item, source_text):
+        return None, None
+    return value, unit.symbol
+
+
+def _infer_unit(item: CatalogItem, value: Decimal, preferences: UnitPreferences) -> Unit:
+    preferred_unit = get_preferred_unit(item, preferences)
+    units = [preferred_unit, *item.units]
+    return next((unit for unit in units if unit.min <= value <= unit.max), preferred_unit)
+
+
+def _is_supported_number(value: Decimal, item: CatalogItem, source_text: str) -> bool:
+    return value in map(Decimal, re.findall(r"\d+(?:\.\d+)?", source_text))
+
+
+def _verify_time(local_time: str | None, extraction_input: ExtractionInput) -> datetime:
+    """Return the stated time, or the time of sending if it is missing or impossible."""
+    sent_at = extraction_input.sent_at
+    try:
+        observed_at = datetime.fromisoformat(local_time or "")
+    except ValueError:
+        return sent_at
+    observed_at = observed_at.replace(tzinfo=extraction_input.time_zone)
+    return observed_at if sent_at - MAX_OBSERVATION_AGE <= observed_at <= sent_at else sent_at

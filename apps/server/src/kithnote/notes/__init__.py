@@ -1,0 +1,1 @@
+"""Comments on an observation or a concern, as visible as what they comment on."""

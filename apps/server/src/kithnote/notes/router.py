@@ -1,0 +1,39 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from kithnote.circles.dependencies import MemberAccess
+from kithnote.http.dependencies import DatabaseSession
+from kithnote.notes import reads, service
+from kithnote.notes.schemas import NoteCreate, NoteQuery, NoteResponse
+from kithnote.notifications.dependencies import DeliveryScheduler
+from kithnote.pagination import Page
+
+router = APIRouter(prefix="/circles/{circle_id}/notes", tags=["notes"])
+
+
+@router.get("")
+async def list_notes(
+    query: Annotated[NoteQuery, Query()], access: MemberAccess, session: DatabaseSession
+) -> Page[NoteResponse]:
+    """List, newest first, the notes on a concern, or on an observation and its concerns."""
+    return await reads.list_notes(session, access, query)
+
+
+@router.post("", status_code=HTTPStatus.CREATED)
+async def create_note(
+    body: NoteCreate,
+    access: MemberAccess,
+    session: DatabaseSession,
+    schedule_deliveries: DeliveryScheduler,
+) -> NoteResponse:
+    note, deliveries = await service.create_note(session, access, body)
+    schedule_deliveries(deliveries)
+    return note
+
+
+@router.delete("/{note_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_note(note_id: UUID, access: MemberAccess, session: DatabaseSession) -> None:
+    await service.delete_note(session, access, note_id)

@@ -1,0 +1,1 @@
+"""Daily figures of the care record, as charts with a summary."""

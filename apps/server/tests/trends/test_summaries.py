@@ -1,0 +1,60 @@
+import pytest
+
+from tests.factories.dashboard import get_trend, save_daily_values
+from tests.factories.observations import build_row, format_time_ago, save_observation, save_rows
+
+
+@pytest.mark.parametrize(
+    ("weights", "expected_summary"),
+    [
+        ([70.2, 70, 71.4, 72.5], "Up 2.5 kg since Wednesday"),
+        ([71, 69.5], "Down 1.5 kg since yesterday"),
+        ([73, *[None] * 18, 70.2, 70], "Down 3.0 kg since Jun 27"),
+        ([76, *[None] * 18, 70, 72], "Up 2.0 kg since yesterday"),
+        ([70, None, 70.4], "Steady over the 2 days logged"),
+        ([70], "Logged on 1 day, too few to show a change"),
+    ],
+)
+async def test_weight_summary_prefers_a_recent_change(owner, weights, expected_summary):
+    await save_daily_values(owner, "weight", weights)
+    assert (await get_trend(owner, "weight", 30))["summary"] == expected_summary
+
+
+@pytest.mark.parametrize(
+    ("heart_rates", "expected_summary"),
+    [
+        ([50, None, 100], "Within Ruth’s usual range on the 2 days logged"),
+        ([112, 78], "Above Ruth’s usual range on 1 day"),
+        ([45, 48], "Below Ruth’s usual range on 2 days"),
+        ([45, 112, 120], "Below Ruth’s usual range on 1 day, above it on 2"),
+    ],
+)
+async def test_vital_summary_counts_days_outside_the_range(owner, heart_rates, expected_summary):
+    await save_daily_values(owner, "heart_rate", heart_rates)
+    assert (await get_trend(owner, "heart_rate"))["summary"] == expected_summary
+
+
+async def test_fluid_average_excludes_unlogged_days_and_today(owner):
+    await save_daily_values(owner, "fluid_intake", [1000, None, None, 1400, 200])
+    trend = await get_trend(owner, "fluid_intake")
+    assert trend["summary"] == "About 1200 ml a day over 2 days logged"
+
+
+async def test_meal_average_excludes_unlogged_days(owner):
+    await save_daily_values(owner, "lunch", [100, None, 50])
+    assert (await get_trend(owner, "meals"))["summary"] == "About 75% eaten on the 2 days logged"
+
+
+async def test_help_summary_uses_words_for_the_score(owner):
+    await save_observation(owner, "bathing", adlLevel="extensive")
+    trend = await get_trend(owner, "adl")
+    assert trend["summary"] == "A lot of help on average over the 1 day logged"
+
+
+async def test_symptom_summary_names_the_symptom_of_the_most_days(owner):
+    await save_rows(
+        owner,
+        *[build_row("cough") for _ in range(3)],
+        *[build_row("confusion", observedAt=format_time_ago(days=days)) for days in (1, 2)],
+    )
+    assert (await get_trend(owner, "symptoms"))["summary"] == "Confusion was noted most, on 2 days"
