@@ -199,3 +199,12 @@ async def test_last_given_dose_is_neither_refused_nor_deleted(owner, lasix):
     last_given_doses = (await owner.get_json("doses"))["lastGivenDoses"]
 
     assert last_given_doses[lasix["id"]]["observationId"] == given["id"]
+
+
+async def test_slot_window_starts_midway_from_the_previous_slot(owner, lasix):
+    slots = (await get_today(owner))["slots"]
+
+    assert [slot["windowStartsAt"] for slot in slots] == [
+        "2026-06-10T06:00:00Z",
+        "2026-06-10T18:00:00Z",
+    ]

@@ -33,6 +33,11 @@ class DoseSlot(ApiModel):
     medication_name: str
     medication_dose: str
     scheduled_at: datetime
+    window_starts_at: datetime = Field(
+        description="A dose without scheduledAt answers its medication's last slot "
+        "whose windowStartsAt is before its observedAt."
+    )
+    local_date: date
     local_time: LocalTime
     doses: list[RecordedDose] = Field(default=[], description="Newest first.")
 
