@@ -370,7 +370,7 @@ def upgrade() -> None:
         sa.Column("sensitive", sa.Boolean(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="SET NULL"
@@ -668,6 +668,7 @@ def upgrade() -> None:
         ["observation_ids"],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "notes",
@@ -727,7 +728,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notes_author_id"), table_name="notes")
     op.drop_table("notes")
     op.drop_index(
-        op.f("ix_concerns_observation_ids"), table_name="concerns", postgresql_using="gin"
+        op.f("ix_concerns_observation_ids"),
+        table_name="concerns",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(op.f("ix_concerns_observation_id"), table_name="concerns")
     op.drop_index(op.f("ix_concerns_circle_id_updated_at"), table_name="concerns")
