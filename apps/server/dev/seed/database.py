@@ -1,41 +1,50 @@
-from sqlalchemy import select
+import os
+from datetime import datetime, time, timedelta
+from zoneinfo import ZoneInfo
 
-from kithnote.auth.passwords import hash_password
-from kithnote.circles.models import Membership, Role
-from kithnote.circles.schemas import CircleCreate
-from kithnote.circles.service import create_circle
+import time_machine
+from sqlalchemy import delete, select
+
+from dev.seed.chat import write_chat
+from dev.seed.circle import create_sample_circle
+from dev.seed.logins import Login, create_users
+from dev.seed.record import write_record
+from dev.seed.routine import DAY_COUNT, MORNING_END_TIME
+from dev.seed.saves import Timeline
+from kithnote.dashboard.models import ActivityCursor
 from kithnote.database import SessionFactory
+from kithnote.mail.models import OutgoingMail
+from kithnote.notifications.models import Notification
 from kithnote.users.models import User
-
-PASSWORD = "kithnote-dev-password"
-DISPLAY_NAMES_BY_EMAIL = {
-    "owner@example.com": "Anna",
-    "contributor@example.com": "Maria",
-    "viewer@example.com": "Dr. Patel",
-    "new@example.com": "Sam",
-}
 
 
 async def seed_database(session_factory: SessionFactory) -> None:
     """Create the test logins and Ruth's circle, unless the database already has users."""
-    async with session_factory.begin() as session:
+    time_zone = os.environ.get("SEED_TIME_ZONE", "America/Chicago")
+    timeline = _build_timeline(ZoneInfo(time_zone))
+    async with session_factory() as session:
         if await session.scalar(select(User.id).limit(1)):
             return
-        password_hash = await hash_password(PASSWORD)
-        owner, contributor, viewer, _ = users = [
-            User(auth_subject=email, display_name=display_name, password_hash=password_hash)
-            for email, display_name in DISPLAY_NAMES_BY_EMAIL.items()
-        ]
-        session.add_all(users)
-        await session.flush()
-        circle = CircleCreate(
-            person_name="Ruth",
-            birth_year=1943,
-            time_zone="America/Chicago",
-            conditions=["heart_failure", "dementia"],
-        )
-        await create_circle(session, owner, circle)
+        with time_machine.travel(timeline.get_instant(DAY_COUNT - 1, time(7))):
+            accesses = await create_sample_circle(session, await create_users(session), time_zone)
+        await write_record(session, accesses, timeline)
         session.add_all(
-            Membership(circle_id=circle.id, user_id=user.id, role=role, sensitive_access=False)
-            for user, role in [(contributor, Role.CONTRIBUTOR), (viewer, Role.VIEWER)]
+            ActivityCursor(
+                circle_id=access.circle.id,
+                user_id=access.user.id,
+                seen_until=timeline.get_instant(1, time(19)),
+            )
+            for access in accesses.values()
         )
+        # Otherwise the worker would announce every past concern on its first run.
+        await session.execute(delete(Notification))
+        await session.execute(delete(OutgoingMail))
+        await write_chat(session, accesses[Login.ANNA], timeline)
+        await session.commit()
+
+
+def _build_timeline(time_zone: ZoneInfo) -> Timeline:
+    """End on the latest morning that has passed, so that the weight gain is never in the future."""
+    now = datetime.now(time_zone)
+    days_ago = 0 if now.time() > MORNING_END_TIME else 1
+    return Timeline(now.date() - timedelta(days=days_ago), time_zone)
