@@ -1,5 +1,7 @@
 import asyncio
+import os
 import socket
+import sys
 from contextlib import AsyncExitStack, asynccontextmanager
 from uuid import uuid4
 
@@ -86,7 +88,7 @@ async def serve_sockets(app):
     """Serve `app`, whose lifespan is running, on a free port and yield its `SocketFactory`."""
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        url = f"http://127.0.0.1:{server_socket.getsockname()[1]}"
+        url = get_server_url(server_socket)
         server_task = asyncio.create_task(server.serve([server_socket]))
         try:
             async with AsyncExitStack() as exit_stack:
@@ -94,3 +96,30 @@ async def serve_sockets(app):
         finally:
             server.should_exit = True
             await server_task
+
+
+@asynccontextmanager
+async def serve_sockets_in_subprocess(settings, session_factory):
+    """Run the production entry point in a process of its own and yield its `SocketFactory`."""
+    values = settings.model_dump(exclude_none=True)
+    values["secret_key"] = settings.secret_key.get_secret_value()
+    environment = os.environ | {name.upper(): str(value) for name, value in values.items()}
+    # The socket listens before the process starts, so a client waits instead of being refused.
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        descriptor = server_socket.fileno()
+        process = await asyncio.create_subprocess_exec(
+            *[sys.executable, "-m", "uvicorn", "kithnote.asgi:app", f"--fd={descriptor}"],
+            env=environment,
+            pass_fds=[descriptor],
+        )
+        url = get_server_url(server_socket)
+    try:
+        async with AsyncExitStack() as exit_stack:
+            yield SocketFactory(url, session_factory, exit_stack)
+    finally:
+        process.terminate()
+        await process.wait()
+
+
+def get_server_url(server_socket):
+    return f"http://127.0.0.1:{server_socket.getsockname()[1]}"

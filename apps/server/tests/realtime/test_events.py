@@ -1,8 +1,7 @@
 from kithnote.circles.models import Role
 from kithnote.events import EventName
-from kithnote.main import create_app
 from tests.factories.observations import save_observation
-from tests.factories.sockets import commit_event, serve_sockets
+from tests.factories.sockets import commit_event, serve_sockets_in_subprocess
 
 
 def build_saved_event(member, observation):
@@ -17,9 +16,8 @@ async def test_member_receives_the_ids_of_a_save(sockets, owner, viewer):
     assert await socket.drain_events() == [build_saved_event(owner, observation)]
 
 
-async def test_event_reaches_a_socket_on_another_server(settings, gateways, owner, viewer):
-    other_app = create_app(settings, gateways)
-    async with other_app.router.lifespan_context(other_app), serve_sockets(other_app) as sockets:
+async def test_event_reaches_a_socket_of_another_process(settings, session_factory, owner, viewer):
+    async with serve_sockets_in_subprocess(settings, session_factory) as sockets:
         socket = await sockets.connect_member(viewer)
 
         observation = await save_observation(owner, "heart_rate", 72)

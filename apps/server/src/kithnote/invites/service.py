@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess
@@ -13,6 +13,7 @@ from kithnote.errors import ConflictError, NotFoundError
 from kithnote.invites.codes import generate_code, normalize_code
 from kithnote.invites.models import INVITE_LIFETIME, Invite, InviteStatus
 from kithnote.invites.schemas import InviteCreate
+from kithnote.mail.models import OutgoingMail
 from kithnote.mail.service import queue_mail
 from kithnote.users.models import User
 
@@ -63,6 +64,11 @@ async def revoke_invite(session: AsyncSession, circle_id: UUID, invite_id: UUID)
     if invite.status == InviteStatus.ACCEPTED:
         raise ConflictError("invite_already_accepted", "The invite has already admitted a member.")
     await close_invites(session, InviteStatus.REVOKED, Invite.id == invite_id)
+    await session.execute(
+        delete(OutgoingMail).where(
+            OutgoingMail.circle_id == circle_id, OutgoingMail.body.contains(invite.link)
+        )
+    )
 
 
 async def close_invites(

@@ -1,18 +1,14 @@
 from collections.abc import Sequence
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.auth.models import VerificationCode
 from kithnote.auth.sessions import revoke_all_auth_sessions
 from kithnote.circles.models import Circle, Membership
 from kithnote.circles.service import count_members, delete_circle
-from kithnote.concerns.service import erase_resolution_notes
 from kithnote.errors import ConflictError, FieldError
-from kithnote.invites.models import Invite
-from kithnote.mail.models import OutgoingMail
 from kithnote.members.service import remove_member
-from kithnote.observations.models import Observation
+from kithnote.use_cases.delete_account.erasure import erase_personal_data
 from kithnote.users.models import User
 
 
@@ -28,14 +24,7 @@ async def delete_account(session: AsyncSession, user: User) -> None:
         else:
             await remove_member(session, circle.id, user.id)
 
-    # A source text quotes a message, so it is deleted with the messages.
-    await session.execute(
-        update(Observation)
-        .where(Observation.author_id == user.id, Observation.source_text.is_not(None))
-        .values(source_text=None)
-    )
-    await erase_resolution_notes(session, user.id)
-    await _delete_email_references(session, user.email)
+    await erase_personal_data(session, user)
     await revoke_all_auth_sessions(session, user.id)
     await session.execute(delete(User).where(User.id == user.id))
 
@@ -68,14 +57,3 @@ async def _require_no_other_members(session: AsyncSession, circles: Sequence[Cir
             "The user owns circles that have other members; see errors.",
             circle_errors,
         )
-
-
-async def _delete_email_references(session: AsyncSession, email: str) -> None:
-    """Delete `email` from the rows that hold it without a foreign key to the user."""
-    await session.execute(delete(VerificationCode).where(VerificationCode.email == email))
-    await session.execute(update(Invite).where(Invite.email == email).values(email=None))
-    # Invite and support mails identify their sender in the body.
-    is_from_user = OutgoingMail.body.contains(f"<{email}>", autoescape=True)
-    await session.execute(
-        delete(OutgoingMail).where((OutgoingMail.recipient == email) | is_from_user)
-    )

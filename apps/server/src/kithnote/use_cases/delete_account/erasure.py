@@ -1,0 +1,58 @@
+"""Erasure of a user's words, name and address from the rows that no foreign key deletes."""
+
+from uuid import UUID
+
+from sqlalchemy import any_, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kithnote.auth.models import VerificationCode
+from kithnote.concerns.service import erase_resolution_notes
+from kithnote.invites.models import Invite
+from kithnote.mail.models import OutgoingMail
+from kithnote.messages.models import ChatMessage
+from kithnote.observations.models import Observation
+from kithnote.users.models import User
+
+ERASED_ANSWER_TEXT = (
+    "This answer was removed when a member deleted their account. Please ask again."
+)
+
+
+async def erase_personal_data(session: AsyncSession, user: User) -> None:
+    await _erase_message_quotes(session, user.id)
+    await _erase_answers_naming_user(session, user.id)
+    await erase_resolution_notes(session, user.id)
+    await _erase_email(session, user.email)
+
+
+async def _erase_message_quotes(session: AsyncSession, user_id: UUID) -> None:
+    await session.execute(
+        update(Observation)
+        .where(Observation.author_id == user_id, Observation.source_text.is_not(None))
+        .values(source_text=None)
+    )
+
+
+async def _erase_answers_naming_user(session: AsyncSession, user_id: UUID) -> None:
+    """An answer with links names the authors of its entries, under the names that they had then."""
+    circle_ids = select(Observation.circle_id).where(Observation.author_id == user_id)
+    await session.execute(
+        update(ChatMessage)
+        .where(
+            ChatMessage.circle_id.in_(circle_ids.correlate(None)),
+            ChatMessage.links != [],
+            Observation.id == any_(ChatMessage.cited_observation_ids),
+            Observation.author_id == user_id,
+        )
+        .values(text=ERASED_ANSWER_TEXT)
+    )
+
+
+async def _erase_email(session: AsyncSession, email: str) -> None:
+    await session.execute(delete(VerificationCode).where(VerificationCode.email == email))
+    await session.execute(update(Invite).where(Invite.email == email).values(email=None))
+    # Invite and support mails identify their sender in the body.
+    is_from_user = OutgoingMail.body.contains(f"<{email}>", autoescape=True)
+    await session.execute(
+        delete(OutgoingMail).where((OutgoingMail.recipient == email) | is_from_user)
+    )

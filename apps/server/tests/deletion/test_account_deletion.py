@@ -1,0 +1,91 @@
+import pytest
+
+from tests.factories.observations import save_observation
+
+
+@pytest.mark.usefixtures("used_circle")
+async def test_used_circle_repeats_a_name_in_replies_and_mails(find_tables):
+    assert await find_tables("Maria") == {"users", "chat_messages", "outgoing_mails"}
+
+
+@pytest.mark.usefixtures("used_circle")
+async def test_no_table_mentions_a_deleted_contributor(contributor, find_tables):
+    await contributor.delete("/me")
+
+    assert await find_tables(contributor.user_id, contributor.email, "Maria", "veranda") == set()
+
+
+@pytest.mark.usefixtures("used_circle")
+async def test_no_table_mentions_a_user_who_left_before_deletion(contributor, find_tables):
+    await contributor.delete("membership")
+
+    await contributor.delete("/me")
+
+    assert await find_tables(contributor.user_id, contributor.email, "Maria", "veranda") == set()
+
+
+@pytest.mark.usefixtures("used_circle")
+async def test_no_table_mentions_a_deleted_former_owner(owner, contributor, find_tables):
+    await owner.put("owner", json={"userId": str(contributor.user_id)})
+
+    await owner.delete("/me")
+
+    assert await find_tables(owner.user_id, owner.email, "Anna", "conservatory") == set()
+
+
+@pytest.mark.usefixtures("used_circle")
+async def test_no_table_keeps_an_earlier_name(contributor, find_tables):
+    await contributor.patch("/me", json={"displayName": "M. Lopez"})
+
+    await contributor.delete("/me")
+
+    assert await find_tables("Maria") == set()
+
+
+async def test_observations_stay_under_former_member(owner, contributor):
+    await save_observation(contributor, "heart_rate", 72)
+
+    await contributor.delete("/me")
+
+    [observation] = await owner.list_items("observations")
+    assert (observation["valueNumber"], observation["authorName"]) == (72, "Former member")
+
+
+async def test_concerns_stay_open(owner, contributor):
+    await save_observation(contributor, "heart_rate", 150)
+
+    await contributor.delete("/me")
+
+    assert [concern["status"] for concern in await owner.list_items("concerns")] == ["open"]
+
+
+async def test_sensitive_observations_stay_hidden(viewer, contributor):
+    await save_observation(contributor, "heart_rate", 72, sensitive=True)
+
+    await contributor.delete("/me")
+
+    assert await viewer.list_items("observations") == []
+
+
+async def test_circle_owned_alone_is_deleted(owner, find_tables):
+    await save_observation(owner, "heart_rate", 150)
+
+    await owner.delete("/me")
+
+    assert await find_tables("") == set()
+
+
+@pytest.mark.usefixtures("viewer")
+async def test_owner_of_a_shared_circle_is_told_which_to_transfer(owner):
+    problem = (await owner.delete("/me")).json()
+
+    assert problem["code"] == "ownership_transfer_required"
+    assert [error["field"] for error in problem["errors"]] == [str(owner.circle_id)]
+
+
+async def test_deleted_user_cannot_refresh_their_session(client, viewer):
+    await viewer.delete("/me")
+
+    response = await client.post("/auth/refresh", json={"refreshToken": viewer.refresh_token})
+
+    assert response.status_code == 401
