@@ -7,7 +7,7 @@ from io import StringIO
 
 from kithnote.catalog.units import convert_from_canonical, get_preferred_unit
 from kithnote.circles.access import CircleAccess
-from kithnote.exports.record import SENSITIVE_NOTICE, CareRecord, Entry
+from kithnote.exports.record import CareRecord, Entry
 
 _HEADERS = [
     "Date",
@@ -37,9 +37,8 @@ def render_csv(record: CareRecord) -> bytes:
     output = StringIO()
     writer = csv.writer(output)
     # In a header cell, the notice survives sorting and filtering and adds no row to the table.
-    notice = f" ({SENSITIVE_NOTICE})" if record.needs_sensitive_notice else ""
-    writer.writerow([*_HEADERS, f"Sensitive{notice}"])
-    writer.writerows(_build_row(entry, record.access) for entry in record.entries)
+    writer.writerow([*_HEADERS, f"Sensitive ({record.scope.sensitive_notice})"])
+    writer.writerows(_build_row(entry, record.scope.access) for entry in record.entries)
     # Excel reads a file without a byte order mark in the system's legacy encoding.
     return output.getvalue().encode("utf-8-sig")
 

@@ -12,13 +12,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kithnote.catalog.enums import AdlLevel, Category, ItemKind, Severity
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.service import ITEMS_BY_CODE
-from kithnote.circles.access import CircleAccess
+from kithnote.circles.access import CircleAccess, ProtectedRecord
+from kithnote.local_time import DateRange
 from kithnote.medications.models import Allergy, Medication
 from kithnote.medications.service import list_allergies, list_medications
 from kithnote.observations.models import Observation
-from kithnote.observations.queries import select_record
-
-SENSITIVE_NOTICE = "Sensitive entries, if any, are not included."
+from kithnote.observations.queries import is_observed_within, select_record
 
 # Other requests get the event loop between batches of a record that spans years.
 _BATCH_SIZE = 2000
@@ -57,38 +56,48 @@ class Entry(NamedTuple):
 
 
 @dataclass(frozen=True)
-class CareRecord:
+class ExportScope:
     access: CircleAccess
-    includes_sensitive: bool
+    is_sensitive_requested: bool
+
+    @property
+    def includes_sensitive(self) -> bool:
+        return self.is_sensitive_requested and self.access.membership.sensitive_access
+
+    @property
+    def sensitive_notice(self) -> str:
+        """Independent of whether sensitive entries exist, which the notice must not reveal."""
+        verb = "are included" if self.includes_sensitive else "are not included"
+        return f"Sensitive entries, if any, {verb}."
+
+    def is_included(self, model: type[ProtectedRecord]) -> ColumnElement[bool]:
+        """Narrow a query that already applies the member's visibility."""
+        return true() if self.includes_sensitive else not_(model.sensitive)
+
+
+@dataclass(frozen=True)
+class CareRecord:
+    scope: ExportScope
     entries: list[Entry]
     """Oldest first."""
     medications: list[Medication]
     allergies: list[Allergy]
 
-    @property
-    def needs_sensitive_notice(self) -> bool:
-        """Independent of whether sensitive entries exist, which the notice must not reveal."""
-        return not (self.includes_sensitive and self.access.membership.sensitive_access)
-
-
-def is_included(include_sensitive: bool) -> ColumnElement[bool]:
-    return true() if include_sensitive else not_(Observation.sensitive)
-
 
 async def load_care_record(
-    session: AsyncSession,
-    access: CircleAccess,
-    include_sensitive: bool,
-    *filters: ColumnElement[bool],
+    session: AsyncSession, scope: ExportScope, date_range: DateRange | None
 ) -> CareRecord:
-    columns = select_record(access).where(is_included(include_sensitive), *filters).subquery().c
-    result = await session.stream(
-        select(*columns[Entry._fields]).order_by(columns.observed_at, columns.item_code.desc())
-    )
+    """Load the entries within `date_range`, or all entries if it is None."""
+    statement = select_record(scope.access).where(scope.is_included(Observation))
+    if date_range:
+        statement = statement.where(is_observed_within(date_range))
+    columns = statement.subquery().c
+    # Descending item codes put systolic before diastolic.
+    order = (columns.observed_at, columns.item_code.desc(), columns.id)
+    result = await session.stream(select(*columns[Entry._fields]).order_by(*order))
     return CareRecord(
-        access,
-        include_sensitive,
+        scope,
         entries=[Entry(*row) async for batch in result.partitions(_BATCH_SIZE) for row in batch],
-        medications=await list_medications(session, access.circle),
-        allergies=await list_allergies(session, access.circle),
+        medications=await list_medications(session, scope.access.circle),
+        allergies=await list_allergies(session, scope.access.circle),
     )

@@ -16,7 +16,7 @@ class ExportFormat(StrEnum):
 
 
 IncludeSensitive = Annotated[
-    bool, Field(description="Include those sensitive entries that the member may see.")
+    bool, Field(description="Has no effect for a member without sensitive access.")
 ]
 
 

@@ -1,4 +1,3 @@
-from collections.abc import Collection
 from datetime import date, time
 
 from kithnote.medications.models import Medication
@@ -15,8 +14,8 @@ def format_full_date(day: date) -> str:
     return f"{format_short_date(day)}, {day.year}"
 
 
-def format_date_span(dates: Collection[date]) -> str:
-    return " – ".join(format_short_date(day) for day in sorted({min(dates), max(dates)}))
+def format_count(count: int, singular: str, plural: str) -> str:
+    return f"{count:,} {singular if count == 1 else plural}"
 
 
 def _format_time(value: time) -> str:

@@ -14,7 +14,7 @@ from kithnote.exports.fhir.elements import (
     omit_empty,
 )
 from kithnote.exports.fhir.observations import build_observations
-from kithnote.exports.record import SENSITIVE_NOTICE, CareRecord
+from kithnote.exports.record import CareRecord, ExportScope
 from kithnote.exports.wording import describe_dosage
 from kithnote.local_time import get_today
 from kithnote.medications.models import Allergy, Medication
@@ -28,11 +28,11 @@ _STATEMENT_STATUSES = {
 
 
 def render_bundle(record: CareRecord) -> bytes:
-    circle = record.access.circle
+    circle = record.scope.access.circle
     today = get_today(circle.zone_info)
     resources = [
         _build_patient(circle),
-        *([_build_sensitive_notice(circle.id)] if record.needs_sensitive_notice else []),
+        _build_sensitive_notice(record.scope),
         *[_build_condition(condition, circle.id) for condition in circle.conditions],
         *[_build_allergy(allergy) for allergy in record.allergies],
         *[_build_medication_statement(medication, today) for medication in record.medications],
@@ -62,11 +62,15 @@ def _build_patient(circle: Circle) -> Element:
     )
 
 
-def _build_sensitive_notice(patient_id: UUID) -> Element:
-    issue = {"severity": "information", "code": "suppressed", "details": {"text": SENSITIVE_NOTICE}}
+def _build_sensitive_notice(scope: ExportScope) -> Element:
+    issue = {
+        "severity": "information",
+        "code": "informational" if scope.includes_sensitive else "suppressed",
+        "details": {"text": scope.sensitive_notice},
+    }
     return {
         "resourceType": "OperationOutcome",
-        "id": str(uuid5(patient_id, "OperationOutcome")),
+        "id": str(uuid5(scope.access.circle.id, "OperationOutcome")),
         "issue": [issue],
     }
 

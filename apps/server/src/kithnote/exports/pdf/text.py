@@ -48,19 +48,28 @@ FOOTNOTE = ParagraphStyle("footnote", CAPTION, spaceBefore=3)
 LEAD = ParagraphStyle("lead", BODY, fontSize=10.5, leading=15)
 TITLE = ParagraphStyle("title", STRONG, fontSize=20, leading=25)
 HEADING = ParagraphStyle(
-    "heading", STRONG, fontSize=11, leading=14, textColor=PRIMARY_COLOR, spaceBefore=14, spaceAfter=3
+    "heading",
+    STRONG,
+    fontSize=11,
+    leading=14,
+    textColor=PRIMARY_COLOR,
+    spaceBefore=14,
+    spaceAfter=3,
 )
 
 
-def build_paragraph(text: str, style: ParagraphStyle = BODY, max_length: int = 300) -> Paragraph:
-    """Return `text` as literal text on one logical line, cut to `max_length` characters."""
+def shorten_text(text: str, max_length: int) -> str:
+    # textwrap.shorten drops all of a text without spaces, as Chinese is.
+    return text if len(text) <= max_length else f"{text[: max_length - 1].rstrip()}…"
+
+
+def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
+    """Return `text` as literal text on one logical line."""
     visible_text = "".join(
         character
         for character in " ".join(unicodedata.normalize("NFC", text).split())
         if character.isprintable() and not _get_name(character).startswith("VARIATION SELECTOR")
     )
-    if len(visible_text) > max_length:
-        visible_text = f"{visible_text[: max_length - 1].rstrip()}…"
     runs = groupby(visible_text, _find_font)
     return Paragraph("".join(_format_run("".join(run), font) for font, run in runs), style)
 

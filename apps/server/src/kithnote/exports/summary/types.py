@@ -12,7 +12,17 @@ from kithnote.trends.series import ChartData
 class Period:
     date_range: DateRange
     entries: list[Entry]
-    charts: list[ChartData]
+    """Oldest first."""
+    measurements: list[ChartData]
+    """Vitals, fluids and meals."""
+
+    @property
+    def day_count(self) -> int:
+        return (self.date_range.last_date - self.date_range.first_date).days + 1
+
+    @property
+    def logged_day_count(self) -> int:
+        return count_days(self.entries)
 
     def group_entries(self, kind: ItemKind) -> dict[str, list[Entry]]:
         """Return entries by item label, oldest first, without symptoms that were not present."""
@@ -22,6 +32,10 @@ class Period:
             if entry.item.kind == kind and not is_absent:
                 entries_by_label[entry.item.label].append(entry)
         return dict(entries_by_label)
+
+
+def count_days(entries: list[Entry]) -> int:
+    return len({entry.local_date for entry in entries})
 
 
 @dataclass(frozen=True)
@@ -36,7 +50,7 @@ class TableSection:
     title: str
     headers: list[str]
     rows: list[TableRow]
-    """Most important first, because the layout drops the last rows if they do not fit."""
+    """Severe rows, then by importance, because the layout drops the last rows that do not fit."""
     empty_text: str = ""
     """Shown if there are no rows. Without it, the section is left out."""
 
@@ -44,6 +58,7 @@ class TableSection:
 @dataclass(frozen=True)
 class CaptionedChart:
     trend: Trend
+    headline: str
     captions: list[str]
 
 
@@ -51,6 +66,7 @@ class CaptionedChart:
 class VisitSummary:
     person_name: str
     profile: str
+    allergies: str
     coverage: str
     questions: list[str]
     changes: TableSection
@@ -59,6 +75,5 @@ class VisitSummary:
     symptoms: TableSection
     adl_levels: TableSection
     medications: TableSection
-    allergies: str
     baseline_notes: str
     disclaimer: str
