@@ -34,22 +34,15 @@ async def evaluate_write(
     write = Write(before, take_snapshots(after, circle))
     plan = CarePlan(circle.conditions, get_normal_ranges(circle))
     neighbors = await load_neighbors(session, circle, plan, write)
-    concerns = await _load_concerns(session, [row.id for row in [*before, *neighbors]])
+    affected_neighbors = list(filter(write.affects_trigger, neighbors))
+    findings = collect_findings(
+        triggers=[*write.after, *affected_neighbors], history=[*write.after, *neighbors], plan=plan
+    )
+
+    concerns = await _load_concerns(session, [row.id for row in [*before, *affected_neighbors]])
     previous_audiences = {concern: concern.audience for concern in concerns}
-
-    opened = []
-    unmatched = list(concerns)
-    for finding in collect_findings([*write.after, *neighbors], plan):
-        if not write.affects_rule(finding.rule, finding.trigger, finding.audience):
-            continue
-        if concern := _find_concern(finding, unmatched, write):
-            unmatched.remove(concern)
-            if update_concern(concern, finding):
-                opened.append(concern)
-        else:
-            opened.append(build_concern(finding, circle.id))
-    _withdraw_affected(unmatched, neighbors, write)
-
+    opened, unmatched = _apply_findings(findings, concerns, write, circle.id)
+    _withdraw_affected(unmatched, affected_neighbors, write)
     await _store_changes(session, access, opened, previous_audiences)
     return opened
 
@@ -59,6 +52,24 @@ async def _load_concerns(session: AsyncSession, observation_ids: list[UUID]) -> 
         return []
     statement = select(Concern).where(Concern.observation_ids.overlap(observation_ids))
     return list(await session.scalars(statement.order_by(Concern.created_at.desc())))
+
+
+def _apply_findings(
+    findings: Sequence[Finding], concerns: Sequence[Concern], write: Write, circle_id: UUID
+) -> tuple[list[Concern], list[Concern]]:
+    """Return the concerns that `findings` open or reopen, and those that none of them continues."""
+    opened = []
+    unmatched = list(concerns)
+    for finding in findings:
+        if not write.affects_rule(finding.rule, finding.trigger, finding.audience):
+            continue
+        if concern := _find_concern(finding, unmatched, write):
+            unmatched.remove(concern)
+            if update_concern(concern, finding):
+                opened.append(concern)
+        else:
+            opened.append(build_concern(finding, circle_id))
+    return opened, unmatched
 
 
 def _find_concern(finding: Finding, concerns: Sequence[Concern], write: Write) -> Concern | None:

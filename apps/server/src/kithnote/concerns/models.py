@@ -18,7 +18,10 @@ class Concern(Base):
         Index(None, "circle_id", "observed_at", "id"),
         Index(None, "circle_id", "updated_at"),
         Index(None, "circle_id", "status"),
-        Index(None, "observation_ids", postgresql_using="gin"),
+        # With fastupdate, every lookup also scans a list of recent inserts.
+        Index(
+            None, "observation_ids", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

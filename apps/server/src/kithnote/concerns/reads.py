@@ -1,7 +1,8 @@
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, select
+from sqlalchemy import RowMapping, Select, and_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.enums import Severity
@@ -18,13 +19,16 @@ from kithnote.local_time import get_local_date
 from kithnote.pagination import Page, build_page, paginate_statement
 from kithnote.users.service import select_display_name
 
-ConcernSelect = Select[Concern, str | None, str | None]
+ConcernSelect = Select[*tuple[Any, ...]]
 
+_IS_ACKNOWLEDGED = Concern.acknowledged_at.is_not(None)
 _IS_RESOLVED_BY_MEMBER = and_(Concern.resolved_at.is_not(None), Concern.resolution_reason.is_(None))
+_ACKNOWLEDGED_BY_NAME = case((_IS_ACKNOWLEDGED, select_display_name(Concern.acknowledged_by_id)))
+_RESOLVED_BY_NAME = case((_IS_RESOLVED_BY_MEMBER, select_display_name(Concern.resolved_by_id)))
 _CONCERNS_WITH_NAMES: ConcernSelect = select(
-    Concern,
-    case((Concern.acknowledged_at.is_not(None), select_display_name(Concern.acknowledged_by_id))),
-    case((_IS_RESOLVED_BY_MEMBER, select_display_name(Concern.resolved_by_id))),
+    *Concern.__table__.columns,
+    _ACKNOWLEDGED_BY_NAME.label("acknowledged_by_name"),
+    _RESOLVED_BY_NAME.label("resolved_by_name"),
 )
 _SEVERITY_RANK = case(*[(Concern.severity == severity, severity.rank) for severity in Severity])
 
@@ -37,7 +41,8 @@ def select_concerns(access: CircleAccess) -> ConcernSelect:
 async def fetch_concerns(
     session: AsyncSession, access: CircleAccess, statement: ConcernSelect
 ) -> list[ConcernResponse]:
-    return [_build_response(access, *row) for row in await session.execute(statement)]
+    result = await session.execute(statement)
+    return [_build_response(access, row) for row in result.mappings()]
 
 
 async def list_unresolved_concerns(
@@ -91,24 +96,17 @@ async def get_concern(
     return response
 
 
-def _build_response(
-    access: CircleAccess,
-    concern: Concern,
-    acknowledged_by_name: str | None,
-    resolved_by_name: str | None,
-) -> ConcernResponse:
-    evidence = Evidence.model_validate(concern.evidence)
-    item = ITEMS_BY_CODE[concern.item_code]
-    description = describe_concern(concern.rule, item, evidence, access.user.unit_preferences)
-    next_step = get_next_step_template(concern.rule, item.code, concern.severity, evidence)
+def _build_response(access: CircleAccess, row: RowMapping) -> ConcernResponse:
+    evidence = Evidence.model_validate(row["evidence"])
+    item = ITEMS_BY_CODE[row["item_code"]]
+    description = describe_concern(row["rule"], item, evidence, access.user.unit_preferences)
+    next_step = get_next_step_template(row["rule"], item.code, row["severity"], evidence)
     return ConcernResponse.model_validate(
         {
-            **vars(concern),
+            **row,
             "title": description.title,
             "facts": description.facts,
             "next_step": next_step.format(name=access.circle.person_name),
-            "local_date": get_local_date(concern.observed_at, access.circle.zone_info),
-            "acknowledged_by_name": acknowledged_by_name,
-            "resolved_by_name": resolved_by_name,
+            "local_date": get_local_date(row["observed_at"], access.circle.zone_info),
         }
     )

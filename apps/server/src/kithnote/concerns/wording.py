@@ -1,7 +1,6 @@
 """The title and facts of a concern, in the reader's units."""
 
 from dataclasses import dataclass
-from textwrap import shorten
 
 from kithnote.catalog.enums import AdlLevel, Severity
 from kithnote.catalog.schemas import CatalogItem, Unit
@@ -16,14 +15,6 @@ from kithnote.concerns.enums import ConcernRule
 from kithnote.concerns.evidence import Evidence
 
 MAX_QUOTE_LENGTH = 140
-
-_ADL_LEVEL_PHRASES = {
-    AdlLevel.INDEPENDENT: "no help",
-    AdlLevel.SUPERVISION: "supervision",
-    AdlLevel.LIMITED: "a little help",
-    AdlLevel.EXTENSIVE: "a lot of help",
-    AdlLevel.TOTAL: "full help",
-}
 
 
 @dataclass(frozen=True)
@@ -43,8 +34,7 @@ def describe_concern(
         case ConcernRule.ADL_DECLINE:
             return _describe_adl_decline(item, evidence)
         case ConcernRule.REPEATED_FALLS:
-            period = _format_period(evidence.day_count)
-            return Description("Repeated falls", f"{evidence.deviation} falls {period}")
+            return _describe_repeated_falls(evidence)
         case ConcernRule.INCIDENT:
             return _describe_incident(item, evidence)
         case _:
@@ -61,8 +51,8 @@ def _describe_vital(item: CatalogItem, evidence: Evidence, unit: Unit) -> Descri
     if len(values) == 2:
         return Description(f"{direction} blood pressure", f"{values[0]}/{values[1]} {unit.symbol}")
     facts = format_quantity(values[0], unit)
-    if evidence.limit is not None:
-        limit = convert_from_canonical(evidence.limit, unit)
+    # Rounding can make a limit equal to the reading that crossed it.
+    if evidence.limit and (limit := convert_from_canonical(evidence.limit, unit)) != values[0]:
         facts += f" ({'lower' if is_low else 'upper'} limit {limit})"
     return Description(title, facts)
 
@@ -76,8 +66,15 @@ def _describe_weight_gain(evidence: Evidence, unit: Unit) -> Description:
 
 
 def _describe_adl_decline(item: CatalogItem, evidence: Evidence) -> Description:
-    usual, current = (_ADL_LEVEL_PHRASES[list(AdlLevel)[int(score)]] for score in evidence.values)
-    return Description(f"More help with {item.label.lower()}", f"Needed {current}, usually {usual}")
+    usual, current = (list(AdlLevel)[int(score)].label for score in evidence.values)
+    return Description(
+        f"More help with {item.label.lower()}", f"{current}, usually {usual.lower()}"
+    )
+
+
+def _describe_repeated_falls(evidence: Evidence) -> Description:
+    period = "within a week" if evidence.day_count else "on the same day"
+    return Description("Repeated falls", f"{evidence.deviation} falls {period}")
 
 
 def _describe_incident(item: CatalogItem, evidence: Evidence) -> Description:
@@ -98,7 +95,8 @@ def _describe_symptom(item: CatalogItem, evidence: Evidence) -> Description:
 
 
 def _format_quote(evidence: Evidence) -> str:
-    return shorten(evidence.value_text or "", MAX_QUOTE_LENGTH, placeholder="…")
+    quote = " ".join((evidence.value_text or "").split())
+    return quote if len(quote) <= MAX_QUOTE_LENGTH else f"{quote[:MAX_QUOTE_LENGTH].rstrip()}…"
 
 
 def _format_period(day_count: int) -> str:

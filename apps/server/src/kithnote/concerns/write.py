@@ -7,7 +7,7 @@ from uuid import UUID
 
 from kithnote.concerns.enums import ConcernRule
 from kithnote.concerns.rules.types import Audience, ObservationSnapshot
-from kithnote.concerns.rules.windows import WINDOW_DAYS, WINDOW_RULES, count_days
+from kithnote.concerns.rules.windows import WINDOW_RULES, is_in_window
 
 
 @dataclass(frozen=True)
@@ -34,23 +34,23 @@ class Write:
     def includes_any(self, observation_ids: Collection[UUID]) -> bool:
         return any(snapshot.id in observation_ids for snapshot in self.snapshots)
 
+    def affects_trigger(self, trigger: ObservationSnapshot) -> bool:
+        """Return whether the input of any rule at `trigger` changed."""
+        return any(
+            is_in_window(snapshot, trigger) or _is_in_reading(snapshot, trigger)
+            for snapshot in self.snapshots
+        )
+
     def affects_rule(
         self, rule: ConcernRule, trigger: ObservationSnapshot, audience: Audience
     ) -> bool:
         """Return whether the input of `rule` at `trigger` changed, as `audience` sees it."""
+        is_input = is_in_window if rule in WINDOW_RULES else _is_in_reading
         return any(
-            audience.can_see(snapshot) and _is_input(snapshot, rule, trigger)
+            audience.can_see(snapshot) and is_input(snapshot, trigger)
             for snapshot in self.snapshots
         )
 
 
-def _is_input(
-    snapshot: ObservationSnapshot, rule: ConcernRule, trigger: ObservationSnapshot
-) -> bool:
-    if rule in WINDOW_RULES:
-        return (
-            snapshot.item_code == trigger.item_code
-            and snapshot.observed_at <= trigger.observed_at
-            and count_days(snapshot, trigger) <= WINDOW_DAYS
-        )
-    return snapshot.reading_key == trigger.reading_key
+def _is_in_reading(observation: ObservationSnapshot, trigger: ObservationSnapshot) -> bool:
+    return observation.reading_key == trigger.reading_key

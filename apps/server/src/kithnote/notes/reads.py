@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, select
+from sqlalchemy import Select, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess, is_visible_to
@@ -22,7 +22,9 @@ async def list_notes(
     subject = await get_subject(session, access, query.observation_id, query.concern_id)
     statement = _select_notes(access).where(Note.observation_id == subject.observation.id)
     if query.concern_id:
-        statement = statement.where(Note.concern_id == query.concern_id)
+        statement = statement.where(
+            or_(Note.concern_id == query.concern_id, Note.concern_id.is_(None))
+        )
     rows = await session.execute(paginate_statement(statement, Note.created_at, Note.id, query))
     responses = [NoteResponse.model_validate(row) for row in rows]
     return build_page(responses, query, lambda response: (response.created_at, response.id))

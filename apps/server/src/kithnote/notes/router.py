@@ -18,7 +18,7 @@ router = APIRouter(prefix="/circles/{circle_id}/notes", tags=["notes"])
 async def list_notes(
     query: Annotated[NoteQuery, Query()], access: MemberAccess, session: DatabaseSession
 ) -> Page[NoteResponse]:
-    """List, newest first, the notes on a concern, or on an observation and its concerns."""
+    """List the notes on a concern and its observation, or on an observation and its concerns."""
     return await reads.list_notes(session, access, query)
 
 

@@ -20,7 +20,7 @@ class PushGateway(Protocol):
     async def send(
         self, session: AsyncSession, user_ids: Sequence[UUID], title: str, body: str
     ) -> None:
-        """Attempt one delivery. Only a phone's acknowledgement proves that it arrived."""
+        """Attempt one delivery. Any exception makes the worker retry it."""
 
 
 class SocketPushGateway:

@@ -45,7 +45,8 @@ class Notification(Base):
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     """With `sensitive`, the topic's visibility: a concern can be sensitive on its own."""
     attempt_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+    next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_current_time, index=True)
+    """NULL once the gateway has accepted it. An offline phone fetches it when it connects."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
 
 

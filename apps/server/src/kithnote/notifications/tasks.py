@@ -2,12 +2,13 @@ from collections.abc import Collection
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.database import SessionFactory, get_current_time
 from kithnote.notifications.gateway import PushGateway
 from kithnote.notifications.models import NOTIFICATION_LIFETIME, Notification
+from kithnote.notifications.schemas import NotificationResponse
 from kithnote.notifications.service import fetch_notifications, select_deliverable_notifications
 from kithnote.retries import get_next_attempt_time
 
@@ -34,7 +35,7 @@ async def deliver_due_notifications(session_factory: SessionFactory, gateway: Pu
 async def deliver_notifications(
     session_factory: SessionFactory, gateway: PushGateway, notification_ids: Collection[UUID]
 ) -> None:
-    """Attempt each once. Every attempt schedules another, until a phone acknowledges it."""
+    """Attempt each once. Its retry is scheduled first, so a crash during a send loses nothing."""
     async with session_factory.begin() as session:
         claimed_ids = await _claim_attempts(session, notification_ids)
         notifications = await fetch_notifications(
@@ -42,10 +43,7 @@ async def deliver_notifications(
         )
     for notification in notifications:
         try:
-            async with session_factory.begin() as session:
-                await gateway.send(
-                    session, [notification.user_id], notification.title, notification.body
-                )
+            await _send_notification(session_factory, gateway, notification)
         # No failure of one send may keep the remaining members from being notified.
         except Exception as error:
             logger.warning(
@@ -53,6 +51,18 @@ async def deliver_notifications(
                 notification_id=str(notification.id),
                 reason=type(error).__name__,
             )
+
+
+async def _send_notification(
+    session_factory: SessionFactory, gateway: PushGateway, notification: NotificationResponse
+) -> None:
+    async with session_factory.begin() as session:
+        await gateway.send(session, [notification.user_id], notification.title, notification.body)
+        await session.execute(
+            update(Notification)
+            .where(Notification.id == notification.id)
+            .values(next_attempt_at=None)
+        )
 
 
 async def _claim_attempts(session: AsyncSession, notification_ids: Collection[UUID]) -> list[UUID]:

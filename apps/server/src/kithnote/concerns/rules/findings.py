@@ -15,7 +15,7 @@ from kithnote.concerns.rules.types import (
     ObservationSnapshot,
     Reading,
 )
-from kithnote.concerns.rules.windows import WINDOW_DAYS, count_days, find_window_check
+from kithnote.concerns.rules.windows import find_window_check, is_in_window
 
 # Most specific first: a reading opens one concern, under the first rule that it satisfies.
 _READING_CHECKS = (
@@ -30,10 +30,13 @@ _READING_CHECKS = (
 )
 
 
-def collect_findings(observations: Iterable[ObservationSnapshot], plan: CarePlan) -> list[Finding]:
-    history = sorted(observations, key=lambda row: (row.observed_at, row.created_at, row.id))
-    findings = [_check_reading(reading, plan) for reading in _group_readings(history)]
-    findings += [_check_window(row, history[:index], plan) for index, row in enumerate(history)]
+def collect_findings(
+    triggers: Sequence[ObservationSnapshot], history: Iterable[ObservationSnapshot], plan: CarePlan
+) -> list[Finding]:
+    """Apply every rule at each of `triggers`. `history` holds them and their windows."""
+    newest_first = sorted(history, key=lambda row: row.sort_key, reverse=True)
+    findings = [_check_reading(reading, plan) for reading in _group_readings(triggers)]
+    findings += [_check_window(trigger, newest_first, plan) for trigger in triggers]
     return [finding for finding in findings if finding]
 
 
@@ -56,15 +59,15 @@ def _check_reading(reading: Reading, plan: CarePlan) -> Finding | None:
 
 
 def _check_window(
-    trigger: ObservationSnapshot, preceding: Sequence[ObservationSnapshot], plan: CarePlan
+    trigger: ObservationSnapshot, history: Sequence[ObservationSnapshot], plan: CarePlan
 ) -> Finding | None:
     check = find_window_check(trigger.item_code, plan)
     if check is None:
         return None
     window = [
         earlier
-        for earlier in reversed(preceding)
-        if earlier.item_code == trigger.item_code and count_days(earlier, trigger) <= WINDOW_DAYS
+        for earlier in history
+        if is_in_window(earlier, trigger) and earlier.sort_key < trigger.sort_key
     ]
     for audience in _list_audiences(trigger):
         visible_window = list(filter(audience.can_see, window))

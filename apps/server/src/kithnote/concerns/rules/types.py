@@ -29,6 +29,11 @@ class ObservationSnapshot:
     created_at: datetime
 
     @property
+    def sort_key(self) -> tuple[datetime, datetime, UUID]:
+        """A total order, so that one of two simultaneous falls is the second."""
+        return (self.observed_at, self.created_at, self.id)
+
+    @property
     def reading_key(self) -> Hashable:
         """Equal for the halves of a blood-pressure pair, and otherwise unique."""
         if self.item_code in BLOOD_PRESSURE_CODES:

@@ -50,7 +50,7 @@ def check_repeated_falls(trigger: ObservationSnapshot, window: Window) -> Findin
     if not window:
         return None
     falls = [trigger, *window]
-    evidence = Evidence(deviation=Decimal(len(falls)), day_count=count_days(window[-1], trigger))
+    evidence = Evidence(deviation=Decimal(len(falls)), day_count=_count_days(window[-1], trigger))
     return Finding(ConcernRule.REPEATED_FALLS, Severity.SEVERE, falls, evidence)
 
 
@@ -62,7 +62,15 @@ def find_window_check(item_code: str, plan: CarePlan) -> WindowCheck | None:
     return check_adl_decline if ITEMS_BY_CODE[item_code].kind == ItemKind.ADL else None
 
 
-def count_days(earlier: ObservationSnapshot, later: ObservationSnapshot) -> int:
+def is_in_window(observation: ObservationSnapshot, trigger: ObservationSnapshot) -> bool:
+    return (
+        observation.item_code == trigger.item_code
+        and observation.observed_at <= trigger.observed_at
+        and _count_days(observation, trigger) <= WINDOW_DAYS
+    )
+
+
+def _count_days(earlier: ObservationSnapshot, later: ObservationSnapshot) -> int:
     return (later.local_date - earlier.local_date).days
 
 
@@ -75,7 +83,7 @@ def _compare_weights(trigger: ObservationSnapshot, earlier: ObservationSnapshot)
     if trigger.canonical_value is None or earlier.canonical_value is None:
         return None
     gain = trigger.canonical_value - earlier.canonical_value
-    day_count = count_days(earlier, trigger)
+    day_count = _count_days(earlier, trigger)
     max_gain = min(limit for days, limit in _MAX_GAIN_KG_BY_DAY_COUNT.items() if day_count <= days)
     if gain <= max_gain:
         return None

@@ -1,0 +1,90 @@
+import pytest
+
+from tests.factories.concerns import (
+    acknowledge_concerns,
+    build_dated_row,
+    open_concern,
+    reload_concern,
+    resolve_concerns,
+)
+from tests.factories.observations import save_rows
+
+
+@pytest.fixture
+async def concern(owner):
+    return await open_concern(owner)
+
+
+async def test_every_member_sees_who_acknowledged(contributor, viewer, concern):
+    await acknowledge_concerns(contributor, concern)
+
+    reloaded = await reload_concern(viewer, concern)
+    assert (reloaded["status"], reloaded["acknowledgedByName"]) == ("acknowledged", "Maria")
+
+
+async def test_first_member_to_acknowledge_keeps_the_concern(owner, contributor, concern):
+    await acknowledge_concerns(contributor, concern)
+
+    response = await acknowledge_concerns(owner, concern)
+
+    assert response.json()["items"][0]["acknowledgedByName"] == "Maria"
+
+
+async def test_acknowledging_does_not_reopen_a_resolved_concern(owner, concern):
+    await resolve_concerns(owner, concern)
+
+    await acknowledge_concerns(owner, concern)
+
+    assert (await reload_concern(owner, concern))["status"] == "resolved"
+
+
+@pytest.mark.parametrize(("note", "expected"), [(" Nurse called ", "Nurse called"), ("  ", None)])
+async def test_resolution_records_its_member_and_note(contributor, viewer, concern, note, expected):
+    await resolve_concerns(contributor, concern, note=note)
+
+    reloaded = await reload_concern(viewer, concern)
+    assert (reloaded["resolvedByName"], reloaded["resolutionNote"]) == ("Maria", expected)
+
+
+async def test_second_resolution_keeps_the_first_note(owner, contributor, concern):
+    await resolve_concerns(contributor, concern, note="Nurse called")
+
+    await resolve_concerns(owner, concern)
+
+    assert (await reload_concern(owner, concern))["resolutionNote"] == "Nurse called"
+
+
+async def test_group_is_resolved_in_one_request(owner, concern):
+    await resolve_concerns(owner, concern, await open_concern(owner))
+
+    assert len(await owner.list_items("concerns", status="resolved")) == 2
+
+
+@pytest.mark.parametrize("send_action", [acknowledge_concerns, resolve_concerns])
+async def test_viewer_cannot_change_a_concern(viewer, concern, send_action):
+    assert (await send_action(viewer, concern)).status_code == 403
+
+
+async def test_concern_of_another_circle_rolls_back_the_request(owner, members, concern):
+    foreign_concern = await open_concern(await members.create_owner("Sam"))
+
+    response = await resolve_concerns(owner, concern, foreign_concern)
+
+    assert response.status_code == 404
+    assert (await reload_concern(owner, concern))["status"] == "open"
+
+
+async def test_list_filters_by_any_cited_observation(owner, concern):
+    baseline = build_dated_row("weight", 70, days_ago=2)
+    await save_rows(owner, baseline, build_dated_row("weight", 73))
+
+    concerns = await owner.list_items("concerns", observationId=baseline["id"])
+
+    assert [listed["rule"] for listed in concerns] == ["weight_gain"]
+
+
+async def test_next_page_holds_the_older_concern(owner, concern):
+    await open_concern(owner)
+    first_page = await owner.get_json("concerns", limit=1)
+
+    assert await owner.list_items("concerns", cursor=first_page["nextCursor"]) == [concern]
