@@ -6,10 +6,13 @@ export interface FakeSpeechRecognizer extends SpeechRecognizer {
   endUtterance: () => void;
   /** Simulates the recognizer ending the session by itself. */
   endSession: (reason: SpeechEndReason) => void;
+  /** Sets whether `stop` ends the session at once. The default is true. */
+  setEndsOnStop: (endsOnStop: boolean) => void;
 }
 
 export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
   let activeListener: SpeechListener | null = null;
+  let endsOnStop = true;
 
   function endSession(reason: SpeechEndReason): void {
     const listener = activeListener;
@@ -21,7 +24,11 @@ export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
     startSession: (_languageTag, listener) => {
       activeListener = listener;
       return {
-        stop: () => endSession('completed'),
+        stop: () => {
+          if (endsOnStop) {
+            endSession('completed');
+          }
+        },
         cancel: () => {
           activeListener = null;
         },
@@ -31,5 +38,8 @@ export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
     emitTranscript: (transcript) => activeListener?.onTranscript(transcript),
     endUtterance: () => activeListener?.onUtteranceEnd(),
     endSession,
+    setEndsOnStop: (value) => {
+      endsOnStop = value;
+    },
   };
 }

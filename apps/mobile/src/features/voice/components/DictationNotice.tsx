@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, useAnnouncement } from '@/components/ui';
+import { useServices } from '@/services/ServicesContext';
+
+import type { Dictation } from '../hooks/useDictation';
+
+export function DictationNotice({ dictation }: { dictation: Dictation }): ReactElement | null {
+  const { t } = useTranslation('voice');
+  const { permissions } = useServices();
+  const { isListening, problem } = dictation;
+  const problemMessage = problem ? t(`problems.${problem}`) : undefined;
+  // Only problems are announced: the open microphone would transcribe the screen reader.
+  useAnnouncement(problemMessage);
+
+  if (problemMessage) {
+    return (
+      <Notice icon="microphone-off" message={problemMessage}>
+        {problem === 'denied' && (
+          <Button
+            variant="secondary"
+            label={t('openSettings')}
+            onPress={permissions.openSettings}
+          />
+        )}
+      </Notice>
+    );
+  }
+  return isListening ? <Notice icon="waveform" tone="primary" message={t('listening')} /> : null;
+}
