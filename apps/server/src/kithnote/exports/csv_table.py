@@ -51,7 +51,7 @@ def _build_row(entry: Entry, access: CircleAccess) -> list[object]:
         f"UTC{local_time:%z}",
         entry.category.capitalize(),
         entry.item.label,
-        None if entry.value_number is None else f"{entry.value_number.normalize():f}",
+        _format_number(entry.value_number),
         entry.unit,
         entry.adl_level and entry.adl_level.label,
         entry.severity_label,
@@ -64,14 +64,18 @@ def _build_row(entry: Entry, access: CircleAccess) -> list[object]:
     ]
 
 
-def _convert_to_reader_unit(
-    entry: Entry, access: CircleAccess
-) -> tuple[Decimal, str] | tuple[None, None]:
+def _convert_to_reader_unit(entry: Entry, access: CircleAccess) -> tuple[str | None, str | None]:
     """Authors mix units, and a spreadsheet can chart a column only if it has one."""
     if entry.canonical_value is None:
         return None, None
     unit = get_preferred_unit(entry.item, access.user.unit_preferences)
-    return convert_from_canonical(entry.canonical_value, unit), unit.symbol
+    if unit.symbol == entry.unit:
+        return _format_number(entry.value_number), unit.symbol
+    return _format_number(convert_from_canonical(entry.canonical_value, unit)), unit.symbol
+
+
+def _format_number(number: Decimal | None) -> str | None:
+    return None if number is None else f"{number.normalize():f}"
 
 
 def _escape_text(text: str | None) -> str | None:

@@ -9,7 +9,7 @@ _MAX_FOOTNOTE_LENGTH = 250
 _CHART_COLUMN_COUNT = 3
 _CHART_GAP = 14
 _CHART_LEGEND = (
-    "Dots are daily means, thin lines span the day’s lowest and highest, and bars are totals. "
+    "Dots are daily means, thin lines the day’s range, bars totals. "
     "Shading is the usual range; red is outside it. Gaps were not logged."
 )
 
@@ -93,5 +93,5 @@ def build_charts(charts: list[CaptionedChart], width: float) -> list[Flowable]:
         hAlign="LEFT",
         style=[("VALIGN", (0, 0), (-1, -1), "TOP"), ("LEFTPADDING", (0, 0), (-1, -1), 0)],
     )
-    legend = build_paragraph(_CHART_LEGEND, text.FOOTNOTE)
-    return [*_build_heading("Vitals and intake", min_height=150), table, legend]
+    legend = build_paragraph(_CHART_LEGEND, text.CAPTION)
+    return [*_build_heading("Vitals and intake", min_height=160), legend, table]

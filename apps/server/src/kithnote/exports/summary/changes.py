@@ -33,11 +33,14 @@ _MIN_CHANGES_BY_CHART = {
     "temperature": 0.5,
 }
 _MIN_SYMPTOM_FREQUENCY_CHANGE = 0.2
+# Against a period that was barely logged, every symptom would look new.
+_MIN_LOGGED_DAY_RATIO = 0.25
 
 
 def build_changes(previous: Period, current: Period) -> TableSection:
     title = f"Changes from the {format_day_count(previous.day_count)} before"
-    if not (previous.entries and current.entries):
+    day_counts = [previous.logged_day_count, current.logged_day_count]
+    if min(day_counts) <= max(day_counts) * _MIN_LOGGED_DAY_RATIO:
         return TableSection(title, [], [], "There are not enough entries to compare.")
     rows = [
         *_compare_measurements(previous, current),

@@ -56,7 +56,8 @@ def _build_concern_row(concerns: list[ConcernResponse]) -> TableRow:
         for concern in concerns[:_MAX_OCCURRENCE_COUNT]
     ]
     if len(concerns) > _MAX_OCCURRENCE_COUNT:
-        occurrences.append(f"{len(concerns)} times in all")
+        last_date = max(concern.local_date for concern in concerns)
+        occurrences.append(f"{len(concerns)} times in all, last on {format_short_date(last_date)}")
     is_resolved = all(concern.status == ConcernStatus.RESOLVED for concern in concerns)
     worst = concerns[0]
     status = f"{worst.severity.capitalize()}, {'resolved' if is_resolved else 'open'}"
