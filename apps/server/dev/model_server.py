@@ -44,6 +44,7 @@ ROWS_BY_SENTENCE = {
         )
     ],
     "Her nails look brittle": [build_model_row("nails look brittle", "invented_code")],
+    "She had a quiet day": [build_model_row("an invented quote", "fever", severity="mild")],
 }
 
 

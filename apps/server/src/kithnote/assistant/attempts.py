@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.assistant.context import build_extraction_input
 from kithnote.assistant.drafts import DraftRows, build_draft_rows
-from kithnote.assistant.replies.composition import FAILURE_TEXT, compose_reply
+from kithnote.assistant.replies.composition import compose_reply
 from kithnote.assistant.replies.reply import Reply, store_reply
 from kithnote.circles.access import CircleAccess, get_circle_access
 from kithnote.circles.service import lock_circle
@@ -24,13 +24,13 @@ from kithnote.messages.models import ChatMessage, ReviewStatus, SyncState
 from kithnote.messages.service import get_own_message, publish_to_author
 from kithnote.observations.drafts import delete_drafts, list_drafts
 from kithnote.observations.models import ObservationStatus
-from kithnote.observations.schemas import ObservationCreate
 from kithnote.observations.writes import insert_observations
 from kithnote.retries import get_next_attempt_time
 
 # How long the worker leaves a message to the process that is extracting it.
 ATTEMPT_LEASE = timedelta(seconds=60)
 MAX_ATTEMPT_COUNT = 10
+FAILURE_TEXT = "I couldn’t read this just now. You can try again or add the entries by hand."
 
 logger = structlog.get_logger()
 
@@ -75,7 +75,7 @@ async def attempt_extraction(
         await _record_failure(session, message)
     else:
         reply = await compose_reply(session, access, extraction_input, drafts, emergency_kind)
-        await _store_drafts(session, access, message, drafts.rows)
+        await _store_drafts(session, access, message, drafts)
     await store_reply(session, message, reply)
 
 
@@ -110,17 +110,16 @@ async def _record_failure(session: AsyncSession, message: ChatMessage) -> None:
 
 
 async def _store_drafts(
-    session: AsyncSession,
-    access: CircleAccess,
-    message: ChatMessage,
-    rows: Sequence[ObservationCreate],
+    session: AsyncSession, access: CircleAccess, message: ChatMessage, drafts: DraftRows
 ) -> None:
+    rows = drafts.rows
     if message.draft_ids:
         await delete_drafts(session, access, message.draft_ids)
     if rows:
         await insert_observations(session, access, rows, message.id, ObservationStatus.DRAFT)
     source_texts = [row.source_text for row in rows if row.source_text]
     message.draft_ids = [row.id for row in rows]
+    message.captured_count = drafts.reading_count
     message.is_fully_captured = bool(rows) and is_fully_captured(message.text, source_texts)
     message.sync_state = SyncState.SENT
     message.next_attempt_at = None

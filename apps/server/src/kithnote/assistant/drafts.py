@@ -7,7 +7,11 @@ from uuid import UUID, uuid4
 from kithnote.catalog.service import DIASTOLIC_CODE
 from kithnote.extraction.types import ExtractedObservation
 from kithnote.medications.models import Medication
-from kithnote.observations.normalization import DOSE_CODES, separate_blood_pressure_pairs
+from kithnote.observations.normalization import (
+    BLOOD_PRESSURE_CODES,
+    DOSE_CODES,
+    separate_blood_pressure_pairs,
+)
 from kithnote.observations.schemas import MAX_ROW_COUNT, ObservationCreate
 
 
@@ -16,6 +20,13 @@ class DraftRows:
     rows: Sequence[ObservationCreate]
     omitted_rows: Sequence[ObservationCreate]
     """The rows beyond what one save accepts."""
+
+    @property
+    def reading_count(self) -> int:
+        """The number of `rows`, with the two halves of a blood pressure counted once."""
+        pair_times = {row.observed_at for row in self.rows if row.item_code in BLOOD_PRESSURE_CODES}
+        single_rows = [row for row in self.rows if row.item_code not in BLOOD_PRESSURE_CODES]
+        return len(pair_times) + len(single_rows)
 
 
 def build_draft_rows(

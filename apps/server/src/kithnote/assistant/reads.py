@@ -144,7 +144,7 @@ def _build_review(
     return MessageReview(
         status=message.review_status,
         drafts=drafts,
-        captured_count=len(message.draft_ids),
+        captured_count=message.captured_count,
         has_expired_drafts=is_open and bool(message.draft_ids) and not drafts,
         is_shared_by_default=message.is_fully_captured,
     )

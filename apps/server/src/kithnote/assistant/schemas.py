@@ -19,7 +19,7 @@ class ExtractRequest(ApiModel):
 
 class EntryLink(ApiModel):
     observation_id: UUID
-    label: str
+    label: str = Field(description="The item and its time, such as 'Fall today at 9:10 AM'.")
 
 
 class MessageReview(ApiModel):
@@ -27,7 +27,7 @@ class MessageReview(ApiModel):
     drafts: list[ObservationResponse] = Field(
         description="In extraction order. Empty once they expire or the message is closed."
     )
-    captured_count: int = Field(description="The number of drafts that extraction gave.")
+    captured_count: int = Field(description="A blood pressure counts once.")
     has_expired_drafts: bool = Field(description="Send the message again to get new drafts.")
     is_shared_by_default: bool = Field(description="The initial value of the share switch.")
 

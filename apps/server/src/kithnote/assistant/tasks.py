@@ -18,9 +18,11 @@ RETRY_BATCH_SIZE = 5
 async def retry_due_extractions(session_factory: SessionFactory, extractor: Extractor) -> None:
     """Attempt the messages whose backoff has passed, or whose first attempt never ended."""
     messages = await _claim_due_messages(session_factory)
-    await asyncio.gather(
-        *(_retry_extraction(session_factory, extractor, message) for message in messages)
-    )
+    attempts = [_retry_extraction(session_factory, extractor, message) for message in messages]
+    # An error in one attempt must not cancel the others, which are claimed with it every time.
+    results = await asyncio.gather(*attempts, return_exceptions=True)
+    if errors := [result for result in results if isinstance(result, Exception)]:
+        raise ExceptionGroup("Extraction attempts raised errors.", errors)
 
 
 async def _claim_due_messages(session_factory: SessionFactory) -> list[ChatMessage]:

@@ -63,6 +63,8 @@ class ChatMessage(Base):
     sent_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    captured_count: Mapped[int] = mapped_column(default=0)
+    """The number of drafts, with the two halves of a blood pressure counted once."""
     is_fully_captured: Mapped[bool] = mapped_column(default=False)
     """Whether every sentence gave a draft, so that sharing reveals nothing else."""
     attempt_count: Mapped[int] = mapped_column(default=0)

@@ -18,7 +18,8 @@ async def list_drafts(
 ) -> list[ObservationResponse]:
     """Return the unexpired drafts among `draft_ids`, whether or not the purge has run."""
     statement = select_responses(access).where(
-        _is_own_draft(access, draft_ids),
+        Observation.id.in_(draft_ids),
+        is_own_draft(access),
         Observation.updated_at > get_current_time() - DRAFT_LIFETIME,
     )
     return await fetch_responses(session, statement)
@@ -27,12 +28,13 @@ async def list_drafts(
 async def delete_drafts(
     session: AsyncSession, access: CircleAccess, draft_ids: Collection[UUID]
 ) -> None:
-    await session.execute(delete(Observation).where(_is_own_draft(access, draft_ids)))
+    await session.execute(
+        delete(Observation).where(Observation.id.in_(draft_ids), is_own_draft(access))
+    )
 
 
-def _is_own_draft(access: CircleAccess, draft_ids: Collection[UUID]) -> ColumnElement[bool]:
+def is_own_draft(access: CircleAccess) -> ColumnElement[bool]:
     return and_(
-        Observation.id.in_(draft_ids),
         Observation.circle_id == access.circle.id,
         Observation.author_id == access.user.id,
         Observation.status == ObservationStatus.DRAFT,

@@ -1,6 +1,5 @@
 """The wording of answers. An empty result is "none recorded", since unlogged is not zero."""
 
-from collections import Counter
 from collections.abc import Sequence
 from decimal import Decimal
 
@@ -19,14 +18,6 @@ from kithnote.catalog.enums import Category, ItemKind
 from kithnote.medications.models import Allergy, Medication
 
 MAX_LISTED_READING_COUNT = 5
-
-_CATEGORY_NAMES = {
-    Category.PHYSICAL: "physical",
-    Category.NUTRITION: "meals and drinks",
-    Category.ACTIVITY: "activity",
-    Category.MOOD: "mood",
-    Category.INCIDENT: "incidents",
-}
 
 
 def describe_latest(topic: Topic, readings: Sequence[Reading], reader: Reader) -> Paragraph:
@@ -55,7 +46,7 @@ def describe_period(
     if not present_readings:
         return describe_empty_period(topic, period, readings[:1], reader)
     listed = present_readings[:MAX_LISTED_READING_COUNT]
-    heading = f"{topic.label}: {len(present_readings)} recorded {period.label}."
+    heading = f"{topic.label}: {format_entry_count(len(present_readings))} recorded {period.label}."
     if len(listed) < len(present_readings):
         heading += " The latest:"
     return Paragraph(heading + _list_readings(listed, reader), readings, listed)
@@ -64,13 +55,7 @@ def describe_period(
 def describe_overview(period: Period, readings: Sequence[Reading], reader: Reader) -> Paragraph:
     if not readings:
         return Paragraph(f"Nothing is recorded {period.label}.")
-    counts = Counter(reading.item.category for reading in readings)
-    breakdown = ", ".join(
-        f"{name} {counts[category]}"
-        for category, name in _CATEGORY_NAMES.items()
-        if counts[category]
-    )
-    sentences = [f"{format_entry_count(len(readings))} recorded {period.label} ({breakdown})."]
+    sentences = [f"{format_entry_count(len(readings))} recorded {period.label}."]
     if fluid_total := _sum_fluids(readings):
         sentences.append(f"Fluids come to {format_value(fluid_total, FLUIDS.main_item, reader)}.")
     highlights = _select_highlights(readings)

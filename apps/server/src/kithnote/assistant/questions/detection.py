@@ -24,6 +24,7 @@ _CLAUSE_OPENER = (
 )
 _CLAUSE_START = r"(?:^|(?<=[,;:] )|(?<=\band )|(?<=\bbut )|(?<=\balso ))"
 _REPORTED_SPEECH = re.compile(r"\b(?:ask(?:s|ed|ing)|sa(?:ys|id|ying)|knows?|remember)\b( me)?\W*$")
+_HEDGE = re.compile(r"\b(?:i think|i guess|maybe|probably)\b")
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[?!\n])|(?<=\.)(?!\d)")
 
 
@@ -44,7 +45,9 @@ def find_question_texts(text: str, person_name: str) -> list[str]:
 def _split_questions(sentence: str, opener: re.Pattern[str]) -> list[str]:
     start_indexes = [match.start() for match in opener.finditer(sentence)]
     if not start_indexes:
-        return [sentence.rpartition(", ")[2]] if re.search(r"\w ?\?$", sentence) else []
+        last_clause = sentence.rpartition(", ")[2]
+        is_question = re.search(r"\w ?\?$", last_clause) and not _HEDGE.search(last_clause)
+        return [last_clause] if is_question else []
     if _REPORTED_SPEECH.search(sentence[: start_indexes[0]]):
         return []
     end_indexes = [*start_indexes[1:], len(sentence)]

@@ -18,6 +18,7 @@ from kithnote.catalog.enums import Category, ItemKind
 from kithnote.extraction.types import ExtractionInput
 
 DEFAULT_TREND_DAY_COUNT = 30
+MAX_PARSED_QUESTION_COUNT = 10
 
 
 class QuestionKind(Enum):
@@ -37,20 +38,30 @@ class Question:
     period: Period | None = None
 
 
+_DOSING_PHRASES = [
+    "should|shall|safe|side effects?|dosage|what dose",
+    r"(?:can|could|do) (?:i|we) (?:give|stop|skip|double|crush|mix|increase|reduce|do|need)",
+    r"(?:can|could) \w+ (?:take|have)|does \w+ need",
+]
+_DIAGNOSIS_PHRASES = [
+    r"why|cause[sd]?|causing|diagnos\w+|means?|wrong with|a sign of|do you think",
+    "dangerous|serious|worry|normal|too (?:high|low|much|many)",
+    r"(?:could|might) (?:it|this|that|she|he)|is (?:it|this|that)|does \w+ have(?! any)",
+]
+# The first match wins.
 _PATTERNS_BY_KIND = {
-    QuestionKind.MEDICAL_ADVICE: re.compile(
-        r"\b(?:should|shall|why|safe|dangerous|serious|cause[sd]?|causing|diagnos\w+|means?|"
-        r"side effects?|dosage|what dose|wrong with|worry|a sign of|"
-        r"(?:can|could|do) (?:i|we|she|he) (?:give|take|have|stop|skip|double|crush|mix|do|need)|"
-        r"(?:could|might) (?:it|this|that|she|he)|is (?:it|this|that)|do you think|"
-        r"too (?:high|low|much|many)|normal)\b"
-    ),
     QuestionKind.ALLERGY_LIST: re.compile(r"\b(?:allergic to|allergies)\b"),
+    QuestionKind.MEDICAL_ADVICE: re.compile(
+        rf"\b(?:{'|'.join(_DOSING_PHRASES + _DIAGNOSIS_PHRASES)})\b"
+    ),
     QuestionKind.MEDICATION_LIST: re.compile(
         r"\b(?:meds|medications?|medicines?|pills|tablets) (?:(?:is|does) \w+ (?:on|tak)|list)|"
         r"\bwhat are \w+ (?:meds|medications|medicines)|\bnext dose|\b(?:meds|pills|dose) due"
     ),
-    QuestionKind.UNSUPPORTED: re.compile(r"\b(?:next|tomorrow|due|will|how (?:do|can) i)\b"),
+    # A date such as 3/4 is March 4 in some regions and April 3 in others.
+    QuestionKind.UNSUPPORTED: re.compile(
+        r"\b(?:next|tomorrow|due|will|how (?:do|can) i|\d+/\d+)\b"
+    ),
 }
 _LATEST = re.compile(
     r"\b(?:when|whens|last|latest|most recent|current|now|what time|who|since|ago|ever)\b"
@@ -60,7 +71,8 @@ _TREND = re.compile(
     r"losing|better|worse|up|down|how is|how'?s)\b"
 )
 _OVERVIEW = re.compile(
-    r"\b(?:how(?:'?s| is| was| has| did| are| were)|what happened|what did (?:i miss|\w+ do)|"
+    r"\b(?:how(?:'?s| is| was| has| did| are| were)(?! (?:the|her|his) (?!day))|"
+    r"what happened|what did (?:i miss|\w+ do)|"
     r"catch me up|summary|summari[sz]e|updates?|anything|logged|recorded)\b"
 )
 _FOLLOW_UP = re.compile(r"^(?:and|(?:what|how) about)\b")
@@ -68,7 +80,7 @@ _FOLLOW_UP = re.compile(r"^(?:and|(?:what|how) about)\b")
 
 def parse_questions(extraction_input: ExtractionInput, person_name: str) -> list[Question]:
     """Return the distinct questions of the message, in order."""
-    texts = find_question_texts(extraction_input.text, person_name)
+    texts = find_question_texts(extraction_input.text, person_name)[:MAX_PARSED_QUESTION_COUNT]
     previous = None
     if texts and _FOLLOW_UP.match(texts[0]):
         previous = _find_previous_question(extraction_input, person_name)
@@ -120,9 +132,8 @@ def _build_question(text: str, topic: Topic, period: Period | None, now: datetim
         return Question(QuestionKind.LATEST, topic)
 
     is_daily_count = topic in (DOSES, FLUIDS) and "how many" in text
-    if (
-        _TREND.search(text) and not is_daily_count
-    ) or topic.main_item.category == Category.INCIDENT:
+    asks_for_trend = bool(_TREND.search(text)) and not is_daily_count
+    if asks_for_trend or topic.main_item.category == Category.INCIDENT:
         period = build_recent_days(DEFAULT_TREND_DAY_COUNT, now)
         return Question(QuestionKind.SUMMARY, topic, period)
     if topic.main_item.kind == ItemKind.VITAL:

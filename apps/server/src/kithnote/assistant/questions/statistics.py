@@ -61,7 +61,7 @@ def _describe_range(
     highest = format_reading_value(numeric_readings[values.index(max(values))], reader)
     latest_value = format_reading_value(latest, reader) or latest.value_text
     sentences = [
-        f"{len(readings)} readings {period.label}, from {lowest} to {highest}.",
+        f"{len(readings)} readings {period.label}, between {lowest} and {highest}.",
         f"The latest was {latest_value} {format_time(latest, reader)}.",
     ]
     if latest.item_code == "weight":

@@ -60,13 +60,21 @@ _TOPICS_BY_ITEM_CODE = {
     "weight_loss": _build_item_topic("weight"),
 }
 
-# Words for a whole group. No report uses them, so the extraction vocabulary lacks them.
-_TOPICS_BY_GROUP_PATTERN = {
+# Words that name a topic in a question but report nothing, so the extraction vocabulary lacks them.
+_TOPICS_BY_PATTERN = {
     "mood|behaviou?r|spirits": _build_category_topic("Mood", Category.MOOD),
     "incidents?": _build_category_topic("Incidents", Category.INCIDENT),
     "vitals|vital signs": _build_kind_topic("Vital signs", ItemKind.VITAL),
     "symptoms": _build_kind_topic("Symptoms", ItemKind.SYMPTOM),
-    "meals|appetite": _MEALS,
+    "meals|appetite|food|eat(?:en|ing)?": _MEALS,
+    "drink(?:s|ing)?|fluids?|water|hydration": FLUIDS,
+    "sleep(?:ing)?": SLEEP,
+    "meds|medications?|medicines?|pills?|tablets?|doses?": DOSES,
+    "weigh": _build_item_topic("weight"),
+    "(?<!near )falls?(?! asleep)": _build_item_topic("fall"),
+    "breathing": Topic("Breathing", ("shortness_of_breath", "wheezing", "respiratory_rate")),
+    "doctor|gp": _build_item_topic("medical_appointment"),
+    "hospital": Topic("Hospital", ("hospital_admission", "hospital_discharge", "emergency_visit")),
 }
 
 
@@ -79,12 +87,14 @@ def find_topics(text: str, medication_names: Sequence[str]) -> list[Topic]:
     ]
     if medication_topics:
         return medication_topics
-    for pattern, topic in _TOPICS_BY_GROUP_PATTERN.items():
-        if re.search(rf"\b(?:{pattern})\b", text):
-            return [topic]
     topics = [
         _TOPICS_BY_ITEM_CODE.get(item_code) or _build_item_topic(item_code)
         for item_code in find_mentioned_item_codes(text)
+    ]
+    topics += [
+        topic
+        for pattern, topic in _TOPICS_BY_PATTERN.items()
+        if re.search(rf"\b(?:{pattern})\b", text)
     ]
     # In "blood pressure pills" and "water pill", the other item only names the medication.
     if DOSES in topics:

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -16,9 +16,9 @@ FOOTER = "Kithnote is not a diagnosis tool."
 @dataclass(frozen=True)
 class Reply:
     paragraphs: Sequence[str]
-    emergency_kind: EmergencyKind | None
+    emergency_kind: EmergencyKind | None = None
     asked_item_code: str | None = None
-    cited_observation_ids: Sequence[UUID] = ()
+    cited_observation_ids: Collection[UUID] = ()
     links: Sequence[EntryLink] = ()
 
     @property
@@ -33,7 +33,7 @@ async def store_reply(session: AsyncSession, message: ChatMessage, reply: Reply)
         "text": reply.text,
         "emergency_kind": reply.emergency_kind,
         "asked_item_code": reply.asked_item_code,
-        "cited_observation_ids": list(set(reply.cited_observation_ids)),
+        "cited_observation_ids": list(reply.cited_observation_ids),
         "links": [link.model_dump(mode="json") for link in reply.links],
     }
     await session.execute(

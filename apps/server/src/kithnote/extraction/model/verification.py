@@ -13,6 +13,9 @@ from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 
 MAX_OBSERVATION_AGE = timedelta(days=366)
 
+# "Half her oatmeal" and "a cup of tea" state no number. A vital or a pain score always does.
+_ESTIMATED_KINDS = (ItemKind.MEAL, ItemKind.WELLNESS)
+
 
 def verify_row(row: ModelRow, extraction_input: ExtractionInput) -> ExtractedObservation | None:
     """Return the part of `row` that the message supports, or None if its quote is not there."""
@@ -21,7 +24,7 @@ def verify_row(row: ModelRow, extraction_input: ExtractionInput) -> ExtractedObs
         return None
     item = ITEMS_BY_CODE.get(row.item_code, ITEMS_BY_CODE[OTHER_CODE])
     is_other = item.code == OTHER_CODE
-    value_number, unit = _verify_quantity(row, item, source_text, extraction_input.units)
+    value_number, unit = _verify_quantity(row, item, source_text, extraction_input)
     is_listed_medication = row.medication_name in extraction_input.medication_names
     return ExtractedObservation(
         category=row.category if is_other else item.category,
@@ -51,16 +54,28 @@ def _find_quote(quote: str | None, text: str) -> str | None:
 
 
 def _verify_quantity(
-    row: ModelRow, item: CatalogItem, source_text: str, preferences: UnitPreferences
+    row: ModelRow, item: CatalogItem, source_text: str, extraction_input: ExtractionInput
 ) -> tuple[Decimal | None, str | None]:
     """Return the number and unit symbol. An unsupported number is left for Review to ask for."""
     if row.value_number is None or not item.units:
         return None, None
     value = Decimal(str(row.value_number))
-    unit = find_unit(item, row.unit) if row.unit else _infer_unit(item, value, preferences)
-    if unit is None or not _is_supported_number(value, item, source_text):
+    model_unit = find_unit(item, row.unit or item.units[0].symbol)
+    if model_unit is None:
         return None, None
-    return value, unit.symbol
+    if item.kind in _ESTIMATED_KINDS:
+        return value, model_unit.symbol
+    if value not in find_stated_numbers(source_text):
+        return None, None
+    for unit in [model_unit, *item.units]:
+        if _is_named_in(unit, extraction_input.text):
+            return value, unit.symbol
+    return value, _infer_unit(item, value, extraction_input.units).symbol
+
+
+def _is_named_in(unit: Unit, text: str) -> bool:
+    names = "|".join(map(re.escape, [unit.symbol, *unit.aliases]))
+    return bool(re.search(rf"(?<![a-z])(?:{names})(?![a-z])", text, re.IGNORECASE))
 
 
 def _infer_unit(item: CatalogItem, value: Decimal, preferences: UnitPreferences) -> Unit:
@@ -69,8 +84,8 @@ def _infer_unit(item: CatalogItem, value: Decimal, preferences: UnitPreferences)
     return next((unit for unit in units if unit.min <= value <= unit.max), preferred_unit)
 
 
-def _is_supported_number(value: Decimal, item: CatalogItem, source_text: str) -> bool:
-    return value in map(Decimal, re.findall(r"\d+(?:\.\d+)?", source_text))
+def find_stated_numbers(text: str) -> list[Decimal]:
+    return list(map(Decimal, re.findall(r"\d+(?:\.\d+)?", text)))
 
 
 def _verify_time(local_time: str | None, extraction_input: ExtractionInput) -> datetime:
