@@ -46,6 +46,7 @@ export default defineConfig(
   globalIgnores(['apps/server', 'apps/mobile/{android,ios,build}', '**/generated']),
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  { files: ['apps/mobile/dev/preview/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['**/*.js'],
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },

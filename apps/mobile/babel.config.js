@@ -1,8 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@': `${__dirname}/src` } }],
-    'module:react-native-dotenv',
+    ['module-resolver', { cwd: 'packagejson', alias: { '@': './src' } }],
+    ['module:react-native-dotenv', { quiet: true }],
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must be last.

@@ -19,3 +19,5 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export const MAX_FONT_SCALE = 2;
+/** Headers do not scroll, so at full scale they would leave little room for content. */
+export const MAX_HEADER_FONT_SCALE = 1.5;

@@ -30,11 +30,16 @@ export function ScreenHeader({ title, subtitle, action }: ScreenHeaderProps): Re
         />
       )}
       <View style={styles.text}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -12,6 +12,8 @@ export type CircleResource =
   | 'observations';
 
 export const CIRCLE_LIST_KEY: QueryKey = ['circleList'];
+export const NOTIFICATIONS_KEY: QueryKey = ['notifications'];
+export const PROFILE_KEY: QueryKey = ['profile'];
 
 /** Returns the prefix of all keys of one circle. */
 export function getCircleKey(circleId: string): QueryKey {

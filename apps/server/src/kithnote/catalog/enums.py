@@ -45,7 +45,7 @@ class AdlLevel(StrEnum):
 
     @property
     def label(self) -> str:
-        labels = ["No help", "Supervision", "A little help", "A lot of help", "Full help"]
+        labels = ["No help", "Watched or reminded", "A little help", "A lot of help", "Full help"]
         return labels[self.score]
 
 

@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useToastStore } from './ToastProvider';
+import { useToast } from './useToast';
 
 /** Draws the current toast. A modal covers the root outlet, so each modal has its own. */
 export function ToastOutlet(): ReactNode {
@@ -18,12 +19,8 @@ export function ToastOutlet(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const store = useToastStore();
-  const { toast } = useStore(store);
-
-  function dismissToast(): void {
-    store.setState({ toast: null });
-  }
+  const { toast } = useStore(useToastStore());
+  const { dismissToast } = useToast();
 
   function handleRetry(): void {
     dismissToast();

@@ -10,8 +10,9 @@ import { useToastStore, type Toast } from './ToastProvider';
 interface ToastActions {
   showSuccess: (message: string) => void;
   /** Shows the user's wording of an error that a request or a service threw. */
-  showError: (error: unknown) => void;
+  showError: (error: Error) => void;
   showErrorMessage: (message: string, onRetry?: () => void) => void;
+  dismissToast: () => void;
 }
 
 export function useToast(): ToastActions {
@@ -30,6 +31,7 @@ export function useToast(): ToastActions {
       showError: (error) =>
         showToast({ kind: 'error', message: getErrorMessage(getErrorCode(error)) }),
       showErrorMessage: (message, onRetry) => showToast({ kind: 'error', message, onRetry }),
+      dismissToast: () => store.setState({ toast: null }),
     };
   }, [store, haptics, getErrorMessage]);
 }

@@ -1,0 +1,28 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { useProfileSync } from '@/features/auth';
+import { CircleProvider, useCircles } from '@/features/circles';
+import { useLiveUpdates } from '@/store';
+
+/** Runs while a user is signed in, whichever screen is open. */
+export function BackgroundTasks(): ReactElement {
+  const { data: circles } = useCircles();
+  const circleIds = useMemo(() => circles?.map(({ id }) => id) ?? [], [circles]);
+  useLiveUpdates(circleIds);
+  useProfileSync();
+
+  return (
+    <>
+      {circleIds.map((circleId) => (
+        <CircleProvider key={circleId} circleId={circleId}>
+          <OfflineSync />
+        </CircleProvider>
+      ))}
+    </>
+  );
+}
+
+/** Observes a circle's persisted queries, so that screens never opened still work offline. */
+function OfflineSync(): null {
+  return null;
+}

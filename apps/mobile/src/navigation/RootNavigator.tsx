@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { UserProvider, useSessionStore } from '@/store';
+
+import { AuthStack } from './AuthStack';
+import { BackgroundTasks } from './BackgroundTasks';
+import { InviteRedirect, usePendingInvite } from './inviteLinks';
+import { MainStack } from './MainStack';
+import { ProfileSetupStack } from './ProfileSetupStack';
+import { ThemedContainer } from './ThemedContainer';
+
+export function RootNavigator(): ReactElement {
+  const user = useStore(useSessionStore(), ({ session }) => session?.user);
+  const pendingInvite = usePendingInvite();
+
+  if (!user) {
+    return (
+      <ThemedContainer>
+        <AuthStack />
+      </ThemedContainer>
+    );
+  }
+  return (
+    <UserProvider key={user.id} user={user}>
+      {user.displayName ? (
+        <ThemedContainer key="main">
+          <MainStack />
+          <BackgroundTasks />
+          <InviteRedirect {...pendingInvite} />
+        </ThemedContainer>
+      ) : (
+        <ThemedContainer key="profileSetup">
+          <ProfileSetupStack />
+        </ThemedContainer>
+      )}
+    </UserProvider>
+  );
+}

@@ -1,0 +1,54 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { getProfile } from '@/services/api/endpoints/profile';
+import { openRealtimeConnection, type RealtimeConnection } from '@/services/realtime/connection';
+import { getStaleKeys } from '@/services/realtime/staleKeys';
+import { useServices } from '@/services/ServicesContext';
+
+import { useUserStores } from './UserProvider';
+
+/** Keeps queries current: on socket events, on reconnection and on return to the foreground. */
+export function useLiveUpdates(circleIds: string[]): void {
+  const { apiUrl, network } = useServices();
+  const { apiClient, queryClient, outbox, getSession } = useUserStores();
+  const [connection, setConnection] = useState<RealtimeConnection | null>(null);
+
+  useEffect(() => {
+    async function refetchQueries(queryKey?: QueryKey): Promise<void> {
+      // Invalidation alone would reuse a first fetch that started before the change.
+      await queryClient.cancelQueries({ queryKey, type: 'active' });
+      await queryClient.invalidateQueries({ queryKey });
+    }
+
+    const newConnection = openRealtimeConnection({
+      apiUrl,
+      getAccessToken: () => getSession()?.accessToken,
+      // Any request refreshes an expired token, or signs out if the session was revoked.
+      renewAccessToken: () => getProfile(apiClient),
+      onEvent: (event) => getStaleKeys(event).forEach((key) => void refetchQueries(key)),
+      onResync: () => void refetchQueries(),
+    });
+    setConnection(newConnection);
+
+    function resumeSync(): void {
+      outbox.flush();
+      newConnection.reconnect();
+      void refetchQueries();
+    }
+
+    const unsubscribeFromNetwork = network.subscribe(() => network.getIsOnline() && resumeSync());
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && resumeSync()
+    );
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+      newConnection.close();
+    };
+  }, [apiUrl, network, apiClient, queryClient, outbox, getSession]);
+
+  useEffect(() => connection?.joinCircles(circleIds), [connection, circleIds]);
+}
