@@ -2,7 +2,9 @@
 
 from kithnote.config import Settings
 from kithnote.gateways import create_gateways
+from kithnote.logs.configuration import configure_logging
 from kithnote.main import create_app
 
+configure_logging()
 settings = Settings()
 app = create_app(settings, create_gateways(settings))

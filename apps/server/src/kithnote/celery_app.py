@@ -2,7 +2,9 @@
 
 from kithnote.config import Settings
 from kithnote.gateways import create_gateways
+from kithnote.logs.jobs import configure_job_logging
 from kithnote.worker import create_worker
 
+configure_job_logging()
 settings = Settings()
 app = create_worker(settings, create_gateways(settings))

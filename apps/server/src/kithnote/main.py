@@ -3,12 +3,15 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from kithnote.config import Settings
 from kithnote.database import create_database_engine, create_session_factory
 from kithnote.gateways import Gateways
 from kithnote.http.body_limit import BodyLimitMiddleware
 from kithnote.http.problems import PROBLEM_MEDIA_TYPE, Problem, register_error_handlers
+from kithnote.http.request_log import RequestLogMiddleware
+from kithnote.http.response_headers import ResponseHeadersMiddleware
 from kithnote.rate_limits.service import RateLimiter
 from kithnote.realtime.listener import run_listener
 from kithnote.realtime.server import SOCKET_PATH, RealtimeServer
@@ -47,7 +50,11 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.session_factory = create_session_factory(engine)
     app.state.rate_limiter = RateLimiter(rate_limit_engine, settings.rate_limit_multiplier)
 
+    # The last one added runs first.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    app.add_middleware(ResponseHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

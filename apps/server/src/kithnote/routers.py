@@ -7,6 +7,7 @@ from kithnote.concerns.router import router as concerns_router
 from kithnote.dashboard.router import router as dashboard_router
 from kithnote.doses.router import router as doses_router
 from kithnote.exports.router import router as exports_router
+from kithnote.health.router import router as health_router
 from kithnote.invites.router import router as invites_router
 from kithnote.medications.router import router as medications_router
 from kithnote.members.router import router as members_router
@@ -38,4 +39,5 @@ ROUTERS = [
     doses_router,
     attachments_router,
     exports_router,
+    health_router,
 ]

@@ -3,14 +3,17 @@
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from kithnote import errors
 from kithnote.errors import AppError, FieldError
+from kithnote.http.response_headers import build_standard_headers
 from kithnote.schemas import ApiModel
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
@@ -24,6 +27,8 @@ _STATUS_BY_ERROR_CLASS = {
     errors.InvalidInputError: HTTPStatus.UNPROCESSABLE_ENTITY,
     errors.RateLimitError: HTTPStatus.TOO_MANY_REQUESTS,
 }
+
+logger = structlog.get_logger()
 
 
 class Problem(ApiModel):
@@ -52,6 +57,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(HTTPException)(_handle_http_error)
     app.exception_handler(OperationalError)(_handle_database_error)
+    app.exception_handler(PoolTimeoutError)(_handle_database_error)
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
@@ -87,13 +93,18 @@ async def _handle_http_error(_request: Request, error: HTTPException) -> Respons
     return build_problem_response(status, f"http_{status}", error.detail, headers=error.headers)
 
 
-async def _handle_database_error(_request: Request, _error: OperationalError) -> Response:
+async def _handle_database_error(_request: Request, error: Exception) -> Response:
+    logger.error("database_unavailable", error_type=type(error.__cause__ or error).__name__)
     return build_problem_response(
         HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "The database is unavailable."
     )
 
 
-async def _handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+async def _handle_unexpected_error(request: Request, _error: Exception) -> Response:
     return build_problem_response(
-        HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "The server failed unexpectedly."
+        HTTPStatus.INTERNAL_SERVER_ERROR,
+        "internal_error",
+        "The server failed unexpectedly.",
+        # Starlette sends this response from outside all middleware.
+        headers=build_standard_headers(request.scope),
     )

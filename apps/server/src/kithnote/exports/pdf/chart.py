@@ -101,7 +101,9 @@ def _draw_point(drawing: Drawing, point: TrendPoint, x: float, scale: _Scale) ->
 
 
 def _build_box(left: float, bottom: float, width: float, height: float, color: Color) -> Rect:
-    return Rect(left, bottom, width, height, fillColor=color, strokeColor=None)
+    box = Rect(left, bottom, width, height)
+    box.fillColor, box.strokeColor = color, None
+    return box
 
 
 def _build_label(

@@ -1,0 +1,1 @@
+"""JSON logs that contain no health text, token or query string."""
