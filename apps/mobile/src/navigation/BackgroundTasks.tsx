@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useProfileSync } from '@/features/auth';
 import { CircleProvider, useCircles } from '@/features/circles';
+import { useDoseReminders, useMedicationSync } from '@/features/medications';
 import { useLiveUpdates } from '@/store';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -10,6 +11,7 @@ export function BackgroundTasks(): ReactElement {
   const circleIds = useMemo(() => circles?.map(({ id }) => id) ?? [], [circles]);
   useLiveUpdates(circleIds);
   useProfileSync();
+  useDoseReminders();
 
   return (
     <>
@@ -24,5 +26,6 @@ export function BackgroundTasks(): ReactElement {
 
 /** Observes a circle's persisted queries, so that screens never opened still work offline. */
 function OfflineSync(): null {
+  useMedicationSync();
   return null;
 }

@@ -6,6 +6,8 @@ import {
   CreateCircleScreen,
   EditPersonScreen,
 } from '@/features/circles';
+import { MedicationFormScreen, MedicationsScreen } from '@/features/medications';
+import { PhotoScreen } from '@/features/photos';
 import { usePreference } from '@/store';
 
 import { CircleTabs } from './CircleTabs';
@@ -34,6 +36,9 @@ export function MainStack(): ReactElement {
           initialParams={{ circleId: lastCircleId ?? undefined }}
         />
         <Stack.Screen name="EditPerson" component={EditPersonScreen} />
+        <Stack.Screen name="Medications" component={MedicationsScreen} />
+        <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

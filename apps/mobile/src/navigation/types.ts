@@ -42,7 +42,7 @@ type CircleParamList = {
   Review: CircleParams & { messageId?: string; rejectedSaveId?: string };
   ObservationDetail: CircleParams & { observationId: string };
   EditObservation: CircleParams & { observationId: string };
-  Photo: CircleParams & { observationId: string; attachmentId: string };
+  Photo: CircleParams & { observationId: string; attachmentId: string; canDelete: boolean };
   Concerns: CircleParams;
   ConcernDetail: CircleParams & { concernId: string };
   ActivitySummary: CircleParams;

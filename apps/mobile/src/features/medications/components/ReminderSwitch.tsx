@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListCard, Notice, SwitchRow } from '@/components/ui';
+import { useCircle } from '@/features/circles';
+import { useServices } from '@/services/ServicesContext';
+import { usePreference } from '@/store';
+
+export function ReminderSwitch(): ReactElement {
+  const { t } = useTranslation('medications', { keyPrefix: 'reminders' });
+  const { notifications, permissions } = useServices();
+  const circle = useCircle();
+  const [circleIds, setCircleIds] = usePreference('reminderCircleIds');
+  const permissionQuery = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: notifications.getPermissionStatus,
+  });
+  const isEnabled = circleIds.includes(circle.id);
+
+  async function changeIsEnabled(shouldEnable: boolean): Promise<void> {
+    setCircleIds(
+      shouldEnable ? [...circleIds, circle.id] : circleIds.filter((id) => id !== circle.id)
+    );
+    if (shouldEnable) {
+      await notifications.requestPermission();
+      await permissionQuery.refetch();
+    }
+  }
+
+  return (
+    <>
+      <ListCard>
+        <SwitchRow
+          icon="bell-outline"
+          label={t('label')}
+          description={t('description')}
+          value={isEnabled}
+          onChange={changeIsEnabled}
+        />
+      </ListCard>
+      {isEnabled && permissionQuery.data === 'denied' && (
+        <Notice icon="bell-off-outline" tone="warning" message={t('denied')}>
+          <Button
+            variant="secondary"
+            label={t('openSettings')}
+            onPress={permissions.openSettings}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Controller, useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field, ListCard, SegmentedControl } from '@/components/ui';
+import type { MedicationFields } from '@/services/api/types';
+
+import type { MedicationFormValues } from '../forms';
+import { DailyTimesField } from './DailyTimesField';
+import { OptionalDateField } from './OptionalDateField';
+
+const DATE_FIELD_NAMES = ['startDate', 'stopDate'] as const;
+
+interface ScheduleFieldsProps {
+  control: Control<MedicationFormValues, unknown, MedicationFields>;
+}
+
+export function ScheduleFields({ control }: ScheduleFieldsProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const scheduleKind = useController({ control, name: 'scheduleKind' }).field;
+  const dailyTimes = useController({ control, name: 'dailyTimes' });
+
+  return (
+    <>
+      <Field label={t('form.scheduleKind')} hint={t('form.scheduleKindHint')}>
+        <SegmentedControl
+          accessibilityLabel={t('form.scheduleKind')}
+          options={[
+            { value: 'daily', label: t('form.daily') },
+            { value: 'asNeeded', label: t('asNeeded') },
+          ]}
+          value={scheduleKind.value}
+          onChange={scheduleKind.onChange}
+        />
+      </Field>
+      {scheduleKind.value === 'daily' && (
+        <DailyTimesField
+          value={dailyTimes.field.value}
+          error={dailyTimes.fieldState.error?.message}
+          onChange={dailyTimes.field.onChange}
+        />
+      )}
+      <ListCard>
+        {DATE_FIELD_NAMES.map((name) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            rules={{ deps: 'stopDate' }}
+            render={({ field, fieldState }) => (
+              <OptionalDateField
+                label={t(`form.${name}`)}
+                description={t(`form.${name}Hint`)}
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui';
+
+import { STATUS_STYLES } from '../statusStyles';
+import type { SlotStatus } from '../doseChecklist';
+
+export function StatusBadge({ status }: { status: SlotStatus }): ReactElement {
+  const { t } = useTranslation('medications');
+  return <Badge label={t(`doses.statuses.${status}`)} tone={STATUS_STYLES[status].tone} />;
+}

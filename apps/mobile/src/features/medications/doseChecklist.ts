@@ -1,0 +1,104 @@
+import moment from 'moment';
+
+import { getLocalDate } from '@/localization';
+import type { DoseOutcome, DoseSlot } from '@/services/api/types';
+
+import {
+  buildDoseRow,
+  findDecisiveDose,
+  findRepeatedDose,
+  isGiven,
+  listTargetDoses,
+  type Dose,
+  type DoseTarget,
+  type Schedule,
+} from './doses';
+
+// Whoever looks at 00:30 must still see, and be able to record, the 22:00 dose.
+const CARRY_OVER_HOURS = 6;
+const LEAD_TIME_HOURS = 1;
+
+export type SlotStatus = DoseOutcome | 'repeated' | 'unrecorded' | 'upcoming';
+
+const STATUSES_BY_PRIORITY: SlotStatus[] = [
+  'repeated',
+  'unrecorded',
+  'upcoming',
+  'missed',
+  'refused',
+];
+
+/** The slots of one time of day. */
+export interface SlotGroup {
+  scheduledAt: string;
+  slots: DoseSlot[];
+  emptySlots: DoseSlot[];
+  doses: Dose[];
+  /** `given` only if every slot is. */
+  status: SlotStatus;
+  needsAttention: boolean;
+}
+
+export interface DoseChecklist {
+  slotGroups: SlotGroup[];
+  asNeededTargets: DoseTarget[];
+  /** Doses that belong to neither a slot nor an as-needed medication. */
+  unmatchedDoses: Dose[];
+}
+
+/** Returns undefined if the phone has been offline for longer than `schedule` reaches. */
+export function buildDoseChecklist(
+  schedule: Schedule,
+  now: Date,
+  timeZone: string
+): DoseChecklist | undefined {
+  const today = getLocalDate(now, timeZone);
+  const day = schedule.days.find(({ date }) => date === today);
+  if (!day) {
+    return undefined;
+  }
+  const carryOverStart = moment(now).subtract(CARRY_OVER_HOURS, 'hours');
+  const carriedOverSlots = schedule.days
+    .flatMap(({ date, slots }) => (date < today ? slots : []))
+    .filter((slot) => carryOverStart.isBefore(slot.scheduledAt));
+  const asNeededTargets = day.asNeededMedications.map((medication) => ({ medication }));
+  const allTargets = [...schedule.days.flatMap(({ slots }) => slots), ...asNeededTargets];
+  const matchedDoses = new Set(allTargets.flatMap((target) => listTargetDoses(schedule, target)));
+  const isRecent = ({ observedAt }: Dose): boolean =>
+    carryOverStart.isBefore(observedAt) || getLocalDate(new Date(observedAt), timeZone) === today;
+
+  return {
+    slotGroups: groupSlots(schedule, [...carriedOverSlots, ...day.slots], now),
+    asNeededTargets,
+    unmatchedDoses: schedule.doses.filter((dose) => !matchedDoses.has(dose) && isRecent(dose)),
+  };
+}
+
+function groupSlots(schedule: Schedule, allSlots: DoseSlot[], now: Date): SlotGroup[] {
+  return [...new Set(allSlots.map((slot) => slot.scheduledAt))].map((scheduledAt) => {
+    const slots = allSlots.filter((slot) => slot.scheduledAt === scheduledAt);
+    const emptySlots = slots.filter((slot) => listTargetDoses(schedule, slot).length === 0);
+    const doses = slots.flatMap((slot) => listTargetDoses(schedule, slot));
+    const emptyStatus = moment(now).isBefore(scheduledAt) ? 'upcoming' : 'unrecorded';
+    const statuses = slots.map((slot) => findTargetStatus(schedule, slot, now) ?? emptyStatus);
+    const status =
+      STATUSES_BY_PRIORITY.find((candidate) => statuses.includes(candidate)) ?? 'given';
+    const isDue =
+      emptySlots.length > 0 && moment(now).add(LEAD_TIME_HOURS, 'hours').isAfter(scheduledAt);
+    const needsAttention = isDue || status === 'repeated' || doses.some((dose) => dose.syncState);
+    return { scheduledAt, slots, emptySlots, doses, status, needsAttention };
+  });
+}
+
+/** Returns undefined for an empty slot, and for an as-needed medication that was not given lately. */
+export function findTargetStatus(
+  schedule: Schedule,
+  target: DoseTarget,
+  now: Date
+): SlotStatus | undefined {
+  const doses = listTargetDoses(schedule, target);
+  if (!target.scheduledAt) {
+    return findRepeatedDose({ ...schedule, doses }, buildDoseRow(target, 'given', now))?.outcome;
+  }
+  return doses.filter(isGiven).length > 1 ? 'repeated' : findDecisiveDose(doses)?.outcome;
+}

@@ -1,0 +1,26 @@
+import { useCircle } from '@/features/circles';
+import { useCurrentUser, useDeliveryListener, useUserStores } from '@/store';
+
+import { addDoses, type Schedule } from '../doses';
+import { getScheduleKey, useDoseSchedule } from './useDoseSchedule';
+import { useAllergies, useMedications } from './useMedications';
+
+/** Keeps the phone's copy of a circle's medications, allergies and doses current. */
+export function useMedicationSync(): void {
+  const { queryClient } = useUserStores();
+  const circle = useCircle();
+  const user = useCurrentUser();
+  useMedications();
+  useAllergies();
+  useDoseSchedule();
+
+  // A delivered dose leaves the outbox, so its slot would look empty until a refetch succeeds.
+  useDeliveryListener((delivery) => {
+    if (delivery.kind === 'save' && delivery.circleId === circle.id) {
+      queryClient.setQueryData<Schedule>(
+        getScheduleKey(circle.id),
+        (schedule) => schedule && addDoses(schedule, delivery.response.observations, user)
+      );
+    }
+  });
+}

@@ -1,0 +1,9 @@
+export { RepeatedDoseNotice } from './components/RepeatedDoseNotice';
+export { MedicationField } from './components/MedicationField';
+export { TodayDoses } from './components/TodayDoses';
+export { isDoseCode } from './doses';
+export { useDoseReminders } from './hooks/useDoseReminders';
+export { useMedications } from './hooks/useMedications';
+export { useMedicationSync } from './hooks/useMedicationSync';
+export { MedicationFormScreen } from './screens/MedicationFormScreen';
+export { MedicationsScreen } from './screens/MedicationsScreen';

@@ -1,0 +1,2 @@
+export { PhotosSection } from './components/PhotosSection';
+export { PhotoScreen } from './screens/PhotoScreen';
