@@ -1,7 +1,7 @@
 """Ruth's circle: members, care contacts, medications and allergies."""
 
 from collections.abc import Mapping
-from datetime import time
+from datetime import time, timedelta
 from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,6 +12,7 @@ from kithnote.circles.care_plan import CareContact, CareContactsUpdate
 from kithnote.circles.models import Membership, Role
 from kithnote.circles.schemas import CircleCreate
 from kithnote.circles.service import create_circle, update_circle
+from kithnote.local_time import get_today
 from kithnote.medications.models import Allergy, Medication
 from kithnote.medications.schemas import MedicationCreate
 from kithnote.users.models import User
@@ -60,6 +61,15 @@ async def create_sample_circle(
     session.add_all(
         Medication(circle_id=circle.id, **medication.model_dump())
         for medication in [FUROSEMIDE, METOPROLOL, DONEPEZIL, ACETAMINOPHEN]
+    )
+    session.add(
+        Medication(
+            circle_id=circle.id,
+            name="Lisinopril",
+            dose="5 mg",
+            daily_times=[time(8)],
+            stop_date=get_today(circle.zone_info) - timedelta(days=100),
+        )
     )
     session.add_all(
         Allergy(circle_id=circle.id, name=name, reaction=reaction)

@@ -10,6 +10,10 @@ from tests.factories.observations import (
 )
 
 
+async def get_today(member):
+    return (await member.get_json("dashboard"))["today"]
+
+
 async def count_dashboard_queries(member, session_factory):
     statements = []
 
@@ -44,16 +48,17 @@ async def test_unsupported_range_is_rejected(owner):
 
 async def test_today_counts_a_blood_pressure_pair_as_one_entry(owner):
     await save_rows(owner, *build_blood_pressure_rows(132, 78), build_row("weight", 70))
-    counts = (await owner.get_json("dashboard"))["today"]["categoryCounts"]
+    counts = (await get_today(owner))["categoryCounts"]
     assert counts[0] == {"category": "physical", "entryCount": 2}
 
 
 async def test_today_is_the_date_in_the_circles_time_zone(members):
     owner = await members.create_owner(timeZone="Australia/Sydney")
-    assert (await owner.get_json("dashboard"))["today"]["date"] == "2026-07-18"
+    today = await get_today(owner)
+    assert (today["date"], today["endsAt"]) == ("2026-07-18", "2026-07-18T14:00:00Z")
 
 
-async def test_unlogged_items_are_those_that_nobody_checked_today(members):
+async def test_unlogged_topics_are_those_that_nobody_checked_today(members):
     owner = await members.create_owner(conditions=["heart_failure", "hypertension"])
     await save_rows(
         owner,
@@ -61,8 +66,13 @@ async def test_unlogged_items_are_those_that_nobody_checked_today(members):
         build_row("shortness_of_breath", severity="none"),
         build_row("leg_swelling", observedAt=format_time_ago(days=1)),
     )
-    items = (await owner.get_json("dashboard"))["today"]["unloggedItems"]
-    assert [item["label"] for item in items] == ["Leg swelling", "Blood pressure"]
+    assert (await get_today(owner))["unloggedTopics"] == ["swelling", "blood pressure"]
+
+
+async def test_entry_that_the_person_was_alert_answers_the_daily_confusion_check(members):
+    owner = await members.create_owner(conditions=["dementia"])
+    await save_observation(owner, "normal_alertness")
+    assert (await get_today(owner))["unloggedTopics"] == ["sleep", "fluids"]
 
 
 async def test_concerns_are_grouped_by_rule_and_item_with_the_most_severe_first(owner):

@@ -1,10 +1,8 @@
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 import pytest
 
 from tests.factories.dashboard import (
-    NOW,
     get_points,
     get_trend,
     get_trends,
@@ -80,8 +78,7 @@ async def test_fluid_total_follows_a_clock_change(
     assert totals == {first_minute[:10]: 300, next_day[:10]: 400}
 
 
-async def test_entries_from_sydney_count_on_the_day_in_chicago(members, time_machine):
-    time_machine.move_to(NOW.astimezone(ZoneInfo("Australia/Sydney")))
+async def test_entries_from_sydney_count_on_the_day_in_chicago(members):
     owner = await members.create_owner(timeZone="America/Chicago")
     await save_rows(
         owner,

@@ -34,10 +34,17 @@ async def test_vital_summary_counts_days_outside_the_range(owner, heart_rates, e
     assert (await get_trend(owner, "heart_rate"))["summary"] == expected_summary
 
 
+async def test_steady_weight_outside_the_personal_range_is_not_called_steady(owner):
+    vital_range = {"itemCode": "weight", "unit": "kg", "min": 66, "max": 69}
+    await owner.put("vital-ranges", json={"vitalRanges": [vital_range]})
+    await save_daily_values(owner, "weight", [70, 70.2])
+    assert (await get_trend(owner, "weight"))["summary"] == "Above Ruth’s usual range on 2 days"
+
+
 async def test_fluid_average_excludes_unlogged_days_and_today(owner):
     await save_daily_values(owner, "fluid_intake", [1000, None, None, 1400, 200])
     trend = await get_trend(owner, "fluid_intake")
-    assert trend["summary"] == "About 1200 ml a day over 2 days logged"
+    assert trend["summary"] == "About 1.2 litres a day over 2 days logged"
 
 
 async def test_meal_average_excludes_unlogged_days(owner):

@@ -2,13 +2,12 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess, is_visible_to
 from kithnote.circles.models import Membership
-from kithnote.concerns.enums import ConcernStatus
 from kithnote.concerns.models import Concern
 from kithnote.concerns.reads import fetch_concerns, select_concerns
 from kithnote.concerns.schemas import MAX_CONCERN_COUNT
@@ -18,29 +17,52 @@ from kithnote.dashboard.schemas import ActivityResponse, ActivitySummary
 from kithnote.database import get_current_time
 from kithnote.observations.models import Observation
 from kithnote.observations.queries import fetch_responses, is_in_record_of, select_responses
+from kithnote.trends.parameters import IS_READER
 from kithnote.users.service import select_display_name
 
 # Bounds the cost for a member who never marks anything seen.
 ACTIVITY_WINDOW = timedelta(days=30)
 MAX_OBSERVATION_COUNT = 200
 
+_CURSOR_TIME = select(ActivityCursor.seen_until).where(
+    ActivityCursor.circle_id == bindparam("circle_id"),
+    ActivityCursor.user_id == bindparam("user_id"),
+)
+_SEEN_UNTIL = func.greatest(_CURSOR_TIME.scalar_subquery(), Membership.joined_at)
+
+_IS_UNSEEN_OBSERVATION = and_(
+    IS_READER,
+    is_in_record_of(Membership),
+    Observation.author_id.is_distinct_from(Membership.user_id),
+    # By time of saving, so that an entry synced late from an offline phone still counts.
+    Observation.created_at > _SEEN_UNTIL,
+    Observation.observed_at > bindparam("window_start"),
+)
+_IS_UNSEEN_CONCERN = and_(
+    IS_READER,
+    is_visible_to(Concern, Membership),
+    Concern.updated_by_id.is_distinct_from(Membership.user_id),
+    Concern.updated_at > _SEEN_UNTIL,
+    Concern.updated_at > bindparam("window_start"),
+)
+
+_TOTALS_BY_AUTHOR = (
+    select(
+        select_display_name(Observation.author_id).label("name"),
+        ENTRY_COUNT,
+        func.max(Observation.created_at).label("latest_at"),
+    )
+    .where(_IS_UNSEEN_OBSERVATION)
+    .group_by(Observation.author_id)
+    .order_by(ENTRY_COUNT.desc(), "name")
+)
+_CONCERN_TOTALS = select(func.count(), func.max(Concern.updated_at)).where(_IS_UNSEEN_CONCERN)
+
 
 async def summarize_activity(session: AsyncSession, membership: Membership) -> ActivitySummary:
-    result = await session.execute(
-        select(
-            select_display_name(Observation.author_id).label("name"),
-            ENTRY_COUNT,
-            func.max(Observation.created_at).label("latest_at"),
-        )
-        .where(_is_unseen_observation(membership))
-        .group_by(Observation.author_id)
-        .order_by(ENTRY_COUNT.desc(), "name")
-    )
-    authors = result.all()
-    concern_totals = await session.execute(
-        select(func.count(), func.max(Concern.updated_at)).where(_is_unseen_concern(membership))
-    )
-    concern_count, concern_changed_at = concern_totals.one()
+    parameters = _build_parameters(membership)
+    authors = (await session.execute(_TOTALS_BY_AUTHOR, parameters)).all()
+    concern_count, concern_changed_at = (await session.execute(_CONCERN_TOTALS, parameters)).one()
     change_times = [concern_changed_at, *(author.latest_at for author in authors)]
     return ActivitySummary(
         entry_count=sum(author.entry_count for author in authors),
@@ -53,20 +75,23 @@ async def summarize_activity(session: AsyncSession, membership: Membership) -> A
 async def get_activity(session: AsyncSession, access: CircleAccess) -> ActivityResponse:
     # The summary is read first, so that its `latest_at` covers nothing that the lists lack.
     summary = await summarize_activity(session, access.membership)
+    parameters = _build_parameters(access.membership)
     observations = await fetch_responses(
         session,
         select_responses(access)
-        .where(_is_unseen_observation(access.membership))
+        .where(_IS_UNSEEN_OBSERVATION)
         .order_by(Observation.observed_at.desc(), Observation.id.desc())
-        .limit(MAX_OBSERVATION_COUNT + 1),
+        .limit(MAX_OBSERVATION_COUNT + 1)
+        .params(parameters),
     )
     concerns = await fetch_concerns(
         session,
         access,
         select_concerns(access)
-        .where(_is_unseen_concern(access.membership))
+        .where(_IS_UNSEEN_CONCERN)
         .order_by(Concern.updated_at.desc(), Concern.id)
-        .limit(MAX_CONCERN_COUNT),
+        .limit(MAX_CONCERN_COUNT)
+        .params(parameters),
     )
     return ActivityResponse(
         summary=summary,
@@ -94,35 +119,9 @@ async def mark_activity_seen(
     )
 
 
-def _select_seen_until(membership: Membership) -> ColumnElement[datetime]:
-    seen_until = select(ActivityCursor.seen_until).where(
-        ActivityCursor.circle_id == membership.circle_id,
-        ActivityCursor.user_id == membership.user_id,
-    )
-    return func.greatest(seen_until.scalar_subquery(), membership.joined_at)
-
-
-def _is_unseen_observation(membership: Membership) -> ColumnElement[bool]:
-    return and_(
-        is_in_record_of(membership),
-        Observation.author_id.is_distinct_from(membership.user_id),
-        # By time of saving, so that an entry synced late from an offline phone still counts.
-        Observation.created_at > _select_seen_until(membership),
-        Observation.observed_at > get_current_time() - ACTIVITY_WINDOW,
-    )
-
-
-def _is_unseen_concern(membership: Membership) -> ColumnElement[bool]:
-    changed_by_id = case(
-        (Concern.status == ConcernStatus.ACKNOWLEDGED, Concern.acknowledged_by_id),
-        (Concern.status == ConcernStatus.RESOLVED, Concern.resolved_by_id),
-        else_=select(Observation.author_id)
-        .where(Observation.id == Concern.observation_id)
-        .scalar_subquery(),
-    )
-    return and_(
-        is_visible_to(Concern, membership),
-        changed_by_id.is_distinct_from(membership.user_id),
-        Concern.updated_at > _select_seen_until(membership),
-        Concern.updated_at > get_current_time() - ACTIVITY_WINDOW,
-    )
+def _build_parameters(membership: Membership) -> dict[str, object]:
+    return {
+        "circle_id": membership.circle_id,
+        "user_id": membership.user_id,
+        "window_start": get_current_time() - ACTIVITY_WINDOW,
+    }

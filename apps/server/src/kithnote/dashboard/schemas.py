@@ -26,16 +26,13 @@ class CategoryCount(ApiModel):
     entry_count: int = Field(description="A blood-pressure pair is one entry.")
 
 
-class UnloggedItem(ApiModel):
-    item_code: str
-    label: str
-
-
 class TodaySummary(ApiModel):
     date: date
+    ends_at: datetime = Field(description="From this time, a cached copy describes a past day.")
     category_counts: list[CategoryCount] = Field(description="All five, in display order.")
-    unlogged_items: list[UnloggedItem] = Field(
-        description="What the person's conditions call for and nobody has logged today."
+    unlogged_topics: list[str] = Field(
+        description="What the person's conditions call for and nobody has logged today.",
+        examples=[["breathing", "swelling"]],
     )
 
 

@@ -1,21 +1,21 @@
 """The single query behind all charts."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from datetime import date, datetime
 from decimal import Decimal
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Text, any_, case, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, array_agg
+from sqlalchemy import CTE, ColumnElement, Executable, Integer, case, cast, func, select
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.enums import AdlLevel, Severity
+from kithnote.catalog.service import CATALOG
 from kithnote.circles.access import CircleAccess
 from kithnote.local_time import DateRange
 from kithnote.observations.models import Observation
-from kithnote.observations.queries import is_in_record_of, is_observed_within, select_local_date
-from kithnote.trends.charts import ADL, CHARTS, FLUIDS, MEALS, SYMPTOMS
+from kithnote.trends.charts import CHARTS, SYMPTOMS
+from kithnote.trends.parameters import IS_READABLE_IN_RANGE, LOCAL_DATE, build_parameters
 
 
 class DailyAggregate(NamedTuple):
@@ -34,30 +34,69 @@ class DailyAggregate(NamedTuple):
     symptom_codes: list[str] | None
 
 
-def _is_any_item(item_codes: Sequence[str]) -> ColumnElement[bool]:
-    # One array parameter, where IN would bind over a hundred symptom codes separately.
-    return Observation.item_code == any_(literal(item_codes, ARRAY(Text)))
+_SERIES_CODES_BY_ITEM = {
+    item_code: item_code if chart.is_vital else chart.code
+    for chart in CHARTS
+    for item_code in chart.item_codes
+}
+_METER_CODES = [item.code for item in CATALOG.items if item.text_readings]
 
-
-_VITAL_CODES = [code for chart in CHARTS if chart.is_vital for code in chart.item_codes]
-_HAS_NUMBER = Observation.canonical_value.is_not(None)
-
-# NULL for an observation that no chart shows, such as a drink without an amount.
-_SERIES_CODE = case(
-    (Observation.adl_level.is_not(None), ADL.code),
-    (_is_any_item(_VITAL_CODES), Observation.item_code),
-    (_is_any_item(FLUIDS.item_codes) & _HAS_NUMBER, FLUIDS.code),
-    (_is_any_item(MEALS.item_codes) & _HAS_NUMBER, MEALS.code),
-    (_is_any_item(SYMPTOMS.item_codes), SYMPTOMS.code),
-)
-_IS_SYMPTOM = _is_any_item(SYMPTOMS.item_codes)
-_IS_PRESENT = Observation.severity != Severity.NONE
-
+# NULL for an item without a chart. The lookup is faster than a CASE over lists of item codes.
+_SERIES_CODE = cast(_SERIES_CODES_BY_ITEM, JSONB)[Observation.item_code].astext
 _VALUE = case(
     *[(Observation.adl_level == level, level.score) for level in AdlLevel],
-    (_IS_SYMPTOM, case((_IS_PRESENT, 1), else_=0)),
+    (_SERIES_CODE == SYMPTOMS.code, cast(Observation.severity != Severity.NONE, Integer)),  # noqa: SIM300
     else_=Observation.canonical_value,
 )
+
+
+def _select_readings(*extra_filters: ColumnElement[bool]) -> CTE:
+    return (
+        select(
+            _SERIES_CODE.label("series_code"),
+            LOCAL_DATE.label("local_date"),
+            _VALUE.label("value"),
+            Observation.item_code,
+            Observation.value_text,
+            Observation.observed_at,
+            Observation.created_at,
+        )
+        .where(IS_READABLE_IN_RANGE, *extra_filters)
+        .cte()
+        # Otherwise every aggregate evaluates the expressions again.
+        .prefix_with("MATERIALIZED")
+    )
+
+
+def _select_aggregates(*extra_filters: ColumnElement[bool]) -> Executable:
+    readings = _select_readings(*extra_filters).c
+    newest_first = (readings.observed_at.desc(), readings.created_at.desc())
+    is_present_symptom = (readings.series_code == SYMPTOMS.code) & (readings.value > 0)
+    # A meal or drink without an amount is not charted, but a meter's "LO" is.
+    has_value = readings.value.is_not(None) | readings.item_code.in_(_METER_CODES)
+    return (
+        select(
+            readings.series_code,
+            readings.local_date,
+            func.count(),
+            func.avg(readings.value),
+            func.sum(readings.value),
+            func.min(readings.value),
+            func.max(readings.value),
+            func.array_agg(aggregate_order_by(readings.value, *newest_first))[1],
+            func.max(readings.observed_at),
+            func.array_agg(aggregate_order_by(readings.value_text, *newest_first)).filter(
+                readings.value.is_(None)
+            ),
+            func.array_agg(readings.item_code).filter(is_present_symptom),
+        )
+        .where(readings.series_code.is_not(None), has_value)
+        .group_by(readings.local_date, readings.series_code)
+        .order_by(readings.local_date)
+    )
+
+
+_UNFILTERED_AGGREGATES = _select_aggregates()
 
 
 async def load_daily_aggregates(
@@ -67,43 +106,8 @@ async def load_daily_aggregates(
     *extra_filters: ColumnElement[bool],
 ) -> dict[str, list[DailyAggregate]]:
     """Return by series code the days that have data visible to the member, oldest first."""
-    readings = (
-        select(
-            _SERIES_CODE.label("series_code"),
-            select_local_date(access.circle),
-            _VALUE.label("value"),
-            Observation.item_code,
-            Observation.value_text,
-            Observation.observed_at,
-            Observation.created_at,
-        )
-        .where(is_in_record_of(access.membership), is_observed_within(date_range), *extra_filters)
-        .subquery()
-        .c
-    )
-    newest_first = (readings.observed_at.desc(), readings.created_at.desc())
-    result = await session.execute(
-        select(
-            readings.series_code,
-            readings.local_date,
-            func.count(),
-            func.avg(readings.value),
-            func.sum(readings.value),
-            func.min(readings.value),
-            func.max(readings.value),
-            array_agg(readings.value).aggregate_order_by(*newest_first)[1],
-            func.max(readings.observed_at),
-            array_agg(readings.value_text)
-            .aggregate_order_by(*newest_first)
-            .filter(readings.value.is_(None)),
-            array_agg(readings.item_code).filter(
-                readings.series_code == SYMPTOMS.code, readings.value > 0
-            ),
-        )
-        .where(readings.series_code.is_not(None))
-        .group_by(readings.series_code, readings.local_date)
-        .order_by(readings.series_code, readings.local_date)
-    )
+    statement = _select_aggregates(*extra_filters) if extra_filters else _UNFILTERED_AGGREGATES
+    result = await session.execute(statement, build_parameters(access.membership, date_range))
     aggregates_by_series = defaultdict(list)
     for series_code, *columns in result.all():
         aggregates_by_series[series_code].append(DailyAggregate(*columns))

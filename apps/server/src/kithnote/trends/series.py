@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from functools import cached_property
 
 from kithnote.catalog.schemas import Unit
 from kithnote.catalog.units import convert_from_canonical, format_quantity
@@ -19,7 +20,7 @@ class Series:
     days: list[DailyAggregate]
     normal_range: NormalRange | None
 
-    @property
+    @cached_property
     def dates_below_range(self) -> set[date]:
         return {
             day.date
@@ -28,7 +29,7 @@ class Series:
             or (self.normal_range and day.low is not None and day.low < self.normal_range.min)
         }
 
-    @property
+    @cached_property
     def dates_above_range(self) -> set[date]:
         return {
             day.date

@@ -1,5 +1,6 @@
 from datetime import date, timedelta
 from decimal import Decimal
+from functools import cache, partial
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -81,12 +82,14 @@ def _get_plotted_value(data: ChartData, day: DailyAggregate) -> Decimal | None:
 def _build_series(data: ChartData, series: Series, dates: list[date]) -> TrendSeries:
     dates_out_of_range = series.dates_below_range | series.dates_above_range
     is_line = data.chart.chart_type == ChartType.LINE
+    # Most values repeat, and converting them is the main cost of a long range.
+    convert_value = cache(partial(_convert_value, unit=data.unit))
     points_by_date = {
         day.date: TrendPoint(
             date=day.date,
-            value=_convert_value(_get_plotted_value(data, day), data.unit),
-            low=_convert_value(day.low, data.unit) if is_line else None,
-            high=_convert_value(day.high, data.unit) if is_line else None,
+            value=convert_value(_get_plotted_value(data, day)),
+            low=convert_value(day.low) if is_line else None,
+            high=convert_value(day.high) if is_line else None,
             text_readings=tuple(dict.fromkeys(day.text_readings or ())),
             is_out_of_range=day.date in dates_out_of_range,
         )

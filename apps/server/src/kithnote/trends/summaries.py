@@ -5,6 +5,7 @@ from datetime import date, timedelta
 from decimal import Decimal
 from statistics import mean
 
+from kithnote.catalog.enums import AdlLevel
 from kithnote.catalog.service import ITEMS_BY_CODE
 from kithnote.catalog.units import round_number
 from kithnote.trends.charts import ADL, FLUIDS, MEALS, SYMPTOMS, WEIGHT
@@ -12,14 +13,13 @@ from kithnote.trends.series import ChartData
 
 NOTABLE_WEIGHT_CHANGE_KG = 1
 FLUID_ROUNDING_ML = 10
+ML_PER_LITRE = 1000
 WEEK = timedelta(days=7)
-
-_ADL_LABELS_BY_SCORE = ["No help", "Supervision", "A little help", "A lot of help", "Full help"]
 
 
 def summarize_chart(data: ChartData, person_name: str, today: date) -> str:
     if data.chart is WEIGHT:
-        return _summarize_weight(data, today)
+        return _summarize_weight(data, person_name, today)
     if data.chart is FLUIDS:
         return _summarize_fluids(data, today)
     if data.chart is MEALS:
@@ -31,8 +31,8 @@ def summarize_chart(data: ChartData, person_name: str, today: date) -> str:
     return _summarize_against_range(data, person_name)
 
 
-def get_adl_label(score: Decimal | int) -> str:
-    return _ADL_LABELS_BY_SCORE[int(round_number(Decimal(score), 0))]
+def get_adl_label(score: Decimal) -> str:
+    return list(AdlLevel)[int(round_number(score, 0))].label
 
 
 def find_most_frequent_symptom(data: ChartData) -> tuple[str, int] | None:
@@ -63,20 +63,27 @@ def _average_days(data: ChartData) -> Decimal:
     return mean(day.mean for day in data.days if day.mean is not None)
 
 
-def _summarize_weight(data: ChartData, today: date) -> str:
+def _summarize_weight(data: ChartData, person_name: str, today: date) -> str:
     """Describe the largest change within a week of the last weight, or else in the whole range."""
     weights = {day.date: day.latest for day in reversed(data.days) if day.latest is not None}
-    if len(weights) == 1:
-        return "Logged on 1 day, too few to show a change"
     last_date = max(weights)
     differences = {day: abs(weights[last_date] - weight) for day, weight in weights.items()}
     notable_dates = [day for day in weights if differences[day] >= NOTABLE_WEIGHT_CHANGE_KG]
     if not notable_dates:
-        return f"Steady over {_format_logged(data)}"
+        return _summarize_unchanged_weight(data, person_name)
     recent_dates = [day for day in notable_dates if last_date - day <= WEEK]
     start_date = max(recent_dates or notable_dates, key=lambda day: differences[day])
     change = data.format_change(weights[start_date], weights[last_date])
     return f"{change} since {_format_past_date(start_date, today)}"
+
+
+def _summarize_unchanged_weight(data: ChartData, person_name: str) -> str:
+    [series] = data.series
+    if series.dates_below_range or series.dates_above_range:
+        return _summarize_against_range(data, person_name)
+    if len(series.days) == 1:
+        return "Logged on 1 day, too few to show a change"
+    return f"Steady over {_format_logged(data)}"
 
 
 def _summarize_fluids(data: ChartData, today: date) -> str:
@@ -85,7 +92,10 @@ def _summarize_fluids(data: ChartData, today: date) -> str:
     if not totals:
         return "Only today is logged so far"
     average = round_number(mean(totals) / FLUID_ROUNDING_ML, 0) * FLUID_ROUNDING_ML
-    return f"About {data.format_value(average)} a day over {format_day_count(len(totals))} logged"
+    amount = data.format_value(average)
+    if data.unit.symbol == "ml" and average >= ML_PER_LITRE:
+        amount = f"{round_number(mean(totals) / ML_PER_LITRE, 1)} litres"
+    return f"About {amount} a day over {format_day_count(len(totals))} logged"
 
 
 def _summarize_symptoms(data: ChartData) -> str:
