@@ -83,6 +83,12 @@ async def test_list_filters_by_any_cited_observation(owner, concern):
     assert [listed["rule"] for listed in concerns] == ["weight_gain"]
 
 
+async def test_detail_includes_the_cited_observations(viewer, concern):
+    detail = await reload_concern(viewer, concern)
+
+    assert [observation["valueNumber"] for observation in detail["observations"]] == [110]
+
+
 async def test_next_page_holds_the_older_concern(owner, concern):
     await open_concern(owner)
     first_page = await owner.get_json("concerns", limit=1)

@@ -124,6 +124,15 @@ async def test_deleting_the_evidence_resolves_a_concern(owner, weight_concern, r
     assert (await reload_concern(owner, weight_concern))["resolutionReason"] == "evidence_deleted"
 
 
+async def test_correction_adds_its_reason_to_a_members_resolution(owner, weight_concern):
+    await resolve_concerns(owner, weight_concern)
+
+    await edit_observation(owner, LATER_WEIGHT, valueNumber=70)
+
+    concern = await reload_concern(owner, weight_concern)
+    assert (concern["resolvedByName"], concern["resolutionReason"]) == ("Anna", "evidence_changed")
+
+
 async def test_undoing_a_correction_reopens_the_same_concern(owner, weight_concern):
     await edit_observation(owner, LATER_WEIGHT, valueNumber=70)
 

@@ -22,7 +22,7 @@ class ConcernStatus(StrEnum):
 
 
 class ResolutionReason(StrEnum):
-    """Why the server resolved a concern: the observations no longer satisfy its rule."""
+    """Why the observations of a concern no longer satisfy its rule."""
 
     EVIDENCE_DELETED = "evidence_deleted"
     EVIDENCE_CHANGED = "evidence_changed"

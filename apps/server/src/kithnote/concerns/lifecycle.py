@@ -41,11 +41,9 @@ def withdraw_concern(concern: Concern, write: Write) -> None:
         concern.sensitive, concern.author_id = True, None
     # Words that their author deleted or replaced must not stay readable here.
     concern.evidence = concern.evidence | {"value_text": None}
-    if concern.status == ConcernStatus.RESOLVED:
-        return
     concern.status = ConcernStatus.RESOLVED
-    concern.resolved_at = get_current_time()
-    concern.resolution_reason = (
+    concern.resolved_at = concern.resolved_at or get_current_time()
+    concern.resolution_reason = concern.resolution_reason or (
         ResolutionReason.EVIDENCE_DELETED
         if write.deleted_ids.intersection(concern.observation_ids)
         else ResolutionReason.EVIDENCE_CHANGED

@@ -51,7 +51,7 @@ class Concern(Base):
     resolved_at: Mapped[datetime | None]
     resolution_note: Mapped[str | None]
     resolution_reason: Mapped[ResolutionReason | None]
-    """Set only if the server, not a member, resolved the concern."""
+    """Set once the evidence is gone, also if a member resolved the concern before that."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time

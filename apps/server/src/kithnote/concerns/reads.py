@@ -2,7 +2,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, and_, case, select
+from sqlalchemy import RowMapping, Select, and_, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.enums import Severity
@@ -12,17 +12,27 @@ from kithnote.concerns.enums import ConcernStatus
 from kithnote.concerns.evidence import Evidence
 from kithnote.concerns.models import Concern
 from kithnote.concerns.next_steps import get_next_step_template
-from kithnote.concerns.schemas import MAX_CONCERN_COUNT, ConcernQuery, ConcernResponse
+from kithnote.concerns.schemas import (
+    MAX_CONCERN_COUNT,
+    ConcernDetail,
+    ConcernQuery,
+    ConcernResponse,
+)
 from kithnote.concerns.wording import describe_concern
 from kithnote.errors import NotFoundError
 from kithnote.local_time import get_local_date
+from kithnote.observations.reads import list_observations_by_id
 from kithnote.pagination import Page, build_page, paginate_statement
 from kithnote.users.service import select_display_name
 
 ConcernSelect = Select[*tuple[Any, ...]]
 
 _IS_ACKNOWLEDGED = Concern.acknowledged_at.is_not(None)
-_IS_RESOLVED_BY_MEMBER = and_(Concern.resolved_at.is_not(None), Concern.resolution_reason.is_(None))
+# Deleting an account clears resolved_by_id.
+_IS_RESOLVED_BY_MEMBER = or_(
+    Concern.resolved_by_id.is_not(None),
+    and_(Concern.resolved_at.is_not(None), Concern.resolution_reason.is_(None)),
+)
 _ACKNOWLEDGED_BY_NAME = case((_IS_ACKNOWLEDGED, select_display_name(Concern.acknowledged_by_id)))
 _RESOLVED_BY_NAME = case((_IS_RESOLVED_BY_MEMBER, select_display_name(Concern.resolved_by_id)))
 _CONCERNS_WITH_NAMES: ConcernSelect = select(
@@ -65,7 +75,7 @@ async def list_concerns(
 ) -> Page[ConcernResponse]:
     statement = select_concerns(access)
     if query.status:
-        statement = statement.where(Concern.status == query.status)
+        statement = statement.where(Concern.status.in_(query.status))
     if query.observation_id:
         statement = statement.where(Concern.observation_ids.contains([query.observation_id]))
     responses = await fetch_concerns(
@@ -89,11 +99,12 @@ async def get_concerns(
     return responses
 
 
-async def get_concern(
+async def get_concern_detail(
     session: AsyncSession, access: CircleAccess, concern_id: UUID
-) -> ConcernResponse:
-    [response] = await get_concerns(session, access, [concern_id])
-    return response
+) -> ConcernDetail:
+    [concern] = await get_concerns(session, access, [concern_id])
+    observations = await list_observations_by_id(session, access, concern.observation_ids)
+    return ConcernDetail(**concern.model_dump(), observations=observations)
 
 
 def _build_response(access: CircleAccess, row: RowMapping) -> ConcernResponse:

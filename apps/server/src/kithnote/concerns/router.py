@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from kithnote.circles.dependencies import ContributorAccess, MemberAccess
 from kithnote.concerns import reads, service
 from kithnote.concerns.schemas import (
+    ConcernDetail,
     ConcernQuery,
     ConcernResolution,
     ConcernResponse,
@@ -27,8 +28,8 @@ async def list_concerns(
 @router.get("/{concern_id}")
 async def get_concern(
     concern_id: UUID, access: MemberAccess, session: DatabaseSession
-) -> ConcernResponse:
-    return await reads.get_concern(session, access, concern_id)
+) -> ConcernDetail:
+    return await reads.get_concern_detail(session, access, concern_id)
 
 
 @router.post("/acknowledge")

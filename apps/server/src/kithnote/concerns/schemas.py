@@ -5,6 +5,7 @@ from pydantic import Field
 
 from kithnote.catalog.enums import Category, Severity
 from kithnote.concerns.enums import ConcernRule, ConcernStatus, ResolutionReason
+from kithnote.observations.schemas import ObservationResponse
 from kithnote.pagination import PageQuery
 from kithnote.schemas import ApiModel, Text
 
@@ -41,8 +42,14 @@ class ConcernResponse(ApiModel):
     updated_at: datetime
 
 
+class ConcernDetail(ConcernResponse):
+    observations: list[ObservationResponse] = Field(
+        description="Those of observationIds that are not deleted."
+    )
+
+
 class ConcernQuery(PageQuery):
-    status: ConcernStatus | None = None
+    status: list[ConcernStatus] = Field(default=[], description="Matches any of these.")
     observation_id: UUID | None = Field(default=None, description="Matches any of observationIds.")
 
 
