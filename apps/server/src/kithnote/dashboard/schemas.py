@@ -60,6 +60,7 @@ class DashboardResponse(ApiModel):
     today: TodaySummary
     concern_groups: list[ConcernGroup] = Field(description="The most severe first.")
     activity_summary: ActivitySummary
+    range_days: TrendRangeDays
     trends: list[Trend] = Field(description="In display order, without charts that have no data.")
 
 

@@ -9,10 +9,7 @@ from kithnote.concerns.enums import ConcernStatus
 from kithnote.concerns.reads import list_unresolved_concerns
 from kithnote.concerns.schemas import ConcernResponse
 from kithnote.dashboard.activity import summarize_activity
-from kithnote.dashboard.schemas import (
-    ConcernGroup,
-    DashboardResponse,
-)
+from kithnote.dashboard.schemas import ConcernGroup, DashboardResponse, TrendRangeDays
 from kithnote.dashboard.today import summarize_today
 from kithnote.local_time import get_range_ending_today
 from kithnote.observations.models import Observation
@@ -21,7 +18,7 @@ from kithnote.trends.service import list_trends
 
 
 async def get_dashboard(
-    session: AsyncSession, access: CircleAccess, range_days: int
+    session: AsyncSession, access: CircleAccess, range_days: TrendRangeDays
 ) -> DashboardResponse:
     date_range = get_range_ending_today(range_days, access.circle.zone_info)
     trends = await list_trends(session, access, date_range)
@@ -30,6 +27,7 @@ async def get_dashboard(
         today=await summarize_today(session, access),
         concern_groups=_group_concerns(await list_unresolved_concerns(session, access)),
         activity_summary=await summarize_activity(session, access.membership),
+        range_days=range_days,
         trends=trends,
     )
 
