@@ -6,6 +6,7 @@ import {
   CreateCircleScreen,
   EditPersonScreen,
 } from '@/features/circles';
+import { VisitSummaryScreen } from '@/features/exports';
 import { MedicationFormScreen, MedicationsScreen } from '@/features/medications';
 import { PhotoScreen } from '@/features/photos';
 import { usePreference } from '@/store';
@@ -39,6 +40,7 @@ export function MainStack(): ReactElement {
         <Stack.Screen name="Medications" component={MedicationsScreen} />
         <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,0 +1,1 @@
+export { VisitSummaryScreen } from './screens/VisitSummaryScreen';
