@@ -9,6 +9,19 @@ import {
 import { VisitSummaryScreen } from '@/features/exports';
 import { MedicationFormScreen, MedicationsScreen } from '@/features/medications';
 import { PhotoScreen } from '@/features/photos';
+import {
+  DeleteCircleScreen,
+  InviteDetailScreen,
+  InviteScreen,
+  JoinCircleScreen,
+  MemberScreen,
+} from '@/features/members';
+import {
+  DeleteAccountScreen,
+  PrivacyScreen,
+  SettingsScreen,
+  SupportScreen,
+} from '@/features/settings';
 import { usePreference } from '@/store';
 
 import { CircleTabs } from './CircleTabs';
@@ -24,6 +37,11 @@ export function MainStack(): ReactElement {
     >
       <Stack.Screen name="Circles" component={CirclesScreen} />
       <Stack.Screen name="CreateCircle" component={CreateCircleScreen} />
+      <Stack.Screen name="JoinCircle" component={JoinCircleScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Group
         screenLayout={({ route, children }) => (
           <CircleProvider circleId={(route.params as CircleParams).circleId}>
@@ -41,6 +59,10 @@ export function MainStack(): ReactElement {
         <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="InviteDetail" component={InviteDetailScreen} />
+        <Stack.Screen name="Member" component={MemberScreen} />
+        <Stack.Screen name="DeleteCircle" component={DeleteCircleScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

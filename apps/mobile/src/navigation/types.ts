@@ -54,6 +54,8 @@ type CircleParamList = {
   MedicationForm: CircleParams & { medicationId?: string };
   VisitSummary: CircleParams;
   Invite: CircleParams;
+  InviteDetail: CircleParams & { inviteId: string };
+  DeleteCircle: CircleParams;
   Member: CircleParams & { userId: string };
 };
 

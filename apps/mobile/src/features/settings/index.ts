@@ -1,0 +1,4 @@
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
+export { SupportScreen } from './screens/SupportScreen';
