@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { useProfileSync } from '@/features/auth';
+import { useLatestMessagesSync } from '@/features/chat';
 import { CircleProvider, useCircles } from '@/features/circles';
 import { useDoseReminders, useMedicationSync } from '@/features/medications';
 import { useLiveUpdates } from '@/store';
@@ -26,6 +27,7 @@ export function BackgroundTasks(): ReactElement {
 
 /** Observes a circle's persisted queries, so that screens never opened still work offline. */
 function OfflineSync(): null {
+  useLatestMessagesSync();
   useMedicationSync();
   return null;
 }

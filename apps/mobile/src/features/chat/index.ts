@@ -1,1 +1,2 @@
+export { useLatestMessagesSync } from './hooks/useLatestMessages';
 export { ChatScreen } from './screens/ChatScreen';

@@ -23,9 +23,9 @@ export async function getExchange(
 export async function listMessages(
   client: ApiClient,
   circleId: string,
-  cursor: string | null
+  params: { limit: number; cursor?: string | null }
 ): Promise<PageMessageResponse> {
-  const config = { params: { cursor } };
+  const config = { params };
   return (await client.get<PageMessageResponse>(`/circles/${circleId}/messages`, config)).data;
 }
 

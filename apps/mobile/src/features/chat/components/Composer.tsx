@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, TextField } from '@/components/ui';
+import { useCircle } from '@/features/circles';
+import { DictationNotice, MicButton, useDictation } from '@/features/voice';
+import { useFormatters } from '@/localization';
+import { MAX_MESSAGE_LENGTH } from '@/services/api/limits';
+import { spacing, useIsLargeText } from '@/theme';
+
+import { useMessageInput } from '../hooks/useMessageInput';
+import { SendButton } from './SendButton';
+
+const MAX_INPUT_HEIGHT = 150;
+
+/** Owns the typed text, so that typing renders nothing outside it. */
+export function Composer(): ReactElement {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { id: circleId, personName } = useCircle();
+  const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const { text, changeText, sendMessage } = useMessageInput();
+  const dictation = useDictation({ text, onChangeText: (newText) => changeText(newText, 'voice') });
+
+  // The server counts code points. `maxLength` is not used because it truncates a paste silently.
+  const characterCount = Array.from(text.trim()).length;
+  const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
+  const lengthError = t('tooLong', {
+    length: formatNumber(characterCount),
+    limit: formatNumber(MAX_MESSAGE_LENGTH),
+  });
+
+  return (
+    <>
+      <DictationNotice dictation={dictation} />
+      <View style={styles.row}>
+        {characterCount === 0 && (
+          <View style={styles.manualEntry}>
+            <IconButton
+              icon="plus-circle-outline"
+              accessibilityLabel={t('addEntry')}
+              onPress={() => navigation.navigate('Review', { circleId })}
+            />
+          </View>
+        )}
+        <TextField
+          label={t('message')}
+          isLabelHidden
+          multiline
+          placeholder={isLargeText ? t('message') : t('placeholder', { name: personName })}
+          value={text}
+          onChangeText={changeText}
+          error={isTooLong ? lengthError : undefined}
+          trailing={
+            characterCount > 0 && (
+              <SendButton isDisabled={isTooLong} onPress={() => void sendMessage()} />
+            )
+          }
+          style={styles.field}
+          inputStyle={styles.input}
+        />
+        <MicButton dictation={dictation} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  manualEntry: { alignSelf: 'center', marginStart: -spacing.md, marginEnd: -spacing.sm },
+  field: { flex: 1 },
+  input: { maxHeight: MAX_INPUT_HEIGHT },
+});

@@ -1,0 +1,64 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { QueryState } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import { useLatestMessages } from '../hooks/useLatestMessages';
+import { useMessageHistory } from '../hooks/useMessageHistory';
+import { useReplyAnnouncements } from '../hooks/useReplyAnnouncements';
+import { useThread } from '../hooks/useThread';
+import type { Exchange } from '../thread';
+import { EmptyThread } from './EmptyThread';
+import { ExchangeRow } from './ExchangeRow';
+import { OlderMessagesButton } from './OlderMessagesButton';
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+export function Thread(): ReactElement {
+  const latestQuery = useLatestMessages();
+  const history = useMessageHistory();
+  const exchanges = useThread(latestQuery.data?.items, history.messages);
+  const listRef = useRef<FlashListRef<Exchange>>(null);
+  useReplyAnnouncements(exchanges);
+
+  // The list follows new messages only near its end, but a sender must see the reply from anywhere.
+  const lastExchange = exchanges.at(-1);
+  const newMessageId = lastExchange?.isLastQueued ? lastExchange.request.id : null;
+  useEffect(() => {
+    if (newMessageId) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [newMessageId]);
+
+  if (exchanges.length === 0) {
+    return <QueryState query={latestQuery}>{() => <EmptyThread />}</QueryState>;
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={exchanges}
+      keyExtractor={getExchangeKey}
+      renderItem={renderExchange}
+      ListHeaderComponent={history.hasOlderPage ? <OlderMessagesButton history={history} /> : null}
+      onStartReached={history.loadOlderPage}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function getExchangeKey({ request }: Exchange): string {
+  return request.id;
+}
+
+function renderExchange({ item }: ListRenderItemInfo<Exchange>): ReactElement {
+  return <ExchangeRow exchange={item} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen },
+});
