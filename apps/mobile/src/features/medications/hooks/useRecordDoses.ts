@@ -37,7 +37,7 @@ export function useRecordDoses(): (targets: DoseTarget[], outcome: DoseOutcome) 
       const names = targets.map(({ medication }) => medication.name).join(', ');
       toast.showSuccess(t(`doses.recorded.${outcome}`, { names }));
     } catch (error) {
-      toast.showError(error);
+      toast.showError(error as Error);
     } finally {
       isEnqueuing.current = false;
     }

@@ -38,7 +38,9 @@ export function UploadCard({ upload, onRetry, onDiscard }: UploadCardProps): Rea
       {error ? (
         <AdaptiveRow>
           <Button variant="secondary" label={t('discard')} onPress={onDiscard} />
-          {!isRejection(error) && <Button label={t('common:retry')} onPress={onRetry} />}
+          {!isRejection(error) && (
+            <Button label={t('common:retry')} accessibilityLabel={t('retry')} onPress={onRetry} />
+          )}
         </AdaptiveRow>
       ) : (
         <View

@@ -4,9 +4,8 @@ import { useCircle } from '@/features/circles';
 import { downloadAttachment, type AttachmentKey } from '@/services/api/endpoints/attachments';
 import { getResourceKey } from '@/services/api/queryKeys';
 import type { ImageVariant } from '@/services/api/types';
+import { encodeBase64 } from '@/services/encodeBase64';
 import { useUserStores } from '@/store';
-
-import { encodeBase64 } from '../encodeBase64';
 
 const MEMORY_RETENTION_MS = 60_000;
 
