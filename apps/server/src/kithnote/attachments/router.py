@@ -71,9 +71,7 @@ async def download_attachment(
     settings: AppSettings,
 ) -> JpegResponse:
     stored_image = await service.get_stored_image(session, observation, attachment_id)
-    content = await read_image(settings.upload_directory, stored_image.id, variant)
-    # A cached copy would outlive the member's access.
-    return JpegResponse(content, headers={"Cache-Control": "no-store"})
+    return JpegResponse(await read_image(settings.upload_directory, stored_image.id, variant))
 
 
 @router.delete("/{attachment_id}", status_code=HTTPStatus.NO_CONTENT)
