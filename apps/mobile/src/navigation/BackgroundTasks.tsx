@@ -3,7 +3,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useProfileSync } from '@/features/auth';
 import { useLatestMessagesSync } from '@/features/chat';
 import { CircleProvider, useCircles } from '@/features/circles';
+import { NewConcernsListener, useUnresolvedConcerns } from '@/features/concerns';
 import { useDoseReminders, useMedicationSync } from '@/features/medications';
+import {
+  useDeviceRegistration,
+  useNotificationDelivery,
+  useNotificationTaps,
+} from '@/features/notifications';
 import { useLiveUpdates } from '@/store';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -13,12 +19,16 @@ export function BackgroundTasks(): ReactElement {
   useLiveUpdates(circleIds);
   useProfileSync();
   useDoseReminders();
+  useDeviceRegistration();
+  useNotificationDelivery();
+  useNotificationTaps();
 
   return (
     <>
       {circleIds.map((circleId) => (
         <CircleProvider key={circleId} circleId={circleId}>
           <OfflineSync />
+          <NewConcernsListener />
         </CircleProvider>
       ))}
     </>
@@ -29,5 +39,6 @@ export function BackgroundTasks(): ReactElement {
 function OfflineSync(): null {
   useLatestMessagesSync();
   useMedicationSync();
+  useUnresolvedConcerns();
   return null;
 }

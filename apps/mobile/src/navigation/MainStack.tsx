@@ -6,6 +6,7 @@ import {
   CreateCircleScreen,
   EditPersonScreen,
 } from '@/features/circles';
+import { ConcernDetailScreen, ConcernsScreen } from '@/features/concerns';
 import { VisitSummaryScreen } from '@/features/exports';
 import { MedicationFormScreen, MedicationsScreen } from '@/features/medications';
 import { PhotoScreen } from '@/features/photos';
@@ -54,6 +55,8 @@ export function MainStack(): ReactElement {
           component={CircleTabs}
           initialParams={{ circleId: lastCircleId ?? undefined }}
         />
+        <Stack.Screen name="Concerns" component={ConcernsScreen} />
+        <Stack.Screen name="ConcernDetail" component={ConcernDetailScreen} />
         <Stack.Screen name="EditPerson" component={EditPersonScreen} />
         <Stack.Screen name="Medications" component={MedicationsScreen} />
         <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />

@@ -77,7 +77,7 @@ async def list_concerns(
     if query.status:
         statement = statement.where(Concern.status.in_(query.status))
     if query.observation_id:
-        statement = statement.where(Concern.observation_ids.contains([query.observation_id]))
+        statement = statement.where(Concern.observation_ids.overlap(query.observation_id))
     responses = await fetch_concerns(
         session, access, paginate_statement(statement, Concern.observed_at, Concern.id, query)
     )

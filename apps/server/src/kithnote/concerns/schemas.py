@@ -5,7 +5,7 @@ from pydantic import Field
 
 from kithnote.catalog.enums import Category, Severity
 from kithnote.concerns.enums import ConcernRule, ConcernStatus, ResolutionReason
-from kithnote.observations.schemas import ObservationResponse
+from kithnote.observations.schemas import MAX_ROW_COUNT, ObservationResponse
 from kithnote.pagination import PageQuery
 from kithnote.schemas import ApiModel, Text
 
@@ -50,7 +50,9 @@ class ConcernDetail(ConcernResponse):
 
 class ConcernQuery(PageQuery):
     status: list[ConcernStatus] = Field(default=[], description="Matches any of these.")
-    observation_id: UUID | None = Field(default=None, description="Matches any of observationIds.")
+    observation_id: list[UUID] = Field(
+        default=[], max_length=MAX_ROW_COUNT, description="Matches concerns that cite any of these."
+    )
 
 
 class ConcernSelection(ApiModel):

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Text } from '@/components/ui';
+import type { ConcernGroup } from '@/services/api/types';
+import { useCurrentUser } from '@/store';
+import { spacing } from '@/theme';
+
+import { ConcernActions } from './ConcernActions';
+import { ConcernCard } from './ConcernCard';
+import { ConcernHeader } from './ConcernHeader';
+
+/** Collapses to one row once another member has acknowledged the whole group. */
+export function ConcernGroupCard({ group }: { group: ConcernGroup }): ReactElement {
+  const { t } = useTranslation('concerns');
+  const navigation = useNavigation();
+  const { concern, concernIds } = group;
+  const { circleId, observationId } = concern;
+  const isOpen = group.openCount > 0;
+  const isAcknowledgedByUser = concern.acknowledgedById === useCurrentUser().id;
+  const openObservation = (): void =>
+    navigation.navigate('ObservationDetail', { circleId, observationId });
+
+  return (
+    <ConcernCard header={<ConcernHeader concern={concern} onPress={openObservation} />}>
+      {isOpen && (
+        <Text variant="detail" color="textSecondary">
+          {concern.nextStep}
+        </Text>
+      )}
+      {(isOpen || isAcknowledgedByUser) && (
+        <ConcernActions concern={concern} concernIds={concernIds} canAcknowledge={isOpen} />
+      )}
+      {concernIds.length > 1 && (
+        <Button
+          variant="link"
+          label={t('moreLikeThis', { count: concernIds.length - 1 })}
+          onPress={() => navigation.navigate('Concerns', { circleId })}
+          style={styles.link}
+        />
+      )}
+    </ConcernCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,7 @@
+export { ConcernRow } from './components/ConcernRow';
+export { NewConcernsListener } from './components/NewConcernsListener';
+export { ObservationConcerns } from './components/ObservationConcerns';
+export { OpenConcerns } from './components/OpenConcerns';
+export { useConcernObservationIds, useUnresolvedConcerns } from './hooks/useConcerns';
+export { ConcernDetailScreen } from './screens/ConcernDetailScreen';
+export { ConcernsScreen } from './screens/ConcernsScreen';

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ConfirmSheet, IconButton, Text } from '@/components/ui';
+import { useCircle, useCircleMutation } from '@/features/circles';
+import { useAuthorName } from '@/features/observations';
+import { joinDetails, useFormatters } from '@/localization';
+import { deleteNote } from '@/services/api/endpoints/notes';
+import type { NoteResponse } from '@/services/api/types';
+import { useCurrentUser } from '@/store';
+import { spacing } from '@/theme';
+
+export function NoteRow({ note }: { note: NoteResponse }): ReactElement {
+  const { t } = useTranslation('notes');
+  const { role, timeZone } = useCircle();
+  const { formatDayAndTime } = useFormatters();
+  const authorName = useAuthorName()(note);
+  const canDelete = useCurrentUser().id === note.authorId || role === 'owner';
+  const deletion = useCircleMutation(deleteNote);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.text}>
+        <Text variant="detail" color="textSecondary">
+          {joinDetails(authorName, formatDayAndTime(note.createdAt, timeZone))}
+        </Text>
+        <Text selectable>{note.text}</Text>
+      </View>
+      {canDelete && (
+        <IconButton
+          icon="trash-can-outline"
+          accessibilityLabel={t('deleteLabel', { authorName })}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('deleteTitle')}
+          message={t('deleteMessage')}
+          confirmLabel={t('delete')}
+          isLoading={deletion.isPending}
+          onConfirm={() => deletion.mutate(note.id)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,2 @@
+export { NoteSheet } from './components/NoteSheet';
+export { NotesSection } from './components/NotesSection';
