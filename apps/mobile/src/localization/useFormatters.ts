@@ -10,6 +10,8 @@ export interface Formatters {
   formatNumber: (value: number, minimumFractionDigits?: number) => string;
   /** "Dec 10", with the year unless it is the current one. */
   formatDate: (date: LocalDate) => string;
+  /** "Dec 10", in any year. */
+  formatMonthAndDay: (date: LocalDate) => string;
   /** "Today", "Yesterday" or "Thu, Dec 10". */
   formatDay: (date: LocalDate, timeZone: string) => string;
   /** "2:10 PM". */
@@ -47,6 +49,10 @@ function createFormatters(locale: string, t: TFunction): Formatters {
     formatNumber: (value, minimumFractionDigits = 0) =>
       getNumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 3 }).format(value),
     formatDate: (date) => formatCalendarDate(date),
+    formatMonthAndDay: (date) =>
+      getDateTimeFormat(locale, { month: 'short', day: 'numeric', timeZone: 'UTC' }).format(
+        new Date(date)
+      ),
     formatDay,
     formatTime,
     formatDayAndTime: (instant, timeZone) =>

@@ -4,6 +4,7 @@ import { useProfileSync } from '@/features/auth';
 import { useLatestMessagesSync } from '@/features/chat';
 import { CircleProvider, useCircles } from '@/features/circles';
 import { NewConcernsListener, useUnresolvedConcerns } from '@/features/concerns';
+import { useDashboardSync } from '@/features/dashboard';
 import { useDoseReminders, useMedicationSync } from '@/features/medications';
 import {
   useDeviceRegistration,
@@ -37,6 +38,7 @@ export function BackgroundTasks(): ReactElement {
 
 /** Observes a circle's persisted queries, so that screens never opened still work offline. */
 function OfflineSync(): null {
+  useDashboardSync();
   useLatestMessagesSync();
   useMedicationSync();
   useUnresolvedConcerns();

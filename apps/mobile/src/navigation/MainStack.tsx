@@ -7,6 +7,7 @@ import {
   EditPersonScreen,
 } from '@/features/circles';
 import { ConcernDetailScreen, ConcernsScreen } from '@/features/concerns';
+import { ActivitySummaryScreen } from '@/features/dashboard';
 import { VisitSummaryScreen } from '@/features/exports';
 import { MedicationFormScreen, MedicationsScreen } from '@/features/medications';
 import { PhotoScreen } from '@/features/photos';
@@ -57,6 +58,7 @@ export function MainStack(): ReactElement {
         />
         <Stack.Screen name="Concerns" component={ConcernsScreen} />
         <Stack.Screen name="ConcernDetail" component={ConcernDetailScreen} />
+        <Stack.Screen name="ActivitySummary" component={ActivitySummaryScreen} />
         <Stack.Screen name="EditPerson" component={EditPersonScreen} />
         <Stack.Screen name="Medications" component={MedicationsScreen} />
         <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />

@@ -1,8 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { RefreshControl } from 'react-native';
 
-import { Screen } from '@/components/ui';
-import { CircleHeader } from '@/features/circles';
+import { QueryState, Screen } from '@/components/ui';
+import { CircleHeader, useCircle } from '@/features/circles';
+import { TodayDoses } from '@/features/medications';
+import { TrendsSection } from '@/features/trends';
+import { invalidateCircle, useUserStores } from '@/store';
+import { useColors } from '@/theme';
+
+import { EmptyDashboard } from '../components/EmptyDashboard';
+import { Overview } from '../components/Overview';
+import { UnsavedMessagesReminder } from '../components/UnsavedMessagesReminder';
+import { useDashboard } from '../hooks/useDashboard';
 
 export function DashboardScreen(): ReactElement {
-  return <Screen header={<CircleHeader />} />;
+  const colors = useColors();
+  const circle = useCircle();
+  const { queryClient } = useUserStores();
+  const query = useDashboard();
+  const refresh = useMutation({ mutationFn: () => invalidateCircle(queryClient, circle.id) });
+  return (
+    <Screen
+      header={<CircleHeader />}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isPending}
+          onRefresh={refresh.mutate}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+    >
+      <UnsavedMessagesReminder />
+      <QueryState query={query}>
+        {(dashboard) =>
+          dashboard.hasEntries ? (
+            <>
+              <Overview dashboard={dashboard} updatedAt={new Date(query.dataUpdatedAt)} />
+              <TrendsSection dashboard={dashboard} hasLoadError={query.isError} />
+            </>
+          ) : (
+            <EmptyDashboard />
+          )
+        }
+      </QueryState>
+      {!query.data?.hasEntries && <TodayDoses />}
+    </Screen>
+  );
 }

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+import { useCircle } from '@/features/circles';
+import { OpenConcerns } from '@/features/concerns';
+import { TodayDoses } from '@/features/medications';
+import { useFormatters } from '@/localization';
+import type { DashboardResponse } from '@/services/api/types';
+
+import { useHasPassed } from '../hooks/useHasPassed';
+import { ActivitySummaryCard } from './ActivitySummaryCard';
+import { CategoryCounts } from './CategoryCounts';
+import { HeroCard } from './HeroCard';
+
+interface OverviewProps {
+  dashboard: DashboardResponse;
+  updatedAt: Date;
+}
+
+export function Overview({ dashboard, updatedAt }: OverviewProps): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { formatDayAndTime } = useFormatters();
+  const { timeZone } = useCircle();
+  const { today, concernGroups, activitySummary } = dashboard;
+  const hasDayEnded = useHasPassed(today.endsAt);
+  return (
+    <>
+      {hasDayEnded && (
+        <Notice
+          icon="clock-alert-outline"
+          message={t('outdated', { time: formatDayAndTime(updatedAt, timeZone) })}
+        />
+      )}
+      <HeroCard unloggedTopics={hasDayEnded ? [] : today.unloggedTopics} />
+      <OpenConcerns groups={concernGroups} />
+      <CategoryCounts day={today} />
+      {activitySummary.latestAt && <ActivitySummaryCard summary={activitySummary} />}
+      <TodayDoses />
+    </>
+  );
+}

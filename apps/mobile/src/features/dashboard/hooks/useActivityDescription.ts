@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/localization';
+import type { ActivitySummary } from '@/services/api/types';
+
+/** Returns "6 entries from Maria and Daniel · 1 concern update", or "" if nothing is new. */
+export function useActivityDescription(summary: ActivitySummary | undefined): string {
+  const { t } = useTranslation('dashboard');
+  if (!summary) {
+    return '';
+  }
+  const { authorNames, entryCount, concernCount } = summary;
+  // Hermes has no Intl.ListFormat.
+  const firstNames = authorNames.slice(0, -1).join(', ');
+  const lastName = authorNames.at(-1);
+  const names = firstNames ? t('activity.names', { firstNames, lastName }) : lastName;
+  return joinDetails(
+    entryCount > 0 && t('activity.entries', { count: entryCount, names }),
+    concernCount > 0 && t('activity.concerns', { count: concernCount })
+  );
+}
