@@ -11,3 +11,11 @@ export async function sendMessage(text: string) {
   await enterText('Message', text);
   await pressButton('Send');
 }
+
+/** Starts a manual entry from the Records tab. */
+export async function enterReading(itemLabel: string, numberText: string) {
+  await pressButton('Add an entry');
+  await enterText(/^Search, like/, itemLabel);
+  await pressButton(itemLabel);
+  await enterText('Reading', numberText);
+}

@@ -11,7 +11,7 @@ const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
  * Parses a typed, non-negative number in either decimal convention, whatever the phone's locale:
  * "71,4" is 71.4 and "1,200" is 1200. "1.200" is ambiguous if 1200 does not exceed `maxValue`.
  */
-export function parseNumber(input: string, maxValue: number): ParsedNumber {
+export function parseNumber(input: string, maxValue = 0): ParsedNumber {
   const text = input.normalize('NFKC').trim();
   const groupedValue = Number(text.replace('.', ''));
   if (DOT_BEFORE_THREE_DIGITS.test(text) && groupedValue <= maxValue) {

@@ -11,6 +11,7 @@ import {
   useNotificationDelivery,
   useNotificationTaps,
 } from '@/features/notifications';
+import { useRecordCache } from '@/features/observations';
 import { useLiveUpdates } from '@/store';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -38,6 +39,7 @@ export function BackgroundTasks(): ReactElement {
 
 /** Observes a circle's persisted queries, so that screens never opened still work offline. */
 function OfflineSync(): null {
+  useRecordCache();
   useDashboardSync();
   useLatestMessagesSync();
   useMedicationSync();

@@ -11,6 +11,8 @@ import { ActivitySummaryScreen } from '@/features/dashboard';
 import { VisitSummaryScreen } from '@/features/exports';
 import { MedicationFormScreen, MedicationsScreen } from '@/features/medications';
 import { PhotoScreen } from '@/features/photos';
+import { ObservationDetailScreen } from '@/features/records';
+import { EditObservationScreen, ReviewScreen } from '@/features/review';
 import {
   DeleteCircleScreen,
   InviteDetailScreen,
@@ -59,6 +61,9 @@ export function MainStack(): ReactElement {
         <Stack.Screen name="Concerns" component={ConcernsScreen} />
         <Stack.Screen name="ConcernDetail" component={ConcernDetailScreen} />
         <Stack.Screen name="ActivitySummary" component={ActivitySummaryScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="ObservationDetail" component={ObservationDetailScreen} />
+        <Stack.Screen name="EditObservation" component={EditObservationScreen} />
         <Stack.Screen name="EditPerson" component={EditPersonScreen} />
         <Stack.Screen name="Medications" component={MedicationsScreen} />
         <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />

@@ -1,5 +1,5 @@
 export { useDeliveryListener, useIsOutboxWaiting, useOutboxItems } from './outbox/hooks';
-export type { Delivery, OutboxItemOfKind } from './outbox/types';
+export type { Delivery, OutboxItemOfKind, OutboxRejection } from './outbox/types';
 export { invalidateCircle } from './queryCache';
 export { SessionProvider, useSessionStore } from './SessionProvider';
 export { useLiveUpdates } from './useLiveUpdates';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { size, spacing } from '@/theme';
+import { MAX_HEADER_FONT_SCALE, size, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';

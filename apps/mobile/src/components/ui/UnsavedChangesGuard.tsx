@@ -7,10 +7,11 @@ import { ConfirmSheet } from './ConfirmSheet';
 interface UnsavedChangesGuardProps {
   /** Must be false while saving, so that the navigation that follows a save is not intercepted. */
   isActive: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before the back button, the back gesture or a link closes an edited form. */
-export function UnsavedChangesGuard({ isActive }: UnsavedChangesGuardProps): ReactNode {
+export function UnsavedChangesGuard({ isActive, onDiscard }: UnsavedChangesGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -22,7 +23,10 @@ export function UnsavedChangesGuard({ isActive }: UnsavedChangesGuardProps): Rea
         title={t('unsavedTitle')}
         message={t('unsavedMessage')}
         confirmLabel={t('unsavedAction')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(blockedAction);
+        }}
         onClose={() => setBlockedAction(null)}
       />
     )

@@ -5,6 +5,7 @@ export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DateTimeField } from './DateTimeField';
 export { EmptyState } from './EmptyState';

@@ -28,3 +28,17 @@ export function findPreferredUnit(item: CatalogItem, user: UserResponse): Unit |
 export function getConditionLabel(condition: string): string {
   return catalog.conditions.find(({ code }) => code === condition)?.label ?? condition;
 }
+
+export function splitSearchTerms(search: string): string[] {
+  return search.toLowerCase().split(/\s+/).filter(Boolean);
+}
+
+/** Whether the label or a synonym of `item` contains `term`, which must be in lower case. */
+export function matchesSearchTerm(item: CatalogItem, term: string): boolean {
+  return [item.label, ...item.synonyms].some((name) => name.toLowerCase().includes(term));
+}
+
+/** Converts a catalog value to `unit`, at that unit's display precision. */
+export function convertFromCanonical(value: number, { factor, offset, decimals }: Unit): number {
+  return Number((value / factor + offset).toFixed(decimals));
+}

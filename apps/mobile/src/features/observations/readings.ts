@@ -27,6 +27,10 @@ export function groupReadings<Observation extends ObservationValues>(
     );
 }
 
+export function getObservationIds({ id, diastolic }: Reading): string[] {
+  return diastolic ? [id, diastolic.id] : [id];
+}
+
 function getPairKey({ observedAt, createdAt }: ObservationValues): string {
   return `${observedAt} ${createdAt}`;
 }

@@ -1,1 +1,2 @@
+export { ObservationDetailScreen } from './screens/ObservationDetailScreen';
 export { RecordsScreen } from './screens/RecordsScreen';

@@ -49,6 +49,29 @@ export class Outbox {
     this.flush();
   }
 
+  findItem(id: string): OutboxItem | undefined {
+    return this.store.getState().items.find((item) => item.id === id);
+  }
+
+  /** Resolves once the item is acknowledged or rejected, an attempt fails, or `timeoutMs` ends. */
+  waitForAttempt(id: string, timeoutMs: number): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(stopWaiting, timeoutMs);
+      const unsubscribe = this.store.subscribe(({ isRetrying }) => {
+        const item = this.findItem(id);
+        if (!item || item.rejection || isRetrying) {
+          stopWaiting();
+        }
+      });
+
+      function stopWaiting(): void {
+        clearTimeout(timer);
+        unsubscribe();
+        resolve();
+      }
+    });
+  }
+
   async removeItem(id: string): Promise<void> {
     await this.storage.removeItem(id);
     this.store.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) }));

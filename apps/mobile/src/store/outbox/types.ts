@@ -12,10 +12,15 @@ export type OutboxRequest = { id: string; circleId: string } & (
   | { kind: 'discard'; messageId: string }
 );
 
+export interface OutboxRejection {
+  code: string;
+  fieldErrors: FieldError[];
+}
+
 export type OutboxItem = OutboxRequest & {
   sequence: number;
   /** Set once the server has refused the request. The item stays until the user acts on it. */
-  rejection?: { code: string; fieldErrors: FieldError[] };
+  rejection?: OutboxRejection;
 };
 
 export type OutboxItemOfKind<Kind extends OutboxItem['kind']> = Extract<OutboxItem, { kind: Kind }>;

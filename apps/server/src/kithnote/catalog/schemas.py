@@ -15,8 +15,8 @@ class Unit(ApiModel):
     decimals: int = Field(default=0, description="Fraction digits that are always displayed.")
     system: UnitSystem | None = Field(default=None, description="System that prefers this unit.")
     aliases: list[str] = Field(default=[], exclude=True)
-    factor: Decimal = Field(default=Decimal(1), exclude=True)
-    offset: Decimal = Field(default=Decimal(0), exclude=True)
+    factor: Number = Decimal(1)
+    offset: Number = Decimal(0)
 
 
 class CatalogItem(ApiModel):

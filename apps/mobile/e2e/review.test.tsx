@@ -1,0 +1,139 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import * as rowCardModule from '@/features/review/components/RowCard';
+import { deleteSession } from '@/services/api/endpoints/auth';
+import { listMessages } from '@/services/api/endpoints/messages';
+
+import { enterReading, sendMessage, signIn } from './support/flows';
+import { enterText, openTab, pressButton, pressControl } from './support/interactions';
+import { launchInCircle, restartApp } from './support/phone';
+import { createOwner, listSavedRows } from './support/server';
+
+const MESSAGE = 'She ate half her oatmeal, seemed confused after lunch, weight 71.4 kg';
+
+async function openReview() {
+  const owner = await createOwner({ conditions: ['dementia'] });
+  const phone = await launchInCircle(owner, 'Chat');
+  await sendMessage(MESSAGE);
+  await pressButton('Review and save');
+  return { owner, phone };
+}
+
+async function changeWeight(numberText) {
+  await pressButton(/^Weight · /);
+  await enterText('Reading', numberText);
+}
+
+async function getMessage({ client, circleId }) {
+  return (await listMessages(client, circleId, null)).items.find(({ sender }) => sender === 'user');
+}
+
+test('a message becomes a meal, a mood and a weight to review', async () => {
+  await openReview();
+
+  expect(await screen.findByText('Breakfast · 50% eaten')).toBeVisible();
+  expect(screen.getByText('Confusion · Mild')).toBeVisible();
+  expect(screen.getByText('Weight · 71.4 kg')).toBeVisible();
+});
+
+test('an edited weight reaches Records and leaves no drafts', async () => {
+  const { owner } = await openReview();
+
+  await changeWeight('71.0');
+  await pressButton('Save all');
+  await screen.findByText('3 observations saved');
+  await openTab('Records');
+
+  expect(await screen.findByText('Weight · 71.0 kg')).toBeVisible();
+  expect((await getMessage(owner)).review).toMatchObject({ status: 'saved', drafts: [] });
+});
+
+test('Discard adds nothing to the record', async () => {
+  const { owner } = await openReview();
+
+  await pressButton('Discard');
+  await pressButton('Yes, discard');
+
+  await waitFor(async () => expect((await getMessage(owner)).review.status).toBe('discarded'));
+  expect(await listSavedRows(owner)).toEqual([]);
+});
+
+test('a heart rate of 400 blocks the save', async () => {
+  const owner = await createOwner();
+  await launchInCircle(owner, 'Records');
+
+  await enterReading('Heart rate', '400');
+  await pressButton('Save all');
+
+  expect(await screen.findByText('Out of range. Enter 20 to 250 bpm.')).toBeVisible();
+  expect(await listSavedRows(owner)).toEqual([]);
+});
+
+test('one invalid row saves none of the others, and keeps the edits', async () => {
+  const { owner } = await openReview();
+  await pressControl('switch', 'Confusion is sensitive');
+
+  await changeWeight('714');
+  await pressButton('Save all');
+
+  expect(await screen.findByText('Out of range. Enter 1 to 400 kg.')).toBeVisible();
+  expect(screen.getByRole('switch', { name: 'Confusion is sensitive' })).toBeChecked();
+  expect(await listSavedRows(owner)).toEqual([]);
+});
+
+test('a removed row is not saved', async () => {
+  const { owner } = await openReview();
+
+  await pressButton(/^Breakfast · /);
+  await pressButton('Remove');
+  await pressButton('Save all');
+  await screen.findByText('2 observations saved');
+
+  const itemCodes = (await listSavedRows(owner)).map(({ itemCode }) => itemCode);
+  expect(itemCodes.sort()).toEqual(['confusion', 'weight']);
+});
+
+test('pressing Save all twice saves each row once', async () => {
+  const { owner } = await openReview();
+  const saveButton = await screen.findByRole('button', { name: 'Save all' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await screen.findByText('3 observations saved');
+
+  expect(await listSavedRows(owner)).toHaveLength(3);
+});
+
+test('edits survive a restart', async () => {
+  const { phone } = await openReview();
+  await changeWeight('70,2');
+
+  await restartApp(phone);
+  await openTab('Chat');
+  await pressButton('Review and save');
+
+  expect(await screen.findByText('Weight · 70.2 kg')).toBeVisible();
+});
+
+test('edits survive an expired session', async () => {
+  const { owner } = await openReview();
+  await changeWeight('70.2');
+
+  await deleteSession(owner.client);
+  await signIn(owner.email);
+  await openTab('Chat');
+  await pressButton('Review and save');
+
+  expect(await screen.findByText('Weight · 70.2 kg')).toBeVisible();
+});
+
+test('typing renders only the edited row', async () => {
+  const renderRow = jest.spyOn(rowCardModule, 'RowCard');
+  await openReview();
+  await changeWeight('7');
+  renderRow.mockClear();
+
+  await enterText('Reading', '70');
+
+  expect(new Set(renderRow.mock.calls.map(([{ index }]) => index))).toEqual(new Set([2]));
+});

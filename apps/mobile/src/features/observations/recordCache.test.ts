@@ -1,0 +1,28 @@
+import { createMemoryStorage } from '../../../dev/standIns/storage';
+import { applySyncResponse, readRecordCache, writeSyncResponse } from './recordCache';
+
+const NEWER_DAY = { date: '2027-01-02', checksum: '2', observations: [{ id: 'newer' }] };
+const OLDER_DAY = { date: '2027-01-01', checksum: '1', observations: [{ id: 'older' }] };
+const CACHE = { firstDate: '2026-10-05', days: [NEWER_DAY, OLDER_DAY] };
+
+describe.each([
+  ['keeps an unchanged day', [{ ...NEWER_DAY, observations: null }, OLDER_DAY], CACHE.days],
+  ['drops a day that the server omits', [OLDER_DAY], [OLDER_DAY]],
+])('a sync %s', (_description, days, expectedDays) => {
+  test('in memory', () => {
+    expect(applySyncResponse(CACHE, { ...CACHE, days }).days).toEqual(expectedDays);
+  });
+
+  test('in storage', async () => {
+    const storage = createMemoryStorage();
+    await writeSyncResponse(storage, CACHE);
+
+    await writeSyncResponse(storage, { ...CACHE, days });
+
+    expect((await readRecordCache(storage)).days).toEqual(expectedDays);
+  });
+});
+
+test('a phone that never synced has no cache', async () => {
+  expect(await readRecordCache(createMemoryStorage())).toBeUndefined();
+});

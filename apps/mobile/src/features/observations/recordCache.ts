@@ -1,0 +1,63 @@
+import type { LocalDate } from '@/localization';
+import type { ObservationResponse, SyncRequest, SyncResponse } from '@/services/api/types';
+import { createScopedStorage, readAllValues } from '@/services/storage/scopedStorage';
+import type { KeyValueStorage } from '@/services/storage/types';
+
+const FIRST_DATE_KEY = 'firstDate';
+// Each day has its own key, because AsyncStorage on Android cannot read a value over about 2 MB.
+const DAY_SCOPE = 'day';
+
+interface CachedDay {
+  date: LocalDate;
+  checksum: string;
+  observations: ObservationResponse[];
+}
+
+/** A circle's record from `firstDate` on. Days and their observations are newest first. */
+export interface RecordCache {
+  firstDate: LocalDate;
+  days: CachedDay[];
+}
+
+export function buildSyncRequest(cache: RecordCache | undefined): SyncRequest {
+  return {
+    checksums: Object.fromEntries(cache?.days.map((day) => [day.date, day.checksum]) ?? []),
+  };
+}
+
+export function applySyncResponse(
+  cache: RecordCache | undefined,
+  { firstDate, days }: SyncResponse
+): RecordCache {
+  const cachedObservations = new Map(cache?.days.map((day) => [day.date, day.observations]));
+  return {
+    firstDate,
+    days: days.map((day) => ({
+      ...day,
+      observations: day.observations ?? cachedObservations.get(day.date) ?? [],
+    })),
+  };
+}
+
+/** Returns undefined if no sync has completed on this phone. */
+export async function readRecordCache(storage: KeyValueStorage): Promise<RecordCache | undefined> {
+  const firstDate = await storage.getItem(FIRST_DATE_KEY);
+  const days = await readAllValues<CachedDay>(createScopedStorage(storage, DAY_SCOPE));
+  days.sort((first, second) => (first.date < second.date ? 1 : -1));
+  return firstDate ? { firstDate, days } : undefined;
+}
+
+export async function writeSyncResponse(
+  storage: KeyValueStorage,
+  { firstDate, days }: SyncResponse
+): Promise<void> {
+  const dayStorage = createScopedStorage(storage, DAY_SCOPE);
+  const changedDays = days.filter((day) => day.observations);
+  await Promise.all([
+    ...changedDays.map((day) => dayStorage.setItem(day.date, JSON.stringify(day))),
+    storage.setItem(FIRST_DATE_KEY, firstDate),
+  ]);
+  const storedDates = await dayStorage.getAllKeys();
+  const removedDates = storedDates.filter((date) => !days.some((day) => day.date === date));
+  await Promise.all(removedDates.map((date) => dayStorage.removeItem(date)));
+}

@@ -1,0 +1,113 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useFieldArray, type FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+
+import {
+  Button,
+  Notice,
+  Screen,
+  ScreenHeader,
+  UnsavedChangesGuard,
+  useToast,
+} from '@/components/ui';
+import { useCircle } from '@/features/circles';
+import { MAX_ROWS_PER_SAVE } from '@/services/api/limits';
+import { useCurrentUser } from '@/store';
+import { spacing } from '@/theme';
+
+import { useReviewActions } from '../hooks/useReviewActions';
+import { useReviewDraft } from '../hooks/useReviewDraft';
+import type { ReviewDraft } from '../reviewDraft';
+import { addDefaultUnit, convertToObservations, createRow, type RowsFormValues } from '../rows';
+import { ItemPicker } from './ItemPicker';
+import { ReviewFooter } from './ReviewFooter';
+import { RowCard } from './RowCard';
+import { ShareSwitch } from './ShareSwitch';
+
+interface ReviewFormProps {
+  storageKey: string;
+  createDraft: () => ReviewDraft;
+  messageText?: string;
+}
+
+export function ReviewForm({
+  storageKey,
+  createDraft,
+  messageText,
+}: ReviewFormProps): ReactElement {
+  const { t } = useTranslation('review');
+  const { personName } = useCircle();
+  const user = useCurrentUser();
+  const { showErrorMessage } = useToast();
+  const draftStore = useReviewDraft(storageKey, createDraft);
+  const { form, initialDraft } = draftStore;
+  const { isPending, saveDraft, discardDraft } = useReviewActions(draftStore);
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
+  const [isPickerOpen, setIsPickerOpen] = useState(fields.length === 0 && !messageText);
+  const scrollRef = useRef<ScrollView>(null);
+  const rowOffsets = useRef<number[]>([]);
+
+  function handleValidRows({ rows }: RowsFormValues): void {
+    Keyboard.dismiss();
+    if (rows.flatMap(convertToObservations).length > MAX_ROWS_PER_SAVE) {
+      showErrorMessage(t('errors.tooManyRows', { count: MAX_ROWS_PER_SAVE }));
+    } else {
+      saveDraft();
+    }
+  }
+
+  function handleInvalidRows(errors: FieldErrors<RowsFormValues>): void {
+    const firstIndex = fields.findIndex((_field, index) => errors.rows?.[index]);
+    scrollRef.current?.scrollTo({ y: rowOffsets.current[firstIndex] });
+    showErrorMessage(t('errors.nothingSaved'));
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={<ScreenHeader title={t('title')} subtitle={t('subtitle', { name: personName })} />}
+      footer={
+        <ReviewFooter
+          rowCount={fields.length}
+          isPending={isPending}
+          onSave={form.handleSubmit(handleValidRows, handleInvalidRows)}
+          onDiscard={discardDraft}
+        />
+      }
+    >
+      <View style={[styles.content, isPending && styles.locked]}>
+        {messageText && initialDraft.extractedIds.length === 0 ? (
+          <Notice icon="format-quote-open" message={messageText} />
+        ) : null}
+        {fields.map((field, index) => (
+          <RowCard
+            key={field.id}
+            form={form}
+            index={index}
+            onRemove={() => remove(index)}
+            onLayout={({ nativeEvent }) => (rowOffsets.current[index] = nativeEvent.layout.y)}
+          />
+        ))}
+        <Button label={t('add')} variant="link" icon="plus" onPress={() => setIsPickerOpen(true)} />
+        {initialDraft.messageId && <ShareSwitch {...draftStore} />}
+      </View>
+      {isPickerOpen && (
+        <ItemPicker
+          onSelect={(item) => append(addDefaultUnit(createRow(item), user))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+      {/* A message keeps its "Not saved yet" card, but nothing would recall a manual entry. */}
+      <UnsavedChangesGuard
+        isActive={!initialDraft.messageId && fields.length > 0 && !isPending}
+        onDiscard={draftStore.removeDraft}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  locked: { pointerEvents: 'none' },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage, useToast } from '@/components/ui';
+import { useCircle } from '@/features/circles';
+import { useUserStores, type OutboxRejection } from '@/store';
+
+import { findErrorPath } from '../rejections';
+import { buildSaveRequest } from '../reviewDraft';
+import type { ReviewDraftStore } from './useReviewDraft';
+
+// After this time the screen closes, and the outbox goes on sending.
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
+
+interface ReviewActions {
+  isPending: boolean;
+  saveDraft: () => void;
+  discardDraft: () => void;
+}
+
+export function useReviewActions({ form, getDraft, removeDraft }: ReviewDraftStore): ReviewActions {
+  const { t } = useTranslation('review');
+  const { outbox } = useUserStores();
+  const circleId = useCircle().id;
+  const navigation = useNavigation();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  function showRejection({ code, fieldErrors }: OutboxRejection): void {
+    for (const error of fieldErrors) {
+      const message = t(error.code === 'in_future' ? 'errors.inFuture' : 'errors.rejected');
+      form.setError(findErrorPath(getDraft().rows, error), { message });
+    }
+    toast.showErrorMessage(getErrorMessage(code));
+  }
+
+  async function saveDraft(): Promise<void> {
+    const draft = getDraft();
+    await outbox.enqueue({
+      id: draft.saveId,
+      circleId,
+      kind: 'save',
+      body: buildSaveRequest(draft),
+    });
+    removeDraft();
+    await outbox.waitForAttempt(draft.saveId, ACKNOWLEDGEMENT_TIMEOUT_MS);
+    const unsentItem = outbox.findItem(draft.saveId);
+    if (unsentItem?.rejection) {
+      showRejection(unsentItem.rejection);
+    } else {
+      toast.showSuccess(unsentItem ? t('queued') : t('saved', { count: draft.rows.length }));
+      closeScreen();
+    }
+  }
+
+  async function discardDraft(): Promise<void> {
+    const { saveId, messageId } = getDraft();
+    await (messageId
+      ? outbox.enqueue({ id: saveId, circleId, kind: 'discard', messageId })
+      : outbox.removeItem(saveId));
+    removeDraft();
+    closeScreen();
+  }
+
+  const save = useMutation({ mutationFn: saveDraft, onError: toast.showError });
+  const discard = useMutation({ mutationFn: discardDraft, onError: toast.showError });
+  return {
+    isPending: save.isPending || discard.isPending,
+    saveDraft: () => save.mutate(),
+    discardDraft: () => discard.mutate(),
+  };
+}

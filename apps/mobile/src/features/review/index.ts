@@ -1,0 +1,2 @@
+export { EditObservationScreen } from './screens/EditObservationScreen';
+export { ReviewScreen } from './screens/ReviewScreen';

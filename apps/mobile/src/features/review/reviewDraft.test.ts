@@ -1,0 +1,37 @@
+import { buildSaveRequest, createMessageDraft, mergeDrafts } from './reviewDraft';
+
+function buildDraft(...itemCodes) {
+  const drafts = itemCodes.map((itemCode) => ({ id: `${itemCode}-id`, itemCode }));
+  return createMessageDraft({ id: 'message-id', review: { drafts, isSharedByDefault: true } });
+}
+
+test('an unchanged review shares its message', () => {
+  expect(buildSaveRequest(buildDraft('cough')).shareMessage).toBe(true);
+});
+
+test('removing a row keeps the message private', () => {
+  const draft = buildDraft('cough', 'fall');
+
+  expect(buildSaveRequest({ ...draft, rows: draft.rows.slice(1) }).shareMessage).toBe(false);
+});
+
+test('a sensitive row keeps the message private', () => {
+  const draft = buildDraft('cough');
+  const rows = [{ ...draft.rows[0], sensitive: true }];
+
+  expect(buildSaveRequest({ ...draft, rows }).shareMessage).toBe(false);
+});
+
+test('stored edits replace the extracted rows', () => {
+  const storedDraft = buildDraft('cough');
+
+  expect(mergeDrafts(buildDraft('cough', 'fall'), storedDraft)).toBe(storedDraft);
+});
+
+test('rows of a late extraction join the rows that were added manually', () => {
+  const storedDraft = { ...buildDraft('cough'), extractedIds: [] };
+
+  const { rows } = mergeDrafts(buildDraft('fall'), storedDraft);
+
+  expect(rows.map((row) => row.itemCode)).toEqual(['fall', 'cough']);
+});
