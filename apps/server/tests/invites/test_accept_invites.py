@@ -47,6 +47,7 @@ async def test_invited_viewer_cannot_create_entries(invite, non_member):
         "K7QM\u00a04XTD\u200b",
         "Ｋ７ＱＭ４ＸＴＤ",
         " kithnote://invite/K7QM4XTD",
+        "Type K7QM 4XTD, or open this link: kithnote://invite/K7QM4XTD. See you there!",
     ],
 )
 def test_code_is_normalized(entered_code):

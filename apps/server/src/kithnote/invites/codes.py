@@ -13,6 +13,7 @@ def generate_code() -> str:
 
 
 def normalize_code(entered_code: str) -> str:
-    """Return the stored form of a typed or pasted code or link."""
-    upper_case = unicodedata.normalize("NFKC", entered_code).strip().upper()
-    return re.sub(r"[^A-Z0-9]", "", upper_case.removeprefix(LINK_PREFIX.upper()))
+    """Return the stored form of a typed code, or of the link within a pasted text."""
+    text = unicodedata.normalize("NFKC", entered_code).upper()
+    link_match = re.search(rf"{LINK_PREFIX}(\S+)", text, re.IGNORECASE)
+    return re.sub(r"[^A-Z0-9]", "", link_match[1] if link_match else text)

@@ -19,7 +19,8 @@ class InviteCreate(ApiModel):
 
 class InviteAccept(ApiModel):
     code: str = Field(
-        max_length=100, description="The code or link, in any case, with any spaces or dashes."
+        max_length=2000,
+        description="The code, in any case and with any spaces or dashes, or a text with its link.",
     )
 
 

@@ -14,4 +14,4 @@ class SupportTopic(StrEnum):
 class SupportRequest(ApiModel):
     topic: SupportTopic = SupportTopic.QUESTION
     message: Text = Field(min_length=1, max_length=5000)
-    device: Name | None = Field(default=None, description="The app version and operating system.")
+    device: Name | None = Field(default=None, description="The operating system and version.")

@@ -13,7 +13,6 @@ router = APIRouter(tags=["auth"])
 async def delete_account(user: CurrentUser, session: DatabaseSession) -> None:
     """Delete the profile, memberships, messages and each circle that has no other member.
 
-    Fails with `ownership_transfer_required` while the user owns circles with other members. Each
-    item of `errors` is one such circle: `field` is its id and `message` is its `personName`.
+    Fails with `ownership_transfer_required` while the user owns a circle with other members.
     """
     await service.delete_account(session, user)

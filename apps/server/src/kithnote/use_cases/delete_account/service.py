@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kithnote.auth.sessions import revoke_all_auth_sessions
 from kithnote.circles.models import Circle, Membership
 from kithnote.circles.service import count_members, delete_circle
-from kithnote.errors import ConflictError, FieldError
 from kithnote.members.service import remove_member
 from kithnote.use_cases.delete_account.erasure import erase_personal_data
 from kithnote.users.models import User
@@ -14,14 +13,11 @@ from kithnote.users.models import User
 
 async def delete_account(session: AsyncSession, user: User) -> None:
     """Delete `user`. Foreign keys delete their messages and detach their observations."""
-    circles = await _lock_user_and_circles(session, user)
-    await _require_no_other_members(
-        session, [circle for circle in circles if circle.owner_id == user.id]
-    )
-    for circle in circles:
-        if circle.owner_id == user.id:
+    for circle in await _lock_user_and_circles(session, user):
+        if await count_members(session, circle.id) == 1:
             await delete_circle(session, circle.id)
         else:
+            # This refuses the owner, which rolls back the whole deletion.
             await remove_member(session, circle.id, user.id)
 
     await erase_personal_data(session, user)
@@ -43,17 +39,3 @@ async def _lock_user_and_circles(session: AsyncSession, user: User) -> Sequence[
     await session.execute(select(User.id).where(User.id == user.id).with_for_update())
     # The second read includes a circle that the user created or joined between the two locks.
     return (await session.scalars(locked_circles)).all()
-
-
-async def _require_no_other_members(session: AsyncSession, circles: Sequence[Circle]) -> None:
-    circle_errors = [
-        FieldError(field=str(circle.id), code="has_other_members", message=circle.person_name)
-        for circle in circles
-        if await count_members(session, circle.id) > 1
-    ]
-    if circle_errors:
-        raise ConflictError(
-            "ownership_transfer_required",
-            "The user owns circles that have other members; see errors.",
-            circle_errors,
-        )

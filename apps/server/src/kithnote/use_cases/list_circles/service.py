@@ -11,6 +11,7 @@ from kithnote.users.models import User
 
 
 async def list_circles(session: AsyncSession, user: User) -> list[CircleSummary]:
+    member_count = select(func.count()).where(Membership.circle_id == Circle.id).correlate(Circle)
     last_entry_at = (
         select(Observation.observed_at)
         .where(is_in_record_of(Membership))
@@ -24,6 +25,7 @@ async def list_circles(session: AsyncSession, user: User) -> list[CircleSummary]
         select(
             Circle,
             Membership,
+            member_count.label("member_count"),
             last_entry_at.label("last_entry_at"),
             unreviewed_message_count.label("unreviewed_message_count"),
         )
@@ -35,6 +37,7 @@ async def list_circles(session: AsyncSession, user: User) -> list[CircleSummary]
         CircleSummary.from_membership(
             row.Circle,
             row.Membership,
+            member_count=row.member_count,
             last_entry_at=row.last_entry_at,
             unreviewed_message_count=row.unreviewed_message_count,
         )
