@@ -69,6 +69,13 @@ async def test_next_step_fits_the_concern(owner, row, expected_start):
     assert (await open_concern(owner, row))["nextStep"].startswith(expected_start)
 
 
+@pytest.mark.parametrize(
+    ("item_code", "expected"), [("chest_pain", True), ("fall", True), ("medication_missed", False)]
+)
+async def test_emergency_advice_is_flagged(owner, item_code, expected):
+    assert (await open_concern(owner, build_row(item_code)))["hasEmergencyAdvice"] is expected
+
+
 async def test_incident_concern_is_titled_with_its_item_label(owner):
     items = [item for item in CATALOG.items if item.category == "incident"]
 

@@ -95,3 +95,7 @@ def get_next_step_template(
     if specific_step := _STEPS_BY_RULE.get(rule) or _STEPS_BY_ITEM_CODE.get(item_code):
         return specific_step
     return _CALL_EMERGENCY if rule == ConcernRule.RED_FLAG_SYMPTOM else _STEPS_BY_SEVERITY[severity]
+
+
+def has_emergency_advice(next_step_template: str) -> bool:
+    return "emergency services" in next_step_template

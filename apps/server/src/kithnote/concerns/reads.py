@@ -11,7 +11,7 @@ from kithnote.circles.access import CircleAccess, is_visible_to
 from kithnote.concerns.enums import ConcernStatus
 from kithnote.concerns.evidence import Evidence
 from kithnote.concerns.models import Concern
-from kithnote.concerns.next_steps import get_next_step_template
+from kithnote.concerns.next_steps import get_next_step_template, has_emergency_advice
 from kithnote.concerns.schemas import (
     MAX_CONCERN_COUNT,
     ConcernDetail,
@@ -118,6 +118,7 @@ def _build_response(access: CircleAccess, row: RowMapping) -> ConcernResponse:
             "title": description.title,
             "facts": description.facts,
             "next_step": next_step.format(name=access.circle.person_name),
+            "has_emergency_advice": has_emergency_advice(next_step),
             "local_date": get_local_date(row["observed_at"], access.circle.zone_info),
         }
     )

@@ -23,6 +23,7 @@ class ConcernResponse(ApiModel):
     title: str = Field(examples=["Weight up 2.5 kg"])
     facts: str = Field(description="In the reader's units.", examples=["70.0 to 72.5 kg in 2 days"])
     next_step: str
+    has_emergency_advice: bool = Field(description="Whether nextStep names emergency services.")
     observation_id: UUID = Field(
         description="The observation that a tap opens. It may be deleted if status is resolved."
     )
