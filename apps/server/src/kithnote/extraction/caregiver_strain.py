@@ -1,8 +1,7 @@
 """Detection of authors who say that they themselves are exhausted."""
 
-import re
+from kithnote.extraction.rule_based.parsing.parser import parse_message
 
 
 def detect_caregiver_strain(text: str) -> bool:
-    pattern = r"\bI(['’]m| am) (so )?(exhausted|overwhelmed)"
-    return bool(re.search(pattern, text, re.IGNORECASE))
+    return any(clause.get_cues("strain") for clause in parse_message(text).clauses)

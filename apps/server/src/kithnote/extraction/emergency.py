@@ -2,6 +2,10 @@
 
 from enum import StrEnum
 
+from pydantic import BaseModel, Field
+
+from kithnote.extraction.rule_based.lexicon import VOCABULARY_DIRECTORY, load_file
+from kithnote.extraction.rule_based.signs import Threshold, find_signs
 from kithnote.extraction.types import ExtractionInput
 
 
@@ -21,15 +25,25 @@ class EmergencyKind(StrEnum):
     OTHER = "other"
 
 
-_KINDS_BY_PHRASE = {
-    "drooping": EmergencyKind.STROKE,
-    "chest pain": EmergencyKind.HEART_ATTACK,
-    "can't breathe": EmergencyKind.BREATHING,
-    "unresponsive": EmergencyKind.CONSCIOUSNESS,
-    "kill myself": EmergencyKind.SUICIDE,
-}
+class EmergencyRule(BaseModel, extra="forbid"):
+    kind: EmergencyKind
+    main_signs: frozenset[str] = Field(alias="any")
+    supporting_signs: frozenset[str] = Field(default=frozenset(), alias="with")
+    excluding_signs: frozenset[str] = Field(default=frozenset(), alias="unless")
+
+    def applies_to(self, signs: set[str]) -> bool:
+        is_supported = not self.supporting_signs or signs & self.supporting_signs
+        return bool(signs & self.main_signs and is_supported and not signs & self.excluding_signs)
+
+
+class EmergencyTable(BaseModel):
+    thresholds: dict[str, Threshold]
+    rules: list[EmergencyRule]
+
+
+EMERGENCY_TABLE = load_file(VOCABULARY_DIRECTORY / "emergencies.yaml", EmergencyTable)
 
 
 def detect_emergency(extraction_input: ExtractionInput) -> EmergencyKind | None:
-    text = extraction_input.text.lower()
-    return next((kind for phrase, kind in _KINDS_BY_PHRASE.items() if phrase in text), None)
+    signs = find_signs(extraction_input, EMERGENCY_TABLE.thresholds)
+    return next((rule.kind for rule in EMERGENCY_TABLE.rules if rule.applies_to(signs)), None)

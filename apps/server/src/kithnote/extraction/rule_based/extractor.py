@@ -1,11 +1,11 @@
-"""Extraction without a model."""
+"""The `Extractor` that needs no model."""
 
-import re
-from decimal import Decimal
-
-from kithnote.catalog.enums import ItemKind, Severity
-from kithnote.catalog.schemas import CatalogItem
-from kithnote.catalog.units import find_unit, get_preferred_unit
+from kithnote.catalog.service import OTHER_CODE
+from kithnote.extraction.rule_based.findings import Finding
+from kithnote.extraction.rule_based.parsing.parser import parse_message
+from kithnote.extraction.rule_based.parsing.types import Message
+from kithnote.extraction.rule_based.pipeline import extract_findings
+from kithnote.extraction.rule_based.quotes import build_quote
 from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 
 
@@ -13,36 +13,22 @@ class RuleBasedExtractor:
     async def extract_observations(
         self, extraction_input: ExtractionInput
     ) -> list[ExtractedObservation]:
-        return [
-            observation
-            for clause in re.split(r"[,.;!?]\s+", extraction_input.text)
-            for item in extraction_input.catalog.items
-            if (observation := _extract_item(clause, item, extraction_input))
-        ]
+        message = parse_message(extraction_input.text, extraction_input.medication_names)
+        findings = extract_findings(message, extraction_input)
+        return [_build_observation(message, finding) for finding in findings]
 
 
-def _extract_item(
-    clause: str, item: CatalogItem, extraction_input: ExtractionInput
-) -> ExtractedObservation | None:
-    names = [item.label, *item.synonyms] if item.kind != ItemKind.MEAL else [item.label]
-    if item.code == "breakfast":
-        names.append("oatmeal")
-    if not re.search(rf"\b({'|'.join(map(re.escape, names))})\b", clause, re.IGNORECASE):
-        return None
-    value = unit = None
-    if item.kind == ItemKind.VITAL:
-        number = re.search(r"(\d+(?:\.\d+)?)\s*(\w*)", clause)
-        if not number:
-            return None
-        value = Decimal(number[1])
-        unit = find_unit(item, number[2]) or get_preferred_unit(item, extraction_input.units)
-    has_severity = item.kind in (ItemKind.SYMPTOM, ItemKind.EVENT)
+def _build_observation(message: Message, finding: Finding) -> ExtractedObservation:
+    quote = build_quote(message, finding)
     return ExtractedObservation(
-        category=item.category,
-        item_code=item.code,
-        severity=Severity.MILD if has_severity else Severity.NONE,
-        observed_at=extraction_input.sent_at,
-        source_text=clause,
-        value_number=value,
-        unit=unit.symbol if unit else None,
+        category=finding.item.category,
+        item_code=finding.item.code,
+        severity=finding.resolve_severity(),
+        observed_at=finding.observed_at,
+        source_text=quote,
+        value_number=finding.quantity.value if finding.quantity else None,
+        unit=finding.quantity.unit if finding.quantity else None,
+        value_text=quote if finding.item.code == OTHER_CODE else finding.value_text,
+        adl_level=finding.adl_level,
+        medication_name=finding.medication_name,
     )

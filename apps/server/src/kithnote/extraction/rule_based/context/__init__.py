@@ -1,0 +1,1 @@
+"""Whether a mention is real, whom it is about, and when it happened."""

@@ -1,0 +1,1 @@
+"""Conversion of text into tokens, vocabulary matches and clauses."""

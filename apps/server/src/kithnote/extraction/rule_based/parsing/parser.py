@@ -1,0 +1,34 @@
+"""The parsing stages in order."""
+
+import re
+from collections.abc import Sequence
+
+from kithnote.extraction.rule_based.lexicon import CUE_MATCHER, ITEM_MATCHER, WORD_CLASSES
+from kithnote.extraction.rule_based.parsing.clauses import split_clauses
+from kithnote.extraction.rule_based.parsing.overlaps import select_cues, select_mentions
+from kithnote.extraction.rule_based.parsing.spelling import is_vocabulary_word
+from kithnote.extraction.rule_based.parsing.tokenization import tokenize_text
+from kithnote.extraction.rule_based.parsing.types import Message
+
+
+def parse_message(text: str, medication_names: Sequence[str] = ()) -> Message:
+    tokens = tokenize_text(text, _find_unknown_first_words(medication_names))
+    words = [token.word for token in tokens]
+
+    barrier_indexes = {index for index, word in enumerate(words) if word in WORD_CLASSES["barrier"]}
+    cues = select_cues(CUE_MATCHER.find_matches(words, barrier_indexes))
+    barrier_indexes |= {cue.start for cue in cues if cue.group == "boundary"}
+    mentions = select_mentions(ITEM_MATCHER.find_matches(words, barrier_indexes), words)
+
+    clauses = split_clauses(words, [*cues, *mentions])
+    clauses_by_token_index = [clause for clause in clauses for _ in range(clause.start, clause.end)]
+    for cue in cues:
+        clauses_by_token_index[cue.start].cues.append(cue)
+    for mention in mentions:
+        clauses_by_token_index[mention.start].mentions.append(mention)
+    return Message(text, tokens, words, clauses, clauses_by_token_index)
+
+
+def _find_unknown_first_words(medication_names: Sequence[str]) -> set[str]:
+    first_words = [re.search(r"[^\W\d_]{3,}", name.lower()) for name in medication_names]
+    return {word[0] for word in first_words if word and not is_vocabulary_word(word[0])}

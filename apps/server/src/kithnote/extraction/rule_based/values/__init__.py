@@ -1,0 +1,1 @@
+"""The numbers, levels and names that belong to a mention."""

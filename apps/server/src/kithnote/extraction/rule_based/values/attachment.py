@@ -1,0 +1,114 @@
+"""Assignment of each amount, severity and help level to the finding that it describes."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from itertools import pairwise
+
+from kithnote.catalog.enums import AdlLevel, ItemKind, Severity
+from kithnote.extraction.rule_based.context.corrections import is_corrected_between
+from kithnote.extraction.rule_based.findings import Finding
+from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
+from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
+from kithnote.extraction.rule_based.proximity import SEPARATOR_DISTANCE, measure_distance
+from kithnote.extraction.rule_based.values.quantities import convert_for_item, read_quantity
+
+MAX_CLAUSE_LOOKBACK = 3
+MAX_QUANTITY_DISTANCE = 12
+MAX_LEVEL_DISTANCE = 10
+MAX_SEVERITY_DISTANCE = 6
+
+
+def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding]:
+    """Return `findings` with their values, plus one finding for each further drink."""
+    findings_by_clause_index = defaultdict(list)
+    for finding in findings:
+        findings_by_clause_index[message.get_clause(finding.mention).index].append(finding)
+    used_cues = {cue for finding in findings for cue in finding.evidence}
+
+    added_findings = []
+    for clause in message.clauses:
+        candidates = findings_by_clause_index[clause.index]
+        candidates = candidates or findings_by_clause_index[_find_topic_index(message, clause)]
+        candidates = [finding for finding in candidates if finding.item.kind != ItemKind.VITAL]
+        for cue in clause.get_cues("quantity"):
+            if cue not in used_cues:
+                added_findings += _attach_quantity(message, cue, candidates)
+        for cue in clause.get_cues("severity") + clause.get_cues("degree"):
+            _attach_severity(message, cue, candidates)
+        for cue in clause.get_cues("help"):
+            _attach_level(message, cue, candidates)
+    _share_levels(message, [finding for finding in findings if finding.item.kind == ItemKind.ADL])
+    return sorted([*findings, *added_findings], key=lambda finding: finding.mention.start)
+
+
+def _find_topic_index(message: Message, clause: Clause) -> int:
+    """A clause that names no item continues an earlier one: "her back hurts, about 7/10"."""
+    first_index = max(clause.index - MAX_CLAUSE_LOOKBACK, 0)
+    clauses = message.clauses[first_index : clause.index + 1]
+    return next((earlier.index for earlier in reversed(clauses) if earlier.mentions), first_index)
+
+
+def _attach_quantity(message: Message, cue: Match, candidates: Sequence[Finding]) -> list[Finding]:
+    quantity = read_quantity(message, cue)
+    owners = [owner for owner in candidates if quantity and convert_for_item(quantity, owner.item)]
+    if not quantity or not owners:
+        return []
+    # The penalty separates "breakfast 100% lunch 50%" and "all breakfast half lunch" alike.
+    owner = min(
+        owners,
+        key=lambda owner: (
+            measure_distance(message, cue, owner.mention)
+            + (SEPARATOR_DISTANCE if owner.quantity else 0)
+        ),
+    )
+    quantity = convert_for_item(quantity, owner.item)
+    is_near = measure_distance(message, cue, owner.mention) <= MAX_QUANTITY_DISTANCE
+    if is_corrected_between(message, owner.mention, cue) or (is_near and not owner.quantity):
+        owner.quantity = quantity
+        owner.evidence.insert(0, cue)
+    elif is_near and cue.label == "volume":
+        return [Finding(owner.mention, owner.observed_at, quantity=quantity, evidence=[cue])]
+    return []
+
+
+def _attach_severity(message: Message, cue: Match, candidates: Sequence[Finding]) -> None:
+    if cue.group == "degree":
+        # "Very" grades only the word after it.
+        owners = [owner for owner in candidates if cue.end in owner.mention.indexes]
+    else:
+        owners = _find_nearest_findings(message, cue, candidates, MAX_SEVERITY_DISTANCE)
+    severity = Severity(cue.label)
+    for owner in owners:
+        if owner.takes_severity and (not owner.severity or severity.rank > owner.severity.rank):
+            owner.severity = severity
+            owner.evidence.append(cue)
+
+
+def _attach_level(message: Message, cue: Match, candidates: Sequence[Finding]) -> None:
+    """The most help wins: "dressed himself with reminders" is supervision."""
+    activities = [finding for finding in candidates if finding.item.kind == ItemKind.ADL]
+    level = AdlLevel(cue.label)
+    owners = _find_nearest_findings(message, cue, activities, MAX_LEVEL_DISTANCE)
+    owner = min(owners, key=lambda owner: owner.adl_level is not None, default=None)
+    if owner and (not owner.adl_level or level.score > owner.adl_level.score):
+        owner.adl_level = level
+        owner.evidence.append(cue)
+
+
+def _find_nearest_findings(
+    message: Message, cue: Match, findings: Sequence[Finding], max_distance: int
+) -> list[Finding]:
+    distances = {finding: measure_distance(message, cue, finding.mention) for finding in findings}
+    min_distance = min([*distances.values(), max_distance])
+    return [finding for finding, distance in distances.items() if distance == min_distance]
+
+
+def _share_levels(message: Message, activities: Sequence[Finding]) -> None:
+    """One level covers a whole list: "max assist with bathing, dressing and toileting"."""
+    pairs = [
+        (first, second)
+        for first, second in pairwise(activities)
+        if is_list_separator(message.words[first.mention.end : second.mention.start])
+    ]
+    for source, target in [*pairs, *((second, first) for first, second in reversed(pairs))]:
+        target.adl_level = target.adl_level or source.adl_level

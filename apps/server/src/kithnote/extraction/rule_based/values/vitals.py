@@ -1,0 +1,173 @@
+"""The vital sign that each reading belongs to."""
+
+from collections.abc import Iterator
+
+from kithnote.catalog.enums import ItemKind
+from kithnote.catalog.service import CONDITIONS_BY_CODE, DIASTOLIC_CODE, ITEMS_BY_CODE
+from kithnote.catalog.units import get_preferred_unit
+from kithnote.extraction.rule_based.context.history import Conversation
+from kithnote.extraction.rule_based.findings import TOPIC, Finding, Quantity
+from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
+from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
+from kithnote.extraction.rule_based.values.readings import (
+    Reading,
+    is_plausible,
+    join_readings,
+    list_readings,
+    select_unit,
+)
+from kithnote.extraction.types import ExtractionInput
+
+MAX_LABEL_DISTANCE = 14
+MAX_TRAILING_LABEL_DISTANCE = 2
+
+
+class VitalReader:
+    """Reads a message from left to right. A label is the name of a vital, such as "pulse"."""
+
+    def __init__(
+        self, message: Message, conversation: Conversation, extraction_input: ExtractionInput
+    ) -> None:
+        self._message = message
+        self._conversation = conversation
+        self._input = extraction_input
+        self._open_labels: list[Match] = []
+        self._read_codes: list[str] = []
+
+    def read_findings(self) -> Iterator[Finding]:
+        for clause in self._message.clauses:
+            mentions = [mention for mention in clause.mentions if _is_vital(mention.label)]
+            self._open_labels = [
+                label
+                for label in [*self._open_labels, *mentions]
+                if label.group == TOPIC and clause.start - label.end <= MAX_LABEL_DISTANCE
+            ]
+            yield from self._read_clause(clause)
+            yield from (self._read_meter_text(match) for match in mentions if match.group != TOPIC)
+
+    def _read_clause(self, clause: Clause) -> Iterator[Finding]:
+        readings = list(list_readings(self._message, clause))
+        while readings:
+            reading = readings.pop(0)
+            if readings and (joined_reading := self._join_readings(reading, readings[0])):
+                reading = joined_reading
+                readings.pop(0)
+            if label := self._find_label(reading):
+                self._close_labels(label, reading)
+                yield from self._build_findings(reading, label.label, [reading.cue, label])
+            elif code := self._infer_code(reading):
+                yield from self._build_findings(reading, code, [reading.cue])
+
+    def _join_readings(self, first: Reading, second: Reading) -> Reading | None:
+        codes = [label.label for label in self._list_preceding_labels(first)]
+        code = codes[0] if codes else next(self._list_recent_codes(), None)
+        return join_readings(self._message, first, second, code) if code else None
+
+    def _list_preceding_labels(self, reading: Reading) -> list[Match]:
+        return [
+            label
+            for label in reversed(self._open_labels)
+            if label.start <= reading.cue.start <= label.end + MAX_LABEL_DISTANCE
+        ]
+
+    def _find_label(self, reading: Reading) -> Match | None:
+        labels = self._list_preceding_labels(reading)
+        # An implausible number right after its label is kept, so that Review can flag it.
+        if labels and self._is_directly_after(labels[0], reading):
+            return labels[0]
+        trailing_labels = [
+            label
+            for label in self._open_labels
+            if 0 <= label.start - reading.cue.end <= MAX_TRAILING_LABEL_DISTANCE
+            and WORD_CLASSES["before_trailing_label"].issuperset(
+                self._message.words[reading.cue.end : label.start]
+            )
+            and self._message.get_word(label.end) not in WORD_CLASSES["starts_own_reading"]
+        ]
+        for label in [*trailing_labels, *(labels if self._is_standalone(reading) else [])]:
+            if is_plausible(reading, label.label, self._input.units):
+                return label
+        return None
+
+    def _is_directly_after(self, label: Match, reading: Reading) -> bool:
+        words_between = self._message.words[label.end : reading.cue.start]
+        # Nursing notes also write breaths per minute as "bpm".
+        is_compatible = reading.implied_code in (None, label.label) or (
+            (label.label, reading.unit_word) == ("respiratory_rate", "bpm")
+        )
+        return is_compatible and WORD_CLASSES["after_label"].issuperset(words_between)
+
+    def _is_standalone(self, reading: Reading) -> bool:
+        """A number that is followed by a noun counts something else: "92 birthday cards"."""
+        next_word = self._message.get_word(reading.cue.end)
+        return bool(reading.implied_code) or next_word in WORD_CLASSES["after_reading"]
+
+    def _close_labels(self, used_label: Match, reading: Reading) -> None:
+        self._open_labels = [
+            label
+            for label in self._open_labels
+            if label.start > used_label.start
+            and (label.label != used_label.label or label.start > reading.cue.start)
+        ]
+
+    def _infer_code(self, reading: Reading) -> str | None:
+        if reading.implied_code and reading.unit_word != "%":
+            code = reading.implied_code
+            return code if is_plausible(reading, code, self._input.units) else None
+        previous_word = self._message.get_word(reading.cue.start - 1)
+        if previous_word not in WORD_CLASSES["before_reading"] or not self._is_standalone(reading):
+            return None
+        clause = self._message.get_clause(reading.cue)
+        items = [ITEMS_BY_CODE[mention.label] for mention in clause.mentions]
+        competing_unit = "%" if reading.unit_word else "/10" if reading.value <= 10 else None
+        if competing_unit in {item.unit or "" for item in items if item.kind != ItemKind.VITAL}:
+            return None
+        asked_code = self._conversation.asked_code
+        if asked_code and _is_vital(asked_code) and not self._read_codes:
+            return asked_code if reading.implied_code in (None, asked_code) else None
+        codes = [*self._list_recent_codes(), *self._list_routine_codes(reading, clause)]
+        return next((code for code in codes if self._is_typical(reading, code)), None)
+
+    def _list_recent_codes(self) -> Iterator[str]:
+        yield from self._read_codes
+        yield from filter(_is_vital, filter(None, [self._conversation.asked_code]))
+        yield from filter(_is_vital, self._conversation.recent_codes)
+
+    def _list_routine_codes(self, reading: Reading, clause: Clause) -> list[str]:
+        """With heart failure, "he was 198 this morning" is a weight, if nothing else fits."""
+        follows_verb = self._message.get_word(reading.cue.start - 1) == "was"
+        if not follows_verb and not clause.get_cues("day_part"):
+            return []
+        codes = {
+            code
+            for condition in self._input.conditions
+            if condition in CONDITIONS_BY_CODE
+            for code in CONDITIONS_BY_CODE[condition].daily_item_codes
+            if _is_vital(code) and self._is_typical(reading, code)
+        }
+        return list(codes) if len(codes) == 1 else []
+
+    def _is_typical(self, reading: Reading, code: str) -> bool:
+        item, preferences = ITEMS_BY_CODE[code], self._input.units
+        unit = select_unit(reading, item, preferences)
+        has_usual_unit = code == "temperature" or unit == get_preferred_unit(item, preferences)
+        return has_usual_unit and is_plausible(reading, code, preferences)
+
+    def _build_findings(
+        self, reading: Reading, code: str, evidence: list[Match]
+    ) -> Iterator[Finding]:
+        self._read_codes = list(dict.fromkeys([code, *self._read_codes]))
+        unit = select_unit(reading, ITEMS_BY_CODE[code], self._input.units)
+        for item_code, value in [(code, reading.value), (DIASTOLIC_CODE, reading.diastolic_value)]:
+            if value is not None:
+                mention = Match(TOPIC, item_code, reading.cue.indexes)
+                quantity = Quantity(value, unit.symbol)
+                yield Finding(mention, self._input.sent_at, quantity=quantity, evidence=[*evidence])
+
+    def _read_meter_text(self, mention: Match) -> Finding:
+        is_high = not {"hi", "high"}.isdisjoint(self._message.get_words(mention))
+        return Finding(mention, self._input.sent_at, value_text="HI" if is_high else "LO")
+
+
+def _is_vital(code: str) -> bool:
+    return ITEMS_BY_CODE[code].kind == ItemKind.VITAL

@@ -1,0 +1,123 @@
+# Cues for clause limits, subjects, negation and modality.
+# Within a group the longest match wins, so an `ignored` pattern cancels a shorter cue.
+
+boundary:
+  clause_start:
+    - $subordinator, $pronoun, i, we, they, mine, so now|the|no|it|that
+    - and|so it|that|there is|was|has, and (then) $day_word, and this|last $day_part
+    - and $person, and my|our, and $determiner $third_party|$spouse $past_verb|$present_verb
+    - my|our $third_party|$spouse|$person $past_verb|$present_verb|came
+    - $person $past_verb|$present_verb
+    - her|his ($side) $body|$vital|back|speech|breathing|appetite|mood|urine is|was|are|were|has
+    - her|his ($side) $body|back hurts|hurt|aches|looks|look|feels|feel
+    - and no|denies
+  ignored:
+    - all|nothing|everything but, now and then, like|than she|he, $say i
+
+subject:
+  person:
+    - $person, my|our (poor|elderly|dear|old) $person, we, my $number year|years old $person
+  spouse:
+    - $spouse, my $spouse
+  pronoun:
+    - $pronoun
+  author:
+    - i, my, mine, me, we are|were (all|both) ($degree) worried|exhausted|tired|scared|sad|upset
+  third_party:
+    - $third_party, my|our (little|older|younger|best|own) $third_party, her|his $spouse
+    - my $number year|years old
+
+# Somebody else is the subject, but acts on or reports about the person.
+care:
+  action:
+    - $give, notice*, note*, saw, see, found, find, spotted, heard, hear, check*, measure*, weigh*
+    - $say, $think, help*, fed, took|got|brought|put|drove|walked|had $object|$person|his
+    - visit*, came, stopped|dropped|popped by|in|over|round, called, phoned, rang, mention*
+    - forgot, missed, record*, observe*, changed, witnessed, him, with|for|to $person, was|is here
+    - got $number, took|did|got the, sat|stayed with, picked $object, asked, tested, showered
+    - read, mean, meant, typed, wrote, entered, recheck*, retook, redid
+  ignored:
+    - called in|out|off, came down with
+
+negation:
+  before:
+    - no, not, never, without, nor, neither, zero, nil, free of|from, absence of, neg, ø
+    - stopped|quit, none of
+  before_list:
+    - deny*, negative|neg for, no complaints|signs|reports|evidence|symptoms of, no complains of
+  after:
+    - gone (away|down), went away, resolved, cleared (up), stopped, subsided, disappeared, passed
+    - none, denied, negative, absent, free, nil, broke, lifted, healed (up), not present|noted
+    - no, settled (down), worn|wore off
+  ignored:
+    - not only|just|sure|stop|stopping|quit|shake|believe|know|realize|as|unusual|surprised
+    - not (been) (getting|gotten|got) (any|much) better|improving|improved|easing|helping|helped
+    - not (yet|completely|really) gone|stopped|resolved|cleared|settled|healed|passed (away|down|up)
+    - almost|nearly|mostly gone|resolved|cleared|healed (up), not get rid, not go|going away
+    - no better|change|changes|relief|improvement|idea|wonder|doubt|wait|sorry|worse|reason|luck
+    - never (been|seen|had) ($object) so|this|such, never stops|stopped, oh no, without warning
+    - stopped by|in|over|at|for|to|and, not (been) this|so bad, not too|that bad, no i mean|meant
+
+modality:
+  # These reach to the end of the clause.
+  condition:
+    - if, unless, whether, in case ($pronoun|of), suppose ($pronoun), what about|if, in the event
+    - do|does|did|should|could|can|would|will|shall $pronoun|i|we|you|anyone|$person
+    - how much|many|often|long, how|when|what is|was|has|are|were|should|do|does|can|causes
+    - watch|watching|look|looking (out) for, monitor* for, eye on|out, risk of|for, at risk
+    - prevent*, avoid*, so (that) $pronoun does|would|did not, make sure ($pronoun), hope* ($pronoun)
+    - can|could|may|might cause|make|lead, side effect|effects of|include, warned ... about|of
+    - afraid|scared|fear|terrified|frightened|fearful of, read|reading|article|leaflet|video about
+    - worried|worry|worries|nervous|anxious about (her|him) falling|choking|getting|having|another
+    - dreamt|dreamed ($pronoun|i), pretend*, signs of ... are, as needed for, show|remind me
+    - show|movie|episode|documentary|class|course|training about|where|on, tell me, hopefully
+  # These end where a narrative resumes: "was going to sit down and fell".
+  plan:
+    - will, shall, going to, plan* to|on|for, plan|planning (is|a), need|needs to, should, must
+    - might|may|could get|need|try|start|fall|go|take|give|move|end, want* to|a, would like|love
+    - supposed|meant|about|hoping|due|scheduled|booked to, due|scheduled|booked for, remind* ... to
+    - thinking about|of, considering, let us, lets, remember to, not forget, have|has to, please
+    - has|have (a|an|her|his) ($clinician|eye) appointment, offer*, suggest*, recommend*, next
+    - is|are coming, time for, ready for, waiting for, encourage*, goal, target, aim, keep it|her under
+    - try to, sees, bought, buy, order*, refill*, pick* up, limit* (is|of|to), restricted|restriction
+  plan_after:
+    - is|are (scheduled|booked|due|planned) on|for|at|next|in $weekday|week|$month
+    - is|are scheduled|booked|due|planned|coming, cancel*, reschedule*, postponed
+    - later today|tonight, later this $day_part|week, in $number week, coming up
+  ignored:
+    - as if, going to the|bed|church|sleep|her|his, next to|door|thing|day|morning, the next
+    - not know|remember|tell ... if|whether|how|what|when (much|many|is|was|long)
+    - keep|keeps|kept going to, picked up a cough|cold|bug, have|has to help|feed|lift|do|hold|stop
+    - have|has to sleep|sit|be, needs to be, did not want (to|a), does not want (to|a), limited assist
+    - like she|he is|was going to, have to say, next $number
+
+correction:
+  marker:
+    - no wait, wait no, i mean|meant, meant, sorry, typo, oops, whoops, correction, actually, wait
+    - scratch|strike|make|ignore that, my mistake|bad, misread, mistyped, read it|that wrong, or rather
+    - should be|say|read, no it is|was, $comma no $comma, wrong number
+
+# The opening of a reply to the assistant's question.
+answer:
+  confirmation:
+    - yes, yeah, yep, yup, yea, $pronoun did|does|has, i think so, afraid so, a little|bit
+    - definitely, slightly
+  denial:
+    - no, nope, nah, none, not, never, $pronoun did|does|has not
+
+# Words that stand for an item of an earlier message.
+reference:
+  dose:
+    - took|taken|swallowed|had them|it, got them|it down|into|in, gave them|it
+  resolved:
+    - it|that|they ... gone|stopped|passed|resolved|cleared|subsided, it|that went away
+    - all|completely gone, gone now
+  continued:
+    - it|that is|came|got (come|getting|much|even|gotten) back|worse, still there|bad|going|happening
+    - worse now, getting worse, no|not better
+  repeated:
+    - happened|happening again, did|done|doing it again, another $number just, and again
+  value:
+    - $number, half|½|quarter|third|¾|⅔, all|most|none of it, it all, bites, everything
+  ignored:
+    - it|that is|came (come) back up|down|to|at, it|that ... gone up|down

@@ -1,0 +1,50 @@
+# Cues for when something happened.
+
+time:
+  today:
+    - today, tonight, now, currently, this $day_part|shift, at the moment, earlier today
+  yesterday:
+    - yesterday ($day_part), last evening
+  last_night:
+    - last night
+  two_days_ago:
+    - day before yesterday, the day before yesterday, night before last, the night before last
+    - couple (of) day|night ago|back, a couple (of) day|night ago|back, the other day|night
+  weekday:
+    - $weekday ($day_part), on|last $weekday ($day_part), this past $weekday
+  elapsed:
+    - $number|a minute|min|hour|hr|day|night|week ago, $number day|week back, last week
+  clock:
+    - $clock (am|pm), $number am|pm|oclock, at|around|by (about|around) $number|$clock (am|pm|oclock)
+    - given|noted|administered|done|taken $number, half past $number, at $number was|is
+    - about $number this|last|in
+  future:
+    - tomorrow ($day_part), next $weekday|week|month|year|time|weekend|$season, this coming, upcoming
+  remote:
+    - last month|year|$season|$month, month|months|year|years|ages ago|back, back in $month|$number
+    - in $month, in the $season, history of, used to, few|several week ago, in the past, long ago
+    - as a child|kid|girl|boy, when $pronoun was young|younger|little, a while ago|back, previous
+    - stroke|attack|surgery|fall|seizure|fell|diagnosed|hip in $number
+  ignored:
+    - since|than|from|like|unlike|until|till|as|to|versus|vs yesterday|$weekday ($day_part)
+    - since|than|from|like|unlike|to last night|week|month|year|$season|$weekday
+    - than (it|she|he|they) was|were|did yesterday, the last week|month|year|night
+    - since|started|began|from (about) $number|a day|week|month|months ago, in the past $number|few
+    - in the past hour|day|week, is|was|get|got|getting used to, started last week|month
+    - $vital|is|was|stable|steady|sitting|holding|in|it|hovering|peaked at|around (about) $number
+    - up|down by $number, in the fall
+
+day_part:
+  morning:
+    - morning, this|in am, at|before|after|with|pre|post breakfast, first thing, on waking
+  noon:
+    - noon, midday, lunchtime, at|before|with|during|pre|ac lunch
+  afternoon:
+    - afternoon, after|post lunch
+  evening:
+    - evening, at|before|after|with|during|pre|post dinner, teatime, dinnertime, suppertime
+  night:
+    - last|at|yesterday|$weekday night, tonight, bedtime, at bedtime, before bed, night before last
+  ignored:
+    - good morning|afternoon|evening, since (this|last|yesterday) morning|afternoon|noon|night
+    - than|from (this|last) morning|night

@@ -1,0 +1,31 @@
+topic:
+  heart_rate:
+    - pulse (rate), heart (rate), heartrate, heartbeat, hr, p, pr, apical, tachycardic, tachy, brady
+  blood_pressure_systolic:
+    - bp, pressure, systolic, sbp, top (number), cuff, upper number
+  blood_pressure_diastolic:
+    - diastolic, dbp, bottom|lower number
+  temperature:
+    - temperature, t, thermometer, fever, fevers, febrile, pyrexia
+  oxygen_saturation:
+    - sats, sat, oxygen, oximeter, ox, desat*, desaturate*, room air, ra
+    - finger thing|thingy|clip|monitor|gadget|probe|reader
+  respiratory_rate:
+    - respirations, rr, resp, breaths, r $number, breathing (at|about) $number
+  blood_glucose:
+    - sugar, glucose, bg, bgl, bs, bsl, cbg, fsbs, fsbg, fbs, fbg, rbs, fs, gluc, glucometer, meter
+    - fingerstick, finger stick|prick, accucheck, accu chek|check, dexcom, libre, cgm, fasting
+    - bm (is|was|of) $number, bloods were|are, hypo
+  weight:
+    - weight, weigh*, wt, wgt, scale, scales
+
+statement:
+  blood_glucose:
+    - meter|glucometer|dexcom|libre|cgm (just|only|is|now|still) $say|read*|show*|flash* high|low
+    - meter|glucometer|dexcom|libre|cgm|sugar|glucose|bg|bgl|bs|cbg|fsbs|fingerstick ... hi|lo
+    - it (just|only|is|now|still) says|said|saying|read*|show* hi|lo, reading (of|is|was) hi|lo
+
+ignored:
+  not_a_reading:
+    - $number hr of|nap|walk, sat in|on|out|outside|down|up|with|by|for|there|at, sugar free
+    - on top, top of, t shirt, by heart, heart failure|doctor|attack, bear|bearing weight
