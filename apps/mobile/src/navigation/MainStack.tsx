@@ -10,6 +10,7 @@ import { ConcernDetailScreen, ConcernsScreen } from '@/features/concerns';
 import { ActivitySummaryScreen } from '@/features/dashboard';
 import { VisitSummaryScreen } from '@/features/exports';
 import { MedicationFormScreen, MedicationsScreen } from '@/features/medications';
+import { AboutPersonScreen, CareContactsScreen, VitalRangesScreen } from '@/features/person';
 import { PhotoScreen } from '@/features/photos';
 import { ObservationDetailScreen } from '@/features/records';
 import { EditObservationScreen, ReviewScreen } from '@/features/review';
@@ -68,6 +69,9 @@ export function MainStack(): ReactElement {
         <Stack.Screen name="Medications" component={MedicationsScreen} />
         <Stack.Screen name="MedicationForm" component={MedicationFormScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="AboutPerson" component={AboutPersonScreen} />
+        <Stack.Screen name="CareContacts" component={CareContactsScreen} />
+        <Stack.Screen name="VitalRanges" component={VitalRangesScreen} />
         <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />
         <Stack.Screen name="InviteDetail" component={InviteDetailScreen} />

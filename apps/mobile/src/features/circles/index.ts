@@ -1,5 +1,6 @@
 export { CircleHeader } from './components/CircleHeader';
 export { CircleProvider, useCircle } from './components/CircleProvider';
+export { getCityName } from './getCityName';
 export { useCircleMutation } from './hooks/useCircleMutation';
 export { useCircles } from './hooks/useCircles';
 export { useMembers } from './hooks/useMembers';

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, OptionList, SearchField, SelectField, Text } from '@/components/ui';
 import timeZones from '@/services/api/generated/timeZones.json';
 
+import { getCityName } from '../getCityName';
+
 const MAX_RESULT_COUNT = 20;
 const SUGGESTED_TIME_ZONES = [
   'America/New_York',
@@ -60,10 +62,6 @@ export function TimeZoneField({ value, onChange }: TimeZoneFieldProps): ReactEle
       )}
     </>
   );
-}
-
-function getCityName(timeZone: string): string {
-  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
 function searchTimeZones(search: string): string[] {

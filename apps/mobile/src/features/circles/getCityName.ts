@@ -1,0 +1,3 @@
+export function getCityName(timeZone: string): string {
+  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+}

@@ -1,0 +1,47 @@
+import { findUnit } from '@/features/catalog';
+import { createI18n } from '@/localization';
+
+import { createContactSchema, createRangeSchema } from './forms';
+
+const t = createI18n('en-US').getFixedT(null, 'person');
+
+describe('range', () => {
+  const schema = createRangeSchema(t, findUnit('temperature', '°C')!);
+
+  test('accepts either decimal separator', () => {
+    expect(schema.parse({ min: '35,5', max: ' 37.2' })).toEqual({ min: 35.5, max: 37.2 });
+  });
+
+  test.each(['', 'warm', '98.6'])('names the bounds for "%s"', (max) => {
+    const { error } = schema.safeParse({ min: '36', max });
+
+    expect(error?.issues[0]?.message).toBe('Enter a number from 30 to 44.');
+  });
+
+  test('rejects a highest value that is not above the lowest', () => {
+    const { error } = schema.safeParse({ min: '37', max: '37' });
+
+    expect(error?.issues).toMatchObject([
+      { path: ['max'], message: 'This must be above the lowest.' },
+    ]);
+  });
+});
+
+describe('contact', () => {
+  const schema = createContactSchema(t);
+  const fields = { name: 'Dr. Patel', relationship: '', phone: '111' };
+
+  test('sends a blank relationship as null', () => {
+    expect(schema.parse(fields).relationship).toBeNull();
+  });
+
+  test('cleans a number copied from a contacts app', () => {
+    const phone = '\u202a+1\u00a0(312)\u00a0555\u20110142\u202c';
+
+    expect(schema.parse({ ...fields, phone }).phone).toBe('+1 (312) 555-0142');
+  });
+
+  test('rejects a number that cannot be dialed', () => {
+    expect(schema.safeParse({ ...fields, phone: 'ask Anna' }).success).toBe(false);
+  });
+});

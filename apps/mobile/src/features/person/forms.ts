@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { parseNumber } from '@/localization';
+import type { CareContactOutput, Unit } from '@/services/api/types';
+
+const PHONE_PATTERN = /^\+?[ ().-]*(\d[ ()./-]*){3,}$/;
+
+export function createRangeSchema(
+  t: TFunction<'person'>,
+  unit: Unit
+): z.ZodType<{ min: number; max: number }, { min: string; max: string }> {
+  const boundsError = t('ranges.outOfBounds', { min: unit.min, max: unit.max });
+  const limit = z
+    .string()
+    .transform((text) => {
+      const parsed = parseNumber(text, unit.max);
+      return parsed.status === 'valid' ? parsed.value : NaN;
+    })
+    .pipe(z.number(boundsError).min(unit.min, boundsError).max(unit.max, boundsError));
+  return z
+    .object({ min: limit, max: limit })
+    .refine(({ min, max }) => min < max, { path: ['max'], error: t('ranges.notAscending') });
+}
+
+export function createContactSchema(
+  t: TFunction<'person'>
+): z.ZodType<CareContactOutput, Record<keyof CareContactOutput, string>> {
+  return z.object({
+    name: z.string().trim().min(1, t('contacts.nameRequired')),
+    relationship: z.string().transform((text) => text.trim() || null),
+    phone: z.string().overwrite(normalizePhone).regex(PHONE_PATTERN, t('contacts.phoneInvalid')),
+  });
+}
+
+/** A number copied from a contacts app has direction marks and non-breaking spaces and hyphens. */
+function normalizePhone(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .trim();
+}
