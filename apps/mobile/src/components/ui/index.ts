@@ -8,6 +8,7 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DateTimeField } from './DateTimeField';
+export { EmergencyCallButton } from './EmergencyCallButton';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FormTextField, type FormTextFieldProps } from './FormTextField';

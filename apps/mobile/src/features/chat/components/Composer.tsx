@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, TextField } from '@/components/ui';
+import { IconButton, Notice, TextField, useAnnouncement } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { DictationNotice, MicButton, useDictation } from '@/features/voice';
 import { useFormatters } from '@/localization';
@@ -28,14 +28,13 @@ export function Composer(): ReactElement {
   // The server counts code points. `maxLength` is not used because it truncates a paste silently.
   const characterCount = Array.from(text.trim()).length;
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
-  const lengthError = t('tooLong', {
-    length: formatNumber(characterCount),
-    limit: formatNumber(MAX_MESSAGE_LENGTH),
-  });
+  const lengthError = t('tooLong', { limit: formatNumber(MAX_MESSAGE_LENGTH) });
+  useAnnouncement(isTooLong ? lengthError : undefined);
 
   return (
     <>
       <DictationNotice dictation={dictation} />
+      {isTooLong && <Notice icon="alert-circle-outline" tone="danger" message={lengthError} />}
       <View style={styles.row}>
         {characterCount === 0 && (
           <View style={styles.manualEntry}>
@@ -53,7 +52,6 @@ export function Composer(): ReactElement {
           placeholder={isLargeText ? t('message') : t('placeholder', { name: personName })}
           value={text}
           onChangeText={changeText}
-          error={isTooLong ? lengthError : undefined}
           trailing={
             characterCount > 0 && (
               <SendButton isDisabled={isTooLong} onPress={() => void sendMessage()} />

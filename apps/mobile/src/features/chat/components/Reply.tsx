@@ -1,35 +1,31 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { EmergencyCallButton, Text } from '@/components/ui';
 import type { MessageResponse } from '@/services/api/types';
 
-import { EmergencyCallButton } from './EmergencyCallButton';
-import { ObservationLinks } from './ObservationLinks';
+import { splitReply } from '../replyLines';
+import { ObservationLink } from './ObservationLink';
 import { useBubbleStyles } from './useBubbleStyles';
 
-const PARAGRAPH_SEPARATOR = '\n\n';
-
 export function Reply({ reply }: { reply: MessageResponse }): ReactElement {
-  const { t } = useTranslation('chat');
   const styles = useBubbleStyles();
-  const { isEmergency, links } = reply;
-  const paragraphs = reply.text.split(PARAGRAPH_SEPARATOR);
-  const body = paragraphs.slice(0, -1).join(PARAGRAPH_SEPARATOR);
-  const footer = paragraphs.at(-1);
+  const { isEmergency } = reply;
+  const { lines, footer } = splitReply(reply);
 
   return (
     <View style={[styles.bubble, styles.incoming, isEmergency && styles.emergency]}>
-      <Text
-        selectable
-        aria-label={t('replyLabel', { text: body })}
-        variant={isEmergency ? 'bodyStrong' : 'body'}
-      >
-        {body}
-      </Text>
+      {lines.map(({ text, isListItem, link }, lineIndex) => (
+        <Fragment key={lineIndex}>
+          {!(link && isListItem) && (
+            <Text selectable variant={isEmergency ? 'bodyStrong' : 'body'}>
+              {text}
+            </Text>
+          )}
+          {link && <ObservationLink link={link} isListItem={isListItem} />}
+        </Fragment>
+      ))}
       {isEmergency && <EmergencyCallButton variant="danger" />}
-      {links.length > 0 && <ObservationLinks links={links} />}
       <Text variant="caption" color="textSecondary">
         {footer}
       </Text>

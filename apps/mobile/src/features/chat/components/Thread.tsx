@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryState } from '@/components/ui';
@@ -9,6 +9,7 @@ import { useLatestMessages } from '../hooks/useLatestMessages';
 import { useMessageHistory } from '../hooks/useMessageHistory';
 import { useReplyAnnouncements } from '../hooks/useReplyAnnouncements';
 import { useThread } from '../hooks/useThread';
+import { useThreadScroll } from '../hooks/useThreadScroll';
 import type { Exchange } from '../thread';
 import { EmptyThread } from './EmptyThread';
 import { ExchangeRow } from './ExchangeRow';
@@ -20,17 +21,8 @@ export function Thread(): ReactElement {
   const latestQuery = useLatestMessages();
   const history = useMessageHistory();
   const exchanges = useThread(latestQuery.data?.items, history.messages);
-  const listRef = useRef<FlashListRef<Exchange>>(null);
+  const { listRef, handleLayout } = useThreadScroll(exchanges);
   useReplyAnnouncements(exchanges);
-
-  // The list follows new messages only near its end, but a sender must see the reply from anywhere.
-  const lastExchange = exchanges.at(-1);
-  const newMessageId = lastExchange?.isLastQueued ? lastExchange.request.id : null;
-  useEffect(() => {
-    if (newMessageId) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-  }, [newMessageId]);
 
   if (exchanges.length === 0) {
     return <QueryState query={latestQuery}>{() => <EmptyThread />}</QueryState>;
@@ -42,6 +34,7 @@ export function Thread(): ReactElement {
       keyExtractor={getExchangeKey}
       renderItem={renderExchange}
       ListHeaderComponent={history.hasOlderPage ? <OlderMessagesButton history={history} /> : null}
+      onLayout={handleLayout}
       onStartReached={history.loadOlderPage}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"

@@ -6,7 +6,7 @@ export const useBubbleStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     bubble: {
       maxWidth: '100%',
-      gap: spacing.xs,
+      gap: spacing.sm,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
       borderWidth: 1,

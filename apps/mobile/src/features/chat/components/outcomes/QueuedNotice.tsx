@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '@/components/ui';
+import { EmergencyCallButton, useAnnouncement } from '@/components/ui';
 
-import { EmergencyCallButton } from '../EmergencyCallButton';
 import { OutcomeCard } from './OutcomeCard';
 import { OutcomeLine } from './OutcomeLine';
 

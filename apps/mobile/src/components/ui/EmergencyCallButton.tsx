@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useCallNumber } from '@/components/ui';
 import { useServices } from '@/services/ServicesContext';
 
-import { getEmergencyNumber } from '../emergencyNumbers';
+import { Button } from './Button';
+import { getEmergencyNumber } from './emergencyNumbers';
+import { useCallNumber } from './useCallNumber';
 
 interface EmergencyCallButtonProps {
   variant: 'danger' | 'secondary';
 }
 
 export function EmergencyCallButton({ variant }: EmergencyCallButtonProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation();
   const callNumber = useCallNumber();
   const phoneNumber = getEmergencyNumber(useServices().locale.countryCode);
   return (
