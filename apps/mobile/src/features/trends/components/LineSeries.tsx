@@ -3,6 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import type { TrendSeries } from '@/services/api/types';
 
+import { isLogged } from '../points';
 import { buildLinePath, buildSpreadPath, type Projection } from '../projection';
 
 const MAX_DOT_RADIUS = 4;
@@ -14,15 +15,17 @@ export interface SeriesProps {
 }
 
 export function LineSeries({ series, projection, color }: SeriesProps): ReactElement {
-  const { columnWidth, getX, getY } = projection;
-  const dotRadius = Math.min(MAX_DOT_RADIUS, 1 + columnWidth / 8);
+  const { width, getX, getY } = projection;
+  // Dots shrink as they get more numerous, so a lone reading in 90 days stays easy to see.
+  const meanSpacing = width / Math.max(1, series.points.filter(isLogged).length);
+  const dotRadius = Math.min(MAX_DOT_RADIUS, 1 + meanSpacing / 8);
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Path
         d={buildSpreadPath(series.points, projection)}
         stroke={color}
         strokeWidth={2 * dotRadius}
-        strokeOpacity={0.35}
+        strokeOpacity={0.28}
       />
       <Path d={buildLinePath(series.points, projection)} stroke={color} strokeWidth={1.75} />
       {series.points.map(

@@ -3,7 +3,6 @@ import {
   usePanGesture,
   useTapGesture,
   type ComposedGesture,
-  type PanGestureConfig,
 } from 'react-native-gesture-handler';
 
 const DRAG_THRESHOLD = 10;
@@ -21,22 +20,21 @@ export function useChartGesture({
   onMove,
   onRelease,
 }: ChartGestureHandlers): ComposedGesture {
-  const tracking: PanGestureConfig = {
-    disableReanimated: true,
-    onActivate: ({ x }) => onMove(x),
-    onUpdate: ({ x }) => onMove(x),
-    onDeactivate: onRelease,
-  };
+  const handleMove = ({ x }: { x: number }): void => onMove(x);
   const drag = usePanGesture({
-    ...tracking,
+    runOnJS: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onUpdate: handleMove,
+    onDeactivate: onRelease,
   });
-  const longPress = usePanGesture({ ...tracking, activateAfterLongPress: LONG_PRESS_MS });
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: DRAG_THRESHOLD,
-    onActivate: onPress,
+  const longPress = usePanGesture({
+    runOnJS: true,
+    activateAfterLongPress: LONG_PRESS_MS,
+    onActivate: handleMove,
+    onUpdate: handleMove,
+    onDeactivate: onRelease,
   });
+  const tap = useTapGesture({ runOnJS: true, maxDistance: DRAG_THRESHOLD, onActivate: onPress });
   return useCompetingGestures(drag, longPress, tap);
 }

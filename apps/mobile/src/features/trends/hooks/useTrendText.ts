@@ -47,7 +47,7 @@ export function useTrendText(trend: Trend): TrendText {
     if (trend.unit === 'ml' && value > 0) {
       return t('litres', { amount: formatNumber(value / ML_PER_LITRE) });
     }
-    return formatNumber(value);
+    return trend.unit === '%' ? formatQuantity([value]) : formatNumber(value);
   }
 
   function describePoints(points: TrendPoint[]): string {
