@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
-from traceback import format_tb
 from uuid import UUID
 
 import structlog
@@ -90,14 +89,8 @@ async def _extract_drafts(
         return build_draft_rows(await extractor.extract_observations(extraction_input), medications)
     except ExtractionError as error:
         logger.warning("extraction_failed", message_id=str(message_id), reason=str(error))
-    except Exception as error:
-        # The exception's message is left out because it can quote health text.
-        logger.error(
-            "extraction_crashed",
-            message_id=str(message_id),
-            error_type=type(error).__name__,
-            traceback="".join(format_tb(error.__traceback__)),
-        )
+    except Exception:
+        logger.exception("extraction_crashed", message_id=str(message_id))
     return None
 
 

@@ -13,8 +13,9 @@ from kithnote.catalog.enums import AdlLevel, ItemKind, Severity
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.circles.access import CircleAccess
+from kithnote.local_time import get_local_date
 from kithnote.observations.models import Observation
-from kithnote.observations.queries import is_in_record_of, select_local_date
+from kithnote.observations.queries import is_in_record_of
 from kithnote.users.service import select_display_name
 
 
@@ -47,30 +48,33 @@ class Reading:
         return [self.id, self.diastolic.id] if self.diastolic else [self.id]
 
 
+_SELECT_READINGS = select(
+    Observation.id,
+    Observation.item_code,
+    Observation.canonical_value,
+    Observation.value_text,
+    Observation.adl_level,
+    Observation.severity,
+    Observation.medication_name,
+    Observation.observed_at,
+    Observation.created_at,
+    Observation.author_id,
+    select_display_name(Observation.author_id).label("author_name"),
+).order_by(Observation.observed_at.desc(), Observation.created_at.desc())
+
+
 async def load_readings(
     session: AsyncSession, access: CircleAccess, *filters: ColumnElement[bool], limit: int
 ) -> list[Reading]:
     """Return the latest `limit` readings that the member may see, newest first."""
-    result = await session.execute(
-        select(
-            Observation.id,
-            Observation.item_code,
-            Observation.canonical_value,
-            Observation.value_text,
-            Observation.adl_level,
-            Observation.severity,
-            Observation.medication_name,
-            Observation.observed_at,
-            Observation.created_at,
-            select_local_date(access.circle),
-            Observation.author_id,
-            select_display_name(Observation.author_id),
-        )
-        .where(is_in_record_of(access.membership), *filters)
-        .order_by(Observation.observed_at.desc(), Observation.created_at.desc())
-        .limit(2 * limit)  # A reading has up to two rows.
-    )
-    return _pair_blood_pressures([Reading(*row) for row in result])[:limit]
+    statement = _SELECT_READINGS.where(is_in_record_of(access.membership), *filters)
+    result = await session.execute(statement.limit(2 * limit))  # A reading has up to two rows.
+    time_zone = access.circle.zone_info
+    readings = [
+        Reading(**row, local_date=get_local_date(row["observed_at"], time_zone))
+        for row in result.mappings()
+    ]
+    return _pair_blood_pressures(readings)[:limit]
 
 
 def select_first_per_item(readings: Sequence[Reading]) -> list[Reading]:

@@ -19,7 +19,7 @@ class ExtractRequest(ApiModel):
 
 class EntryLink(ApiModel):
     observation_id: UUID
-    label: str = Field(description="The item and its time, such as 'Fall today at 9:10 AM'.")
+    label: str = Field(description="The words of the reply that describe the observation.")
 
 
 class MessageReview(ApiModel):

@@ -96,10 +96,6 @@ def describe_difference(
     )
 
 
-def get_reading_label(reading: Reading) -> str:
-    return "Blood pressure" if reading.diastolic else reading.item.label
-
-
 def describe_reading(reading: Reading, reader: Reader) -> str:
     """Return a phrase such as "Weight (71.4 kg) today at 9:10 AM"."""
     is_present_symptom = reading.item.kind == ItemKind.SYMPTOM and not reading.is_absent
@@ -112,7 +108,7 @@ def describe_reading(reading: Reading, reader: Reader) -> str:
         shorten(reading.value_text or "", MAX_DETAIL_LENGTH, placeholder="…"),
     ]
     detail_text = ", ".join(dict.fromkeys(detail for detail in details if detail))
-    label = get_reading_label(reading)
+    label = "Blood pressure" if reading.diastolic else reading.item.label
     subject = f"{label} ({detail_text})" if detail_text else label
     return f"{subject} {format_time(reading, reader)}"
 

@@ -31,7 +31,7 @@ def describe_empty_period(
 ) -> Paragraph:
     text = f"{topic.label}: none recorded {period.label}."
     if latest_readings:
-        text += f" {describe_latest(topic, latest_readings, reader).text}"
+        text += f"\n{describe_latest(topic, latest_readings, reader).text}"
     return Paragraph(text, latest_readings, latest_readings)
 
 
@@ -40,7 +40,8 @@ def describe_period(
 ) -> Paragraph:
     """Summarize `readings`, which are newest first and not empty."""
     if statistics := describe_statistics(readings, period, reader):
-        return Paragraph(f"{topic.label}: {statistics}", readings, readings[:1])
+        latest = describe_latest(topic, readings[:1], reader)
+        return Paragraph(f"{topic.label}: {statistics}\n{latest.text}", readings, readings[:1])
 
     present_readings = [reading for reading in readings if not reading.is_absent]
     if not present_readings:

@@ -13,7 +13,6 @@ from kithnote.assistant.wording import (
     format_day,
     format_entry_count,
     format_reading_value,
-    format_time,
     format_value,
 )
 from kithnote.catalog.enums import ItemKind
@@ -59,15 +58,11 @@ def _describe_range(
     numeric_readings = _select_numeric(readings)
     lowest = format_reading_value(numeric_readings[values.index(min(values))], reader)
     highest = format_reading_value(numeric_readings[values.index(max(values))], reader)
-    latest_value = format_reading_value(latest, reader) or latest.value_text
-    sentences = [
-        f"{len(readings)} readings {period.label}, between {lowest} and {highest}.",
-        f"The latest was {latest_value} {format_time(latest, reader)}.",
-    ]
+    sentences = [f"{len(readings)} readings {period.label}, between {lowest} and {highest}."]
     if latest.item_code == "weight":
         difference = describe_difference(values[0], values[-1], latest.item, reader)
         sentences.append(
-            f"That’s {difference} {format_day(readings[-1].local_date, reader.today)}."
+            f"The latest is {difference} {format_day(readings[-1].local_date, reader.today)}."
         )
     elif not latest.diastolic:
         sentences.append(f"The average was {format_value(mean(values), latest.item, reader)}.")

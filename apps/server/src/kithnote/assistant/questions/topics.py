@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from kithnote.catalog.enums import Category, ItemKind
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.service import CATALOG, DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
+from kithnote.extraction.rule_based.lookup import find_mentioned_item_codes
 from kithnote.observations.normalization import BLOOD_PRESSURE_CODES, DOSE_CODES, DOSE_GIVEN_CODE
 
 
@@ -104,11 +105,3 @@ def find_topics(text: str, medication_names: Sequence[str]) -> list[Topic]:
 
 def _has_narrower_topic(topic: Topic, topics: list[Topic]) -> bool:
     return any(set(other.item_codes) < set(topic.item_codes) for other in topics)
-
-
-def find_mentioned_item_codes(text: str) -> list[str]:
-    return [
-        item.code
-        for item in CATALOG.items
-        if re.search(rf"\b(?:{'|'.join([item.label, *item.synonyms])})\b", text, re.IGNORECASE)
-    ]

@@ -18,7 +18,7 @@ from kithnote.assistant.replies.reply import Reply
 from kithnote.assistant.replies.small_talk import answer_small_talk
 from kithnote.assistant.replies.vital_follow_ups import find_vital_follow_up
 from kithnote.assistant.schemas import EntryLink
-from kithnote.assistant.wording import Paragraph, Reader, format_time, get_reading_label
+from kithnote.assistant.wording import Paragraph, Reader, describe_with_author
 from kithnote.circles.access import CircleAccess
 from kithnote.extraction.caregiver_strain import detect_caregiver_strain
 from kithnote.extraction.emergency import EmergencyKind
@@ -83,7 +83,7 @@ def _build_reply(
     paragraphs: Sequence[Paragraph], follow_up: FollowUp | None, reader: Reader
 ) -> Reply:
     link_labels_by_id = {
-        reading.id: f"{get_reading_label(reading)} {format_time(reading, reader)}"
+        reading.id: describe_with_author(reading, reader)
         for paragraph in paragraphs
         for reading in paragraph.linked_readings
     }

@@ -9,6 +9,7 @@ from kithnote.catalog.schemas import CatalogItem, Unit
 from kithnote.catalog.service import ITEMS_BY_CODE, OTHER_CODE
 from kithnote.catalog.units import UnitPreferences, find_unit, get_preferred_unit
 from kithnote.extraction.model.output import ModelRow
+from kithnote.extraction.rule_based.lookup import find_stated_numbers
 from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 
 MAX_OBSERVATION_AGE = timedelta(days=366)
@@ -82,10 +83,6 @@ def _infer_unit(item: CatalogItem, value: Decimal, preferences: UnitPreferences)
     preferred_unit = get_preferred_unit(item, preferences)
     units = [preferred_unit, *item.units]
     return next((unit for unit in units if unit.min <= value <= unit.max), preferred_unit)
-
-
-def find_stated_numbers(text: str) -> list[Decimal]:
-    return list(map(Decimal, re.findall(r"\d+(?:\.\d+)?", text)))
 
 
 def _verify_time(local_time: str | None, extraction_input: ExtractionInput) -> datetime:

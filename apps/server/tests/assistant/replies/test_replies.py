@@ -1,0 +1,71 @@
+import pytest
+
+from kithnote.assistant.replies.acknowledgment import REVIEW_REMINDER_TEXT
+from kithnote.assistant.replies.composition import STRAIN_TEXT
+from kithnote.assistant.replies.emergency_advice import CALL_ADVICE, get_emergency_advice
+from kithnote.assistant.replies.small_talk import NOTHING_FOUND_TEXT
+from kithnote.extraction.emergency import EmergencyKind
+from tests.factories.messages import get_reply_text, send_text
+from tests.factories.observations import save_observation
+
+YESTERDAY = "2026-03-17T08:00-04:00"
+
+
+async def test_reply_ends_with_the_footer(owner):
+    reply = (await send_text(owner))["reply"]
+
+    assert reply["text"].endswith("\n\nKithnote is not a diagnosis tool.")
+
+
+async def test_reply_notes_one_change(owner):
+    await save_observation(owner, "weight", 70, observedAt=YESTERDAY)
+    await save_observation(owner, "heart_rate", 70, observedAt=YESTERDAY)
+
+    reply_text = await get_reply_text(owner, "pulse 80, weight 71.4 kg")
+
+    assert reply_text == f"Thanks. Weight is 1.4 kg more than yesterday. {REVIEW_REMINDER_TEXT}"
+
+
+async def test_change_is_in_the_units_of_the_author(owner):
+    await owner.patch("/me", json={"unitSystem": "us"})
+    await save_observation(owner, "temperature", 37, unit="°C", observedAt=YESTERDAY)
+
+    assert "1.0 °F higher than yesterday" in await get_reply_text(owner, "temperature 99.6 F")
+
+
+async def test_implausible_number_is_not_compared(owner):
+    await save_observation(owner, "weight", 70, observedAt=YESTERDAY)
+
+    assert await get_reply_text(owner, "weight 714 kg") == f"Thanks. {REVIEW_REMINDER_TEXT}"
+
+
+async def test_hidden_reading_is_not_compared(owner, contributor):
+    await save_observation(owner, "weight", 70, observedAt=YESTERDAY, sensitive=True)
+
+    assert await get_reply_text(contributor, "weight 71.4 kg") == f"Thanks. {REVIEW_REMINDER_TEXT}"
+
+
+async def test_exhausted_caregiver_gets_a_kind_answer_and_no_draft(owner):
+    exchange = await send_text(owner, "I'm so exhausted")
+
+    assert exchange["reply"]["text"].startswith(STRAIN_TEXT)
+    assert exchange["observations"] == []
+
+
+async def test_reply_to_an_emergency_is_only_the_advice(owner):
+    reply_text = await get_reply_text(owner, "She fell and is unresponsive")
+
+    assert reply_text == get_emergency_advice(EmergencyKind.CONSCIOUSNESS)
+
+
+@pytest.mark.parametrize("kind", EmergencyKind)
+def test_advice_for_every_emergency_starts_with_the_call(kind):
+    assert get_emergency_advice(kind).startswith(CALL_ADVICE)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_reply"),
+    [("Thank you!", "You’re welcome."), ("The car needs new tires", NOTHING_FOUND_TEXT)],
+)
+async def test_message_without_observations_gets_a_short_reply(owner, text, expected_reply):
+    assert await get_reply_text(owner, text) == expected_reply
