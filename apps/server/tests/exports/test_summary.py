@@ -53,8 +53,11 @@ async def test_each_fall_has_its_date_and_details(owner):
     assert "Fall Jul 17: bathroom · Jun 27: stairs" in await get_summary_text(owner, rangeDays=30)
 
 
-async def test_concern_about_a_corrected_reading_is_left_out(owner):
+async def test_resolved_concern_about_a_corrected_reading_is_left_out(owner):
     heart_rate = await save_observation(owner, "heart_rate", 178)
+    [concern] = await owner.list_items("concerns")
+    (await owner.post("concerns/resolve", json={"concernIds": [concern["id"]]})).raise_for_status()
+
     await edit_observation(owner, heart_rate, valueNumber=78)
 
     assert "178" not in await get_summary_text(owner)

@@ -1,4 +1,5 @@
 from datetime import date
+from itertools import chain
 from uuid import UUID, uuid5
 
 from pydantic_core import to_json
@@ -36,17 +37,17 @@ def render_bundle(record: CareRecord) -> bytes:
         *[_build_condition(condition, circle.id) for condition in circle.conditions],
         *[_build_allergy(allergy) for allergy in record.allergies],
         *[_build_medication_statement(medication, today) for medication in record.medications],
-        *build_observations(record.entries, circle),
     ]
     return to_json(
         {
             "resourceType": "Bundle",
             "type": "collection",
             "timestamp": get_current_time().isoformat(timespec="seconds"),
-            "entry": [
+            # A generator, so that only one Observation at a time is in memory.
+            "entry": (
                 {"fullUrl": f"urn:uuid:{resource['id']}", "resource": resource}
-                for resource in resources
-            ],
+                for resource in chain(resources, build_observations(record.entries, circle))
+            ),
         }
     )
 
