@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Notice, useAnnouncement } from '@/components/ui';
 import { useServices } from '@/services/ServicesContext';
@@ -16,16 +17,23 @@ export function DictationNotice({ dictation }: { dictation: Dictation }): ReactE
 
   if (problemMessage) {
     return (
-      <Notice icon="microphone-off" message={problemMessage}>
-        {problem === 'denied' && (
-          <Button
-            variant="secondary"
-            label={t('openSettings')}
-            onPress={permissions.openSettings}
-          />
-        )}
-      </Notice>
+      <ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar style={styles.problem}>
+        <Notice icon="microphone-off" message={problemMessage}>
+          {problem === 'denied' && (
+            <Button
+              variant="secondary"
+              label={t('openSettings')}
+              onPress={permissions.openSettings}
+            />
+          )}
+        </Notice>
+      </ScrollView>
     );
   }
   return isListening ? <Notice icon="waveform" tone="primary" message={t('listening')} /> : null;
 }
+
+const styles = StyleSheet.create({
+  // With large text and the keyboard open, a taller notice would push the text box off the screen.
+  problem: { flexGrow: 0, maxHeight: 190 },
+});
