@@ -266,6 +266,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("dose", sa.Text(), nullable=False),
         sa.Column("daily_times", postgresql.ARRAY(sa.Time()), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=True),
         sa.Column("stop_date", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
