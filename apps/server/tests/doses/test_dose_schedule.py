@@ -71,6 +71,14 @@ async def test_medication_appears_from_start_date_through_stop_date(owner, daily
     assert [day["date"] for day in days if day[section]] == ["2026-06-11", "2026-06-12"]
 
 
+async def test_medication_has_slots_only_on_its_weekdays(owner):
+    await create_medication(owner, dailyTimes=["23:00"], weekdays=[7, 4])
+
+    days = (await owner.get_json("doses"))["days"]
+
+    assert [day["date"] for day in days if day["slots"]] == ["2026-06-11", "2026-06-14"]
+
+
 async def test_removed_medication_has_no_slots(owner, lasix):
     await owner.delete(f"medications/{lasix['id']}")
 

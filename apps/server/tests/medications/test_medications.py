@@ -8,7 +8,7 @@ from tests.factories.medications import build_medication, create_medication, edi
 
 
 async def test_viewer_reads_the_medication_that_a_contributor_added(contributor, viewer):
-    fields = build_medication(startDate="2020-01-05", stopDate=None)
+    fields = build_medication(weekdays=[1, 4], startDate="2020-01-05", stopDate=None)
 
     await contributor.post("medications", json=fields)
 
@@ -78,6 +78,8 @@ async def test_daily_times_are_sorted_and_unique(owner):
         ({"name": " "}, "name"),
         ({"dailyTimes": ["25:00"]}, "dailyTimes"),
         ({"dailyTimes": ["08:00", "09:00+02:00"]}, "dailyTimes"),
+        ({"weekdays": []}, "weekdays"),
+        ({"weekdays": [0]}, "weekdays"),
         ({"startDate": "2026-03-02", "stopDate": "2026-03-01"}, "stopDate"),
     ],
 )

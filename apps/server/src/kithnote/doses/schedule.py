@@ -65,7 +65,7 @@ def _build_slots(medication: Medication, day: date, time_zone: ZoneInfo) -> list
 
 def _list_slot_times(medication: Medication, day: date, time_zone: ZoneInfo) -> list[datetime]:
     """A time that a clock change skips falls an hour later. One that it repeats occurs once."""
-    local_times = medication.daily_times if medication.is_active_on(day) else []
+    local_times = medication.list_times_on(day)
     return sorted(
         {datetime.combine(day, local_time, time_zone).astimezone(UTC) for local_time in local_times}
     )

@@ -1,11 +1,13 @@
 from datetime import date, datetime, time
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Time
+from sqlalchemy import ForeignKey, SmallInteger, Time
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kithnote.database import Base, get_current_time
+
+ALL_WEEKDAYS = (1, 2, 3, 4, 5, 6, 7)
 
 
 class Medication(Base):
@@ -20,6 +22,8 @@ class Medication(Base):
     """Free text as prescribed. It is never parsed or computed with."""
     daily_times: Mapped[list[time]] = mapped_column(ARRAY(Time))
     """Ascending times in the circle's time zone. Empty if taken as needed."""
+    weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=list(ALL_WEEKDAYS))
+    """The ascending ISO weekdays (1 is Monday) on which `daily_times` apply."""
     start_date: Mapped[date | None]
     stop_date: Mapped[date | None]
     """The last day on which the medication is taken."""
@@ -33,6 +37,10 @@ class Medication(Base):
 
     def is_active_on(self, day: date) -> bool:
         return (self.start_date or day) <= day <= (self.stop_date or day)
+
+    def list_times_on(self, day: date) -> list[time]:
+        is_scheduled = self.is_active_on(day) and day.isoweekday() in self.weekdays
+        return self.daily_times if is_scheduled else []
 
 
 class Allergy(Base):

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, PlainSerializer, ValidationInfo, WithJsonSchema, field_validator
 
-from kithnote.medications.models import Medication
+from kithnote.medications.models import ALL_WEEKDAYS, Medication
 from kithnote.schemas import ApiModel, CalendarDate, Name, Text
 
 LocalTime = Annotated[
@@ -13,6 +13,7 @@ LocalTime = Annotated[
     PlainSerializer(lambda value: value.isoformat("minutes"), when_used="json"),
     WithJsonSchema({"type": "string", "description": "HH:MM in the circle's time zone."}),
 ]
+IsoWeekday = Annotated[int, Field(ge=1, le=7, description="1 is Monday.")]
 
 
 class MedicationStatus(StrEnum):
@@ -25,6 +26,7 @@ class MedicationFields(ApiModel):
     name: Name
     dose: Text = Field(default="", max_length=200, description="Free text, as prescribed.")
     daily_times: list[LocalTime] = Field(max_length=24, description="Empty if taken as needed.")
+    weekdays: list[IsoWeekday] = Field(default=list(ALL_WEEKDAYS), min_length=1, max_length=7)
     start_date: CalendarDate | None = None
     stop_date: CalendarDate | None = Field(default=None, description="The last day it is taken.")
 
@@ -34,6 +36,11 @@ class MedicationFields(ApiModel):
         if any(value.tzinfo or value.second or value.microsecond for value in daily_times):
             raise ValueError("dailyTimes must be HH:MM, without seconds or a UTC offset")
         return sorted(set(daily_times))
+
+    @field_validator("weekdays")
+    @classmethod
+    def normalize_weekdays(cls, weekdays: list[int]) -> list[int]:
+        return sorted(set(weekdays))
 
     @field_validator("stop_date")
     @classmethod
@@ -53,6 +60,7 @@ class MedicationResponse(ApiModel):
     name: str
     dose: str
     daily_times: list[LocalTime] = Field(description="Empty if taken as needed.")
+    weekdays: list[IsoWeekday] = Field(description="The days on which dailyTimes apply.")
     start_date: date | None
     stop_date: date | None
     status: MedicationStatus = Field(description="As of today in the circle's time zone.")
