@@ -1,7 +1,10 @@
 import { configure } from '@testing-library/react-native';
+import { setMaxListeners } from 'node:events';
 import { Linking } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+// Every pending request listens to one abort signal, which Node.js would report as a leak.
+setMaxListeners(100);
 
 beforeEach(() => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);

@@ -62,6 +62,10 @@ export async function openUserStores(
     },
   });
 
+  // A response that arrived after `close` could write to storage that was just wiped.
+  const requestController = new AbortController();
+  apiClient.defaults.signal = requestController.signal;
+
   const [outbox, preferences, unsavedInput] = await Promise.all([
     Outbox.open(createScopedStorage(storage, 'outbox'), (item) => sendRequest(apiClient, item)),
     openPersistedStore(storage, 'preferences', DEFAULT_PREFERENCES),
@@ -73,6 +77,7 @@ export async function openUserStores(
   outbox.flush();
 
   function close(): void {
+    requestController.abort();
     stopPersistingQueries();
     outbox.close();
     queryClient.clear();

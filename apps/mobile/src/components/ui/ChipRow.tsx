@@ -19,6 +19,6 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });

@@ -1,5 +1,7 @@
 export { DisplayNameForm } from './components/DisplayNameForm';
+export { EmailField } from './components/EmailField';
 export { useProfileSync, useUpdateProfile } from './hooks/useProfile';
+export { createEmailSchema } from './schemas';
 export { ProfileSetupScreen } from './screens/ProfileSetupScreen';
 export { RequestCodeScreen } from './screens/RequestCodeScreen';
 export { SignInScreen } from './screens/SignInScreen';

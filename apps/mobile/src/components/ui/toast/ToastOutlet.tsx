@@ -13,6 +13,9 @@ import { Touchable } from '../Touchable';
 import { useToastStore } from './ToastProvider';
 import { useToast } from './useToast';
 
+// A toast must not cover the back button.
+const HEADER_CLEARANCE = 60;
+
 /** Draws the current toast. A modal covers the root outlet, so each modal has its own. */
 export function ToastOutlet(): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +32,10 @@ export function ToastOutlet(): ReactNode {
 
   return (
     toast && (
-      <Animated.View entering={FadeIn} style={[styles.toast, { top: insets.top + spacing.sm }]}>
+      <Animated.View
+        entering={FadeIn}
+        style={[styles.toast, { top: insets.top + HEADER_CLEARANCE }]}
+      >
         <Icon
           name={toast.kind === 'error' ? 'alert-circle-outline' : 'check-circle-outline'}
           color={colors.background}

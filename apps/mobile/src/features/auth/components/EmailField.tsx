@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormTextFieldProps } from '@/components/ui';
 
 export function EmailField<Values extends FieldValues>(
-  props: Omit<FormTextFieldProps<Values, Values>, 'label'>
+  props: Omit<FormTextFieldProps<Values, Values>, 'label'> & { label?: string }
 ): ReactElement {
   const { t } = useTranslation('auth');
   return (

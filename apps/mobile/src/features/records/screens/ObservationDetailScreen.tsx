@@ -1,34 +1,53 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, Screen, ScreenHeader } from '@/components/ui';
+import { Button, QueryState, Screen, ScreenHeader } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { ObservationConcerns } from '@/features/concerns';
 import { NotesSection } from '@/features/notes';
 import { getObservationIds, useObservation } from '@/features/observations';
 import { PhotosSection } from '@/features/photos';
 import type { ScreenProps } from '@/navigation/types';
+import { useCurrentUser } from '@/store';
 
-import { ReadingActions } from '../components/ReadingActions';
+import { DeleteReadingButton } from '../components/DeleteReadingButton';
 import { ReadingFacts } from '../components/ReadingFacts';
 
-export function ObservationDetailScreen({ route }: ScreenProps<'ObservationDetail'>): ReactElement {
-  const { t } = useTranslation('records', { keyPrefix: 'detail' });
-  const { personName } = useCircle();
+export function ObservationDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ObservationDetail'>): ReactElement {
+  const { t } = useTranslation(['records', 'common']);
+  const { personName, role } = useCircle();
+  const userId = useCurrentUser().id;
   const observationQuery = useObservation(route.params.observationId);
+  const canEdit = observationQuery.data?.reading.authorId === userId && role !== 'viewer';
 
   return (
     <Screen
-      header={<ScreenHeader title={t('title')} subtitle={t('subtitle', { name: personName })} />}
+      header={
+        <ScreenHeader
+          title={t('detail.title')}
+          subtitle={t('detail.subtitle', { name: personName })}
+        />
+      }
     >
       <QueryState query={observationQuery}>
         {({ reading, sourceMessageText }) => (
           <>
             <ReadingFacts reading={reading} sourceMessageText={sourceMessageText} />
-            <ReadingActions reading={reading} />
+            {canEdit && (
+              <Button
+                label={t('common:edit')}
+                variant="secondary"
+                icon="pencil-outline"
+                onPress={() => navigation.navigate('EditObservation', route.params)}
+              />
+            )}
             <ObservationConcerns observationIds={getObservationIds(reading)} />
             <PhotosSection observation={reading} />
             <NotesSection observationId={reading.id} />
+            {(canEdit || role === 'owner') && <DeleteReadingButton reading={reading} />}
           </>
         )}
       </QueryState>

@@ -34,7 +34,7 @@ function LoadedMessageReview({ message }: { message: MessageResponse }): ReactEl
     return <RejectedSaveReview saveId={draft.saveId} />;
   }
   return isOpen ? (
-    <ReviewForm storageKey={draft.saveId} createDraft={() => draft} messageText={message.text} />
+    <ReviewForm draftName={draft.saveId} createDraft={() => draft} messageText={message.text} />
   ) : (
     <ClosedReview />
   );

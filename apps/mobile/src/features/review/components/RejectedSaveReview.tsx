@@ -10,7 +10,7 @@ import { ReviewForm } from './ReviewForm';
 export function RejectedSaveReview({ saveId }: { saveId: string }): ReactElement {
   const [item] = useState(useUserStores().outbox.findItem(saveId));
   return item?.kind === 'save' && item.rejection ? (
-    <ReviewForm storageKey={saveId} createDraft={() => createRejectedDraft(item)} />
+    <ReviewForm draftName={saveId} createDraft={() => createRejectedDraft(item)} />
   ) : (
     <ClosedReview />
   );

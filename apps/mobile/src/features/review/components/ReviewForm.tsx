@@ -26,21 +26,17 @@ import { RowCard } from './RowCard';
 import { ShareSwitch } from './ShareSwitch';
 
 interface ReviewFormProps {
-  storageKey: string;
+  draftName: string;
   createDraft: () => ReviewDraft;
   messageText?: string;
 }
 
-export function ReviewForm({
-  storageKey,
-  createDraft,
-  messageText,
-}: ReviewFormProps): ReactElement {
+export function ReviewForm({ draftName, createDraft, messageText }: ReviewFormProps): ReactElement {
   const { t } = useTranslation('review');
   const { personName } = useCircle();
   const user = useCurrentUser();
   const { showErrorMessage } = useToast();
-  const draftStore = useReviewDraft(storageKey, createDraft);
+  const draftStore = useReviewDraft(draftName, createDraft);
   const { form, initialDraft } = draftStore;
   const { isPending, saveDraft, discardDraft } = useReviewActions(draftStore);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
@@ -60,7 +56,6 @@ export function ReviewForm({
   function handleInvalidRows(errors: FieldErrors<RowsFormValues>): void {
     const firstIndex = fields.findIndex((_field, index) => errors.rows?.[index]);
     scrollRef.current?.scrollTo({ y: rowOffsets.current[firstIndex] });
-    showErrorMessage(t('errors.nothingSaved'));
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useCircle } from '@/features/circles';
 import { useUserStores } from '@/store';
 
 import { mergeDrafts, type ReviewDraft } from '../reviewDraft';
@@ -13,12 +14,13 @@ export interface ReviewDraftStore {
   removeDraft: () => void;
 }
 
-/** Holds a review's form, and writes each change to the phone under `storageKey`. */
+/** Holds a review's form, and writes each change to the phone under `draftName`. */
 export function useReviewDraft(
-  storageKey: string,
+  draftName: string,
   createDraft: () => ReviewDraft
 ): ReviewDraftStore {
   const { unsavedInput } = useUserStores();
+  const storageKey = `${useCircle().id}:${draftName}`;
   const [initialDraft] = useState(() =>
     mergeDrafts(createDraft(), unsavedInput.readInput<ReviewDraft>(storageKey))
   );

@@ -8,12 +8,12 @@ import { ReviewForm } from '../components/ReviewForm';
 import { createManualDraft } from '../reviewDraft';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
-  const { circleId, messageId, rejectedSaveId } = route.params;
+  const { messageId, rejectedSaveId } = route.params;
   if (messageId) {
     return <MessageReview messageId={messageId} />;
   }
   if (rejectedSaveId) {
     return <RejectedSaveReview saveId={rejectedSaveId} />;
   }
-  return <ReviewForm storageKey={`manualReview:${circleId}`} createDraft={createManualDraft} />;
+  return <ReviewForm draftName="manualReview" createDraft={createManualDraft} />;
 }
