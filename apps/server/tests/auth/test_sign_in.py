@@ -109,3 +109,10 @@ async def test_eleventh_code_attempt_is_rate_limited(request_code, sign_in):
     response = await sign_in(verificationCode=code)
 
     assert response.status_code == 429
+
+
+@pytest.mark.parametrize("password", ["password1", "12345678", "Kithnote1"])
+async def test_common_password_is_refused(request_code, sign_in, password):
+    response = await sign_in(password=password, verificationCode=await request_code())
+
+    assert response.json()["code"] == "password_too_common"

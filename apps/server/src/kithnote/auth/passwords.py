@@ -4,10 +4,15 @@ import asyncio
 import unicodedata
 
 from passlib.context import CryptContext
+from zxcvbn import zxcvbn
 
 from kithnote.errors import InvalidInputError
 
 MIN_PASSWORD_LENGTH = 8
+# zxcvbn gives a lower score to a password that falls within a million guesses.
+MIN_STRENGTH_SCORE = 2
+# The time of a strength estimate grows faster than the length.
+MAX_ESTIMATED_LENGTH = 32
 
 _CRYPT_CONTEXT = CryptContext(schemes=["argon2"])
 
@@ -17,6 +22,8 @@ def validate_new_password(password: str) -> None:
         raise InvalidInputError(
             "password_too_short", f"password must have at least {MIN_PASSWORD_LENGTH} characters."
         )
+    if zxcvbn(password[:MAX_ESTIMATED_LENGTH], ["kithnote"])["score"] < MIN_STRENGTH_SCORE:
+        raise InvalidInputError("password_too_common", "password is too easy to guess.")
 
 
 async def hash_password(password: str) -> str:
