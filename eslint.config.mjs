@@ -48,10 +48,6 @@ export default defineConfig(
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   { files: ['apps/mobile/dev/preview/*.js'], languageOptions: { globals: globals.browser } },
   {
-    files: ['**/*.js'],
-    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
-  },
-  {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommendedTypeChecked],
     plugins: { 'react-hooks': reactHooks },

@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Decoration, which gives its space to the text when that is large. */
   leading?: ReactNode;
   /** Defaults to a chevron if the row is pressable. Pass null for none. */
   trailing?: ReactNode;
@@ -30,7 +31,7 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (

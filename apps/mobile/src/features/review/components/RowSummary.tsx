@@ -7,7 +7,7 @@ import { useCircle } from '@/features/circles';
 import { useMedications } from '@/features/medications';
 import { CategoryTile, groupReadings, useReadingText } from '@/features/observations';
 import { getLocalDate, getToday, joinDetails, useFormatters } from '@/localization';
-import { spacing, useColors, useIsLargeText } from '@/theme';
+import { spacing, useColors } from '@/theme';
 
 import type { RowEditor } from '../hooks/useRow';
 import { convertToObservations } from '../rows';
@@ -20,7 +20,6 @@ interface RowSummaryProps extends RowEditor {
 export function RowSummary({ row, updateRow, isExpanded, onToggle }: RowSummaryProps): ReactNode {
   const { t } = useTranslation(['review', 'catalog']);
   const colors = useColors();
-  const isLargeText = useIsLargeText();
   const { timeZone } = useCircle();
   const { formatTime, formatDayAndTime } = useFormatters();
   const { formatLabel, formatTitle } = useReadingText();
@@ -33,7 +32,7 @@ export function RowSummary({ row, updateRow, isExpanded, onToggle }: RowSummaryP
       <View style={styles.toggle}>
         <ListRow
           aria-expanded={isExpanded}
-          leading={!isLargeText && <CategoryTile category={row.category} />}
+          leading={<CategoryTile category={row.category} />}
           title={joinDetails(
             formatTitle({ ...reading, medicationName: medication?.name }),
             row.severity !== 'none' && t(`catalog:severities.${row.severity}`)
