@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsLargeText } from '@/theme';
 
 import { TextField, type TextFieldProps } from './TextField';
 
 export function SearchField(props: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <TextField
       isLabelHidden
       role="searchbox"
       icon="magnify"
-      placeholder={props.label}
+      placeholder={isLargeText ? t('search') : props.label}
       autoCorrect={false}
       returnKeyType="search"
       clearButtonMode="while-editing"
