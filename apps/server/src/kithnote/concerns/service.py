@@ -7,6 +7,7 @@ from sqlalchemy import Update, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess, is_visible_to
+from kithnote.circles.models import Membership
 from kithnote.circles.service import lock_circle
 from kithnote.concerns.enums import ConcernStatus
 from kithnote.concerns.events import publish_concern_events
@@ -47,6 +48,22 @@ async def resolve_concerns(
         )
     )
     return await _update_concerns(session, access, concern_ids, statement)
+
+
+async def release_acknowledgements(session: AsyncSession, membership: Membership) -> None:
+    """Reopen what a member acknowledged and can no longer act on. The caller holds the lock."""
+    released = await session.scalars(
+        update(Concern)
+        .where(
+            Concern.circle_id == membership.circle_id,
+            Concern.status == ConcernStatus.ACKNOWLEDGED,
+            Concern.acknowledged_by_id == membership.user_id,
+        )
+        .values(status=ConcernStatus.OPEN, acknowledged_by_id=None, acknowledged_at=None)
+        .returning(Concern)
+    )
+    updates = [(concern.id, concern.audience) for concern in released]
+    await publish_concern_events(session, EventName.CONCERN_UPDATED, membership.circle_id, updates)
 
 
 async def erase_resolution_notes(session: AsyncSession, user_id: UUID) -> None:

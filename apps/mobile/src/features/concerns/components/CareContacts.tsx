@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  EmergencyCallButton,
   IconTile,
   ListCard,
   ListRow,
@@ -27,6 +28,8 @@ export function CareContacts({ concerns, onNavigate }: CareContactsProps): React
   const navigation = useNavigation();
   const callNumber = useCallNumber();
   const { id: circleId, careContacts, personName, role } = useCircle();
+  const possibleEmergencies = concerns.filter(({ hasEmergencyAdvice }) => hasEmergencyAdvice);
+  const isSevere = possibleEmergencies.some(({ severity }) => severity === 'severe');
 
   function openContactsEditor(): void {
     onNavigate?.();
@@ -36,6 +39,9 @@ export function CareContacts({ concerns, onNavigate }: CareContactsProps): React
   return (
     <>
       <SectionHeading title={t('title')} />
+      {possibleEmergencies.length > 0 && (
+        <EmergencyCallButton variant={isSevere ? 'danger' : 'secondary'} />
+      )}
       {careContacts.length > 0 ? (
         <ListCard>
           {careContacts.map(({ name, relationship, phone }, index) => (

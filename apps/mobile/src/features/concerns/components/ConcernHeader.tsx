@@ -6,7 +6,6 @@ import { useCircle } from '@/features/circles';
 import { SeverityBadge } from '@/features/observations';
 import { getToday, joinDetails, useFormatters } from '@/localization';
 import type { ConcernResponse } from '@/services/api/types';
-import { useIsLargeText } from '@/theme';
 
 import { useStatusText } from '../hooks/useStatusText';
 import { getConcernIcon } from '../icons';
@@ -20,24 +19,21 @@ interface ConcernHeaderProps {
 
 export function ConcernHeader({ concern, subtitle, onPress }: ConcernHeaderProps): ReactElement {
   const { timeZone } = useCircle();
-  const isLargeText = useIsLargeText();
   const statusText = useStatusText(concern);
   const day = useFormatters().formatDay(concern.localDate, timeZone);
-  const defaultSubtitle =
-    concern.status === 'open'
-      ? joinDetails(concern.localDate !== getToday(timeZone) && day, concern.facts)
-      : joinDetails(day, statusText);
+  const subtitlesByStatus = {
+    open: joinDetails(concern.localDate !== getToday(timeZone) && day, concern.facts),
+    acknowledged: joinDetails(day, statusText),
+    resolved: `${day}\n${statusText}`,
+  };
+  const tone = concern.status === 'resolved' ? 'neutral' : SEVERITY_TONES[concern.severity];
 
   return (
     <ListRow
-      leading={
-        !isLargeText && (
-          <IconTile icon={getConcernIcon(concern)} tone={SEVERITY_TONES[concern.severity]} />
-        )
-      }
+      leading={<IconTile icon={getConcernIcon(concern)} tone={tone} />}
       title={concern.title}
-      subtitle={subtitle ?? defaultSubtitle}
-      badge={<SeverityBadge severity={concern.severity} />}
+      subtitle={subtitle ?? subtitlesByStatus[concern.status]}
+      badge={!concern.resolutionReason && <SeverityBadge severity={concern.severity} />}
       trailing={null}
       onPress={onPress}
     />

@@ -1,19 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SectionHeading } from '@/components/ui';
+import { Button, SectionHeading, useToast } from '@/components/ui';
 import { useCircleMutation } from '@/features/circles';
 import { createNote, type NoteTarget } from '@/services/api/endpoints/notes';
 
+import type { NoteDraft } from '../hooks/useNoteDraft';
 import { NoteList } from './NoteList';
 import { NoteSheet } from './NoteSheet';
 
 /** The notes on an observation or a concern. Every role may add one. */
 export function NotesSection(target: NoteTarget): ReactElement {
   const { t } = useTranslation('notes');
+  const { showSuccess } = useToast();
   const creation = useCircleMutation(createNote);
   const [isAdding, setIsAdding] = useState(false);
   const targetId = 'concernId' in target ? target.concernId : target.observationId;
+
+  async function submitNote(draft: NoteDraft): Promise<void> {
+    await creation.mutateAsync({ ...target, ...draft });
+    showSuccess(t('saved'));
+  }
 
   return (
     <>
@@ -33,7 +40,7 @@ export function NotesSection(target: NoteTarget): ReactElement {
           hint={t('hint')}
           submitLabel={t('submit')}
           draftKey={`note:${targetId}`}
-          onSubmit={(draft) => creation.mutateAsync({ ...target, ...draft })}
+          onSubmit={submitNote}
           onClose={() => setIsAdding(false)}
         />
       )}
