@@ -67,6 +67,12 @@ test.each([null, 'removed'])('a dose with medicationId %s is listed by itself', 
   expect(checklist?.unmatchedDoses).toMatchObject([{ medicationId }]);
 });
 
+test('yesterday’s dose that was given today is listed by itself', () => {
+  const lateDose = { scheduledAt: getJuneTime(10, '22:00'), observedAt: getJuneTime(11, '02:30') };
+
+  expect(buildChecklist(11, '08:00', lateDose)?.unmatchedDoses).toMatchObject([lateDose]);
+});
+
 test('an unmatched dose of yesterday morning is not listed', () => {
   expect(buildChecklist(11, '08:00', { medicationId: null })?.unmatchedDoses).toEqual([]);
 });

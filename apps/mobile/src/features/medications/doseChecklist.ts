@@ -42,7 +42,7 @@ export interface SlotGroup {
 export interface DoseChecklist {
   slotGroups: SlotGroup[];
   asNeededTargets: DoseTarget[];
-  /** Doses that belong to neither a slot nor an as-needed medication. */
+  /** Recent doses that belong to none of the above, such as "her evening pills". */
   unmatchedDoses: Dose[];
 }
 
@@ -62,13 +62,16 @@ export function buildDoseChecklist(
     .flatMap(({ date, slots }) => (date < today ? slots : []))
     .filter((slot) => carryOverStart.isBefore(slot.scheduledAt));
   const asNeededTargets = day.asNeededMedications.map((medication) => ({ medication }));
-  const allTargets = [...schedule.days.flatMap(({ slots }) => slots), ...asNeededTargets];
-  const matchedDoses = new Set(allTargets.flatMap((target) => listTargetDoses(schedule, target)));
-  const isRecent = ({ observedAt }: Dose): boolean =>
-    carryOverStart.isBefore(observedAt) || getLocalDate(new Date(observedAt), timeZone) === today;
+  const slots = [...carriedOverSlots, ...day.slots];
+  const matchedDoses = new Set(
+    [...slots, ...asNeededTargets].flatMap((target) => listTargetDoses(schedule, target))
+  );
+  const isRecent = ({ observedAt, scheduledAt }: Dose): boolean =>
+    getLocalDate(new Date(observedAt), timeZone) === today ||
+    carryOverStart.isBefore(scheduledAt ?? observedAt);
 
   return {
-    slotGroups: groupSlots(schedule, [...carriedOverSlots, ...day.slots], now),
+    slotGroups: groupSlots(schedule, slots, now),
     asNeededTargets,
     unmatchedDoses: schedule.doses.filter((dose) => !matchedDoses.has(dose) && isRecent(dose)),
   };

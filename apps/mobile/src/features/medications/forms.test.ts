@@ -14,6 +14,7 @@ function parseForm(values: Partial<MedicationFormValues>) {
 
 test.each([
   [{ name: '  ' }, 'name'],
+  [{ scheduleKind: 'weekly' as const }, 'weekdays'],
   [{ dailyTimes: ['08:00', '08:00'] }, 'dailyTimes'],
   [{ startDate: '2026-06-10', stopDate: '2026-06-09' }, 'stopDate'],
 ])('%j is an error of %s', (values, expectedField) => {
@@ -26,8 +27,14 @@ test('choosing as needed drops the times that were entered', () => {
   expect(result.data?.dailyTimes).toEqual([]);
 });
 
-test.each([[[]], [['07:30', '19:30']]])('an unedited form keeps the times %j', (dailyTimes) => {
-  const medication = { name: 'Lasix', dose: '40 mg', dailyTimes, startDate: null, stopDate: null };
+test.each([
+  { dailyTimes: [], weekdays: [1, 2, 3, 4, 5, 6, 7] },
+  { dailyTimes: ['07:30', '19:30'], weekdays: [1, 2, 3, 4, 5, 6, 7] },
+  { dailyTimes: ['07:30'], weekdays: [1, 4] },
+])('an unedited form keeps the schedule %j', (schedule) => {
+  const fields = { name: 'Lasix', dose: '40 mg', startDate: null, stopDate: null, ...schedule };
 
-  expect(schema.parse(buildMedicationFormValues(medication))).toEqual(medication);
+  const values = buildMedicationFormValues({ id: 'lasix', status: 'active', ...fields });
+
+  expect(schema.parse(values)).toEqual(fields);
 });

@@ -2,18 +2,24 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { LocalDate } from '@/localization';
-import type { MedicationFields } from '@/services/api/types';
+import type { MedicationFields, MedicationResponse } from '@/services/api/types';
 
+import { ISO_WEEKDAYS } from './wallClock';
+
+export const SCHEDULE_KINDS = ['daily', 'weekly', 'asNeeded'] as const;
 export const MAX_DETAIL_LENGTH = 200;
 export const MAX_DAILY_TIME_COUNT = 24;
 
 // Starting points for the time picker, in the order in which they are added.
 const INITIAL_TIMES = ['08:00', '20:00', '12:00', '16:00'];
 
+type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
+
 export interface MedicationFormValues {
   name: string;
   dose: string;
-  scheduleKind: 'daily' | 'asNeeded';
+  scheduleKind: ScheduleKind;
+  weekdays: number[];
   dailyTimes: string[];
   startDate: LocalDate | null;
   stopDate: LocalDate | null;
@@ -28,11 +34,20 @@ export function appendDailyTime(times: string[]): string[] {
   return [...times, INITIAL_TIMES.find((time) => !times.includes(time)) ?? '00:00'];
 }
 
-export function buildMedicationFormValues(medication?: MedicationFields): MedicationFormValues {
+export function getScheduleKind({ dailyTimes, weekdays }: MedicationResponse): ScheduleKind {
+  if (dailyTimes.length === 0) {
+    return 'asNeeded';
+  }
+  return weekdays.length < ISO_WEEKDAYS.length ? 'weekly' : 'daily';
+}
+
+export function buildMedicationFormValues(medication?: MedicationResponse): MedicationFormValues {
+  const scheduleKind = medication ? getScheduleKind(medication) : 'daily';
   return {
     name: medication?.name ?? '',
     dose: medication?.dose ?? '',
-    scheduleKind: medication?.dailyTimes.length === 0 ? 'asNeeded' : 'daily',
+    scheduleKind,
+    weekdays: medication && scheduleKind === 'weekly' ? medication.weekdays : [],
     dailyTimes: medication?.dailyTimes.length ? medication.dailyTimes : appendDailyTime([]),
     startDate: medication?.startDate ?? null,
     stopDate: medication?.stopDate ?? null,
@@ -46,10 +61,15 @@ export function createMedicationSchema(
     .object({
       name: z.string().trim().min(1, t('form.nameRequired')),
       dose: z.string().trim(),
-      scheduleKind: z.enum(['daily', 'asNeeded']),
+      scheduleKind: z.enum(SCHEDULE_KINDS),
+      weekdays: z.array(z.number()),
       dailyTimes: z.array(z.string()),
       startDate: z.string().nullable(),
       stopDate: z.string().nullable(),
+    })
+    .refine(({ scheduleKind, weekdays }) => scheduleKind !== 'weekly' || weekdays.length > 0, {
+      path: ['weekdays'],
+      error: t('form.weekdayRequired'),
     })
     .refine(
       ({ scheduleKind, dailyTimes }) =>
@@ -60,8 +80,9 @@ export function createMedicationSchema(
       path: ['stopDate'],
       error: t('form.stopBeforeStart'),
     })
-    .transform(({ scheduleKind, dailyTimes, ...fields }) => ({
+    .transform(({ scheduleKind, weekdays, dailyTimes, ...fields }) => ({
       ...fields,
+      weekdays: scheduleKind === 'weekly' ? weekdays : [...ISO_WEEKDAYS],
       dailyTimes: scheduleKind === 'asNeeded' ? [] : dailyTimes,
     }));
 }

@@ -1,7 +1,10 @@
 import { addDays, getInstant, getLocalDate } from '@/localization';
 import type { MedicationResponse } from '@/services/api/types';
 
-/** Returns each distinct instant in the next 24 hours at which a dose is scheduled, ascending. */
+/**
+ * Returns the next occurrence of each distinct time, ascending. Weekdays are ignored: a reminder
+ * repeats daily, and that of a weekly dose must fire even if the app stays closed all week.
+ */
 export function listReminderTimes(
   medications: MedicationResponse[],
   now: Date,

@@ -5,3 +5,6 @@ export const WALL_CLOCK_ZONE = 'UTC';
 export function parseDailyTime(time: string): Date {
   return new Date(`2000-01-01T${time}:00Z`);
 }
+
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;

@@ -7,7 +7,8 @@ import { useCircle } from '@/features/circles';
 import { joinDetails, useFormatters } from '@/localization';
 import type { MedicationResponse, MedicationStatus } from '@/services/api/types';
 
-import { parseDailyTime, WALL_CLOCK_ZONE } from '../wallClock';
+import { getScheduleKind } from '../forms';
+import { ISO_WEEKDAYS, parseDailyTime, WALL_CLOCK_ZONE } from '../wallClock';
 
 interface MedicationListProps {
   status: MedicationStatus;
@@ -25,10 +26,15 @@ export function MedicationList({ status, medications }: MedicationListProps): Re
     return null;
   }
 
-  function formatSchedule({ dailyTimes, startDate, stopDate }: MedicationResponse): string {
+  function formatSchedule(medication: MedicationResponse): string {
+    const { weekdays, dailyTimes, startDate, stopDate } = medication;
+    const dayNames = ISO_WEEKDAYS.filter((weekday) => weekdays.includes(weekday)).map((weekday) =>
+      t(`weekdays.${weekday}`)
+    );
     const times = dailyTimes.map((time) => formatTime(parseDailyTime(time), WALL_CLOCK_ZONE));
     return joinDetails(
-      times.join(', ') || t('asNeeded'),
+      getScheduleKind(medication) === 'weekly' && dayNames.join(', '),
+      times.join(', ') || t('scheduleKinds.asNeeded'),
       status === 'upcoming' && startDate && t('list.firstDay', { date: formatDate(startDate) }),
       stopDate && t('list.lastDay', { date: formatDate(stopDate) })
     );

@@ -1,21 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard, Notice, SwitchRow } from '@/components/ui';
 import { useCircle } from '@/features/circles';
+import { useNotificationPermission } from '@/features/notifications';
 import { useServices } from '@/services/ServicesContext';
 import { usePreference } from '@/store';
 
 export function ReminderSwitch(): ReactElement {
   const { t } = useTranslation('medications', { keyPrefix: 'reminders' });
-  const { notifications, permissions } = useServices();
+  const { permissions } = useServices();
   const circle = useCircle();
   const [circleIds, setCircleIds] = usePreference('reminderCircleIds');
-  const permissionQuery = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: notifications.getPermissionStatus,
-  });
+  const { status, requestPermission } = useNotificationPermission();
   const isEnabled = circleIds.includes(circle.id);
 
   async function changeIsEnabled(shouldEnable: boolean): Promise<void> {
@@ -23,8 +20,7 @@ export function ReminderSwitch(): ReactElement {
       shouldEnable ? [...circleIds, circle.id] : circleIds.filter((id) => id !== circle.id)
     );
     if (shouldEnable) {
-      await notifications.requestPermission();
-      await permissionQuery.refetch();
+      await requestPermission();
     }
   }
 
@@ -39,7 +35,7 @@ export function ReminderSwitch(): ReactElement {
           onChange={changeIsEnabled}
         />
       </ListCard>
-      {isEnabled && permissionQuery.data === 'denied' && (
+      {isEnabled && status === 'denied' && (
         <Notice icon="bell-off-outline" tone="warning" message={t('denied')}>
           <Button
             variant="secondary"

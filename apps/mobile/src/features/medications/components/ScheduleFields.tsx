@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Field, ListCard, SegmentedControl } from '@/components/ui';
 import type { MedicationFields } from '@/services/api/types';
 
-import type { MedicationFormValues } from '../forms';
+import { SCHEDULE_KINDS, type MedicationFormValues } from '../forms';
 import { DailyTimesField } from './DailyTimesField';
 import { OptionalDateField } from './OptionalDateField';
+import { WeekdaysField } from './WeekdaysField';
 
 const DATE_FIELD_NAMES = ['startDate', 'stopDate'] as const;
 
@@ -18,22 +19,27 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ control }: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation('medications');
   const scheduleKind = useController({ control, name: 'scheduleKind' }).field;
+  const weekdays = useController({ control, name: 'weekdays' });
   const dailyTimes = useController({ control, name: 'dailyTimes' });
 
   return (
     <>
-      <Field label={t('form.scheduleKind')} hint={t('form.scheduleKindHint')}>
+      <Field label={t('form.scheduleKind')}>
         <SegmentedControl
           accessibilityLabel={t('form.scheduleKind')}
-          options={[
-            { value: 'daily', label: t('form.daily') },
-            { value: 'asNeeded', label: t('asNeeded') },
-          ]}
+          options={SCHEDULE_KINDS.map((value) => ({ value, label: t(`scheduleKinds.${value}`) }))}
           value={scheduleKind.value}
           onChange={scheduleKind.onChange}
         />
       </Field>
-      {scheduleKind.value === 'daily' && (
+      {scheduleKind.value === 'weekly' && (
+        <WeekdaysField
+          value={weekdays.field.value}
+          error={weekdays.fieldState.error?.message}
+          onChange={weekdays.field.onChange}
+        />
+      )}
+      {scheduleKind.value !== 'asNeeded' && (
         <DailyTimesField
           value={dailyTimes.field.value}
           error={dailyTimes.fieldState.error?.message}

@@ -34,7 +34,11 @@ export function SlotGroupRow({ schedule, group }: SlotGroupRowProps): ReactEleme
   return (
     <ExpandableRow
       title={time}
-      summary={joinDetails(medicationNames, emptySlots.length === 0 && authorNames)}
+      summary={
+        emptySlots.length > 0
+          ? medicationNames
+          : t('doses.recordedBy', { medicationNames, authorNames })
+      }
       leading={<IconTile {...STATUS_STYLES[status]} />}
       badge={<StatusBadge status={status} />}
       shouldExpand={group.needsAttention}

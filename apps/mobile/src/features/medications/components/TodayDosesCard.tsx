@@ -41,7 +41,7 @@ export function TodayDosesCard({ schedule }: { schedule: Schedule }): ReactEleme
         ))}
         {asNeededTargets.length > 0 && (
           <ExpandableRow
-            title={t('asNeeded')}
+            title={t('scheduleKinds.asNeeded')}
             summary={asNeededTargets.map(({ medication }) => medication.name).join(', ')}
             leading={<IconTile icon="pill" />}
           >
