@@ -36,11 +36,16 @@ class Finding:
     adl_level: AdlLevel | None = None
     medication_name: str | None = None
     evidence: list[Match] = field(default_factory=list)
-    """The cues that gave the values, which the quote includes."""
+    """The cues that gave the values, the one for `quantity` first. The quote includes them."""
 
     @property
     def item(self) -> CatalogItem:
         return ITEMS_BY_CODE[self.mention.label]
+
+    @property
+    def anchor(self) -> Match:
+        """Where the finding is stated: at its number if it has one."""
+        return self.evidence[0] if self.quantity else self.mention
 
     @property
     def is_complete(self) -> bool:

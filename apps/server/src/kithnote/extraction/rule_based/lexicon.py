@@ -41,7 +41,7 @@ def _load_table(file_name: str) -> dict[str, list[str]]:
 
 def _load_word_classes() -> dict[str, frozenset[str]]:
     word_classes = {"drug": frozenset(" ".join(_NAMES_BY_DRUG).split())}
-    for file_name in ("grammar_words.yaml", "care_words.yaml"):
+    for file_name in ("grammar_words.yaml", "care_words.yaml", "stage_words.yaml"):
         for name, terms in _load_table(file_name).items():
             word_classes[name] = expand_term("|".join(terms), word_classes)
     return word_classes

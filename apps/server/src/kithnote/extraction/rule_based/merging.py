@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from zoneinfo import ZoneInfo
 
-from kithnote.catalog.enums import Category, ItemKind
+from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.service import OTHER_CODE
 from kithnote.extraction.rule_based.findings import STATEMENT, TOPIC, Finding
 from kithnote.extraction.rule_based.lexicon import SPECIFIC_CODES_BY_GENERAL_CODE
@@ -53,7 +53,7 @@ def _is_more_specific(message: Message, neighbor: Finding, finding: Finding) -> 
     clause, neighbor_clause = map(message.get_clause, (finding.mention, neighbor.mention))
     if finding.item.code == OTHER_CODE:
         is_placed = neighbor.item.code != OTHER_CODE and neighbor.is_complete
-        is_problem = neighbor.item.category in (Category.PHYSICAL, Category.INCIDENT)
+        is_problem = neighbor.takes_severity or neighbor.item.kind == ItemKind.VITAL
         return clause is neighbor_clause and is_placed and is_problem
     return (
         neighbor.item.code in SPECIFIC_CODES_BY_GENERAL_CODE.get(finding.item.code, ())
@@ -89,7 +89,7 @@ def _merge_finding(source: Finding, target: Finding) -> None:
         _get_name(source) and not _get_name(target)
     )
     if gains_value or (source.is_complete and not target.is_complete):
-        target.evidence += [*source.evidence, source.mention]
+        target.evidence = [*target.evidence, *source.evidence, source.mention]
     if source.mention.group != TOPIC and target.mention.group == TOPIC:
         target.mention = replace(target.mention, group=STATEMENT)
     if source.has_clock_time and not target.has_clock_time:

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from kithnote.catalog.enums import ItemKind, Severity
 from kithnote.catalog.service import ITEMS_BY_CODE
-from kithnote.extraction.rule_based.context.corrections import remove_corrected_findings
+from kithnote.extraction.rule_based.context.corrections import apply_corrections
 from kithnote.extraction.rule_based.context.history import Conversation, find_implied_findings
 from kithnote.extraction.rule_based.context.modality import is_factual
 from kithnote.extraction.rule_based.context.negation import find_negation
@@ -28,8 +28,8 @@ def extract_findings(message: Message, extraction_input: ExtractionInput) -> lis
     findings = _collect_findings(message, extraction_input)
     findings = _select_reported_findings(message, findings)
     findings = attach_values(message, findings)
-    findings = remove_corrected_findings(message, findings)
-    assign_times(message, findings, now)
+    findings = assign_times(message, findings, now)
+    findings = apply_corrections(message, findings)
     findings = _resolve_absences(findings)
     findings = merge_general_findings(message, findings)
     findings = [

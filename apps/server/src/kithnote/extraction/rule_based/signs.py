@@ -24,7 +24,6 @@ from kithnote.extraction.types import ExtractionInput
 from kithnote.local_time import get_local_date
 
 ANTICOAGULANT = "anticoagulant"
-AUTHOR_SUICIDAL_THOUGHTS = "author_suicidal_thoughts"
 
 
 class Threshold(BaseModel, extra="forbid"):
@@ -99,11 +98,9 @@ def _list_cue_signs(message: Message) -> Iterator[str]:
         cues = [cue for cue in clause.get_cues("sign") if is_about_person(message, cue, subjects)]
         cues += clause.get_cues("circumstance")
         yield from (cue.label for cue in cues if _is_asserted(message, cue))
-        if subjects[clause.index] == Subject.AUTHOR and any(
-            mention.label == "suicidal_thoughts" and _is_asserted(message, mention)
-            for mention in clause.mentions
-        ):
-            yield AUTHOR_SUICIDAL_THOUGHTS
+        if subjects[clause.index] == Subject.AUTHOR:
+            mentions = [mention for mention in clause.mentions if _is_asserted(message, mention)]
+            yield from (f"author {mention.label}" for mention in mentions)
 
 
 def _is_asserted(message: Message, match: Match) -> bool:

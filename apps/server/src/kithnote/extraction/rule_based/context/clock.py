@@ -3,15 +3,25 @@
 import re
 from datetime import time
 
-from kithnote.extraction.rule_based.parsing.types import CLOCK_WORD, NUMBER_WORD, Match, Message
+from kithnote.extraction.rule_based.parsing.types import (
+    CLOCK_WORD,
+    NUMBER_WORD,
+    Clause,
+    Match,
+    Message,
+)
 
 _HOUR_AND_MINUTE = re.compile(r"([01]?[0-9]|2[0-3])(?:[:.]?([0-5][0-9]))?")
+
+
+def list_clock_cues(message: Message, clause: Clause) -> list[Match]:
+    return [cue for cue in clause.get_cues("time", "clock") if read_clock_times(message, cue)]
 
 
 def read_clock_times(message: Message, cue: Match) -> list[time]:
     """Return what `cue` can mean, earliest first: two times for "at 3", none for "at 98"."""
     words = message.get_words(cue)
-    index = next(i for i in cue.indexes if message.words[i] in (NUMBER_WORD, CLOCK_WORD))
+    index = _list_number_indexes(message, cue)[0]
     text = message.tokens[index].text
     parts = _HOUR_AND_MINUTE.fullmatch(text)
     if not parts or _has_unit(message, cue, index):
@@ -23,6 +33,20 @@ def read_clock_times(message: Message, cue: Match) -> list[time]:
     if "am" in words:
         return [morning_time]
     return [afternoon_time] if "pm" in words else [morning_time, afternoon_time]
+
+
+def read_interval_minutes(message: Message, cue: Match) -> int | None:
+    """Return the length of "from 10 to 6:30", which is taken to be at most 12 hours."""
+    texts = [message.tokens[index].text for index in _list_number_indexes(message, cue)]
+    start, end = map(_HOUR_AND_MINUTE.fullmatch, texts)
+    if not start or not end:
+        return None
+    minutes = (int(end[1]) - int(start[1])) * 60 + int(end[2] or 0) - int(start[2] or 0)
+    return (minutes - 1) % (12 * 60) + 1
+
+
+def _list_number_indexes(message: Message, cue: Match) -> list[int]:
+    return [index for index in cue.indexes if message.words[index] in (NUMBER_WORD, CLOCK_WORD)]
 
 
 def _has_unit(message: Message, cue: Match, index: int) -> bool:

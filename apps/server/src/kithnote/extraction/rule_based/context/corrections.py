@@ -1,9 +1,12 @@
 """Values that the author takes back: "150, no wait, 115"."""
 
 from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
 
 from kithnote.extraction.rule_based.findings import Finding
 from kithnote.extraction.rule_based.parsing.types import Match, Message
+from kithnote.extraction.rule_based.values.doses import DOSE_CODES
 
 MAX_CORRECTION_LENGTH = 25
 
@@ -19,14 +22,42 @@ def is_corrected_between(message: Message, earlier: Match, later: Match) -> bool
     )
 
 
-def remove_corrected_findings(message: Message, findings: Sequence[Finding]) -> list[Finding]:
+def apply_corrections(message: Message, findings: Sequence[Finding]) -> list[Finding]:
     corrected_findings = set()
-    latest_by_code: dict[str, Finding] = {}
+    for previous, finding in pairwise(findings):
+        if _renames_item(message, finding, previous):
+            previous.evidence.append(finding.mention)
+            previous.mention = replace(previous.mention, label=finding.item.code)
+    latest_by_topic: dict[str, Finding] = {}
     for finding in findings:
-        if not finding.quantity:
-            continue
-        earlier = latest_by_code.get(finding.item.code)
-        if earlier and is_corrected_between(message, earlier.evidence[0], finding.evidence[0]):
+        topic = "dose" if finding.item.code in DOSE_CODES else finding.item.code
+        earlier = latest_by_topic.get(topic)
+        if earlier and _contradicts(finding, earlier) and _is_correction(message, finding, earlier):
             corrected_findings.add(earlier)
-        latest_by_code[finding.item.code] = finding
+        latest_by_topic[topic] = finding
     return [finding for finding in findings if finding not in corrected_findings]
+
+
+def _renames_item(message: Message, finding: Finding, previous: Finding) -> bool:
+    """In "half her lunch, I mean dinner", the value stays and the item changes."""
+    cues = message.get_clause(finding.mention).get_cues("correction")
+    follows_cue = any(0 <= finding.mention.start - cue.end <= 1 for cue in cues)
+    is_same_kind = (
+        finding.item.kind == previous.item.kind and finding.item.units == previous.item.units
+    )
+    return follows_cue and is_same_kind and not finding.is_complete
+
+
+def _contradicts(finding: Finding, earlier: Finding) -> bool:
+    if finding.quantity and earlier.quantity:
+        return True
+    return (finding.item.code, finding.is_absent) != (earlier.item.code, earlier.is_absent)
+
+
+def _is_correction(message: Message, finding: Finding, earlier: Finding) -> bool:
+    """ "140 this morning, actually 180 after lunch" gives two times, so it is two readings."""
+    clauses = [message.get_clause(finding.anchor), message.get_clause(earlier.anchor)]
+    have_times = all(clause.get_cues("time") or clause.get_cues("day_part") for clause in clauses)
+    if have_times and finding.observed_at != earlier.observed_at:
+        return False
+    return is_corrected_between(message, earlier.anchor, finding.anchor)

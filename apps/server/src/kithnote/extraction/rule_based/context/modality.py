@@ -25,13 +25,15 @@ def _is_hypothetical(message: Message, clause: Clause, mention: Match) -> bool:
     return any(
         _is_in_scope(message, cue, mention)
         for cue in clause.get_cues("modality")
-        if not used_indexes.issuperset(cue.indexes)
+        if cue.start not in mention.indexes and not used_indexes.issuperset(cue.indexes)
     )
 
 
 def _is_in_scope(message: Message, cue: Match, mention: Match) -> bool:
     if cue.label == "plan_after":
         return cue.end > mention.start and "and" not in message.words[mention.end : cue.start]
+    if cue.label == "belief":
+        return cue.start < mention.end and message.get_word(message.get_clause(cue).end) == "but"
     # A plan to end one's life is itself the observation.
     if cue.start >= mention.end or (cue.label, mention.label) == ("plan", "suicidal_thoughts"):
         return False
@@ -43,7 +45,7 @@ def _is_in_scope(message: Message, cue: Match, mention: Match) -> bool:
 
 
 def _is_out_of_period(message: Message, clause: Clause, mention: Match) -> bool:
-    cues = [cue for cue in clause.get_cues("time") if cue.start not in mention.indexes]
-    day_cues = [cue for cue in cues if cue.label in ("future", "remote", "today", "yesterday")]
+    cues = clause.get_cues("time", "future", "remote", "today", "yesterday")
+    day_cues = [cue for cue in cues if not set(cue.indexes) <= set(mention.indexes)]
     cue = find_nearest_match(message, mention, day_cues)
     return cue is not None and cue.label in ("future", "remote")

@@ -27,7 +27,7 @@ def _list_free_cues(clause: Clause, mention: Match, *labels: str) -> list[Match]
     """The "no" of "no appetite" is part of a mention, and denies nothing."""
     used_indexes = _get_mention_indexes(clause).union(mention.indexes)
     cues = clause.get_cues("negation", *labels)
-    return [cue for cue in cues if used_indexes.isdisjoint(cue.indexes)]
+    return [cue for cue in cues if cue.start not in used_indexes]
 
 
 def _get_mention_indexes(clause: Clause) -> set[int]:

@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from enum import StrEnum
 
+from kithnote.catalog.enums import ItemKind
+from kithnote.catalog.service import ITEMS_BY_CODE
 from kithnote.extraction.rule_based.findings import TOPIC
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
@@ -43,6 +45,9 @@ def is_about_person(message: Message, mention: Match, subjects: Sequence[Subject
     clause = message.get_clause(mention)
     subject = subjects[clause.index]
     if subject == Subject.PERSON or mention.label in _CODES_WITH_ANY_SUBJECT:
+        return True
+    # Nobody reports how much help they themselves needed: "I did the whole shower".
+    if mention.group == TOPIC and ITEMS_BY_CODE[mention.label].kind == ItemKind.ADL:
         return True
     words = message.words[clause.start : max(mention.end, min(mention.end + 1, clause.end))]
     if subject == Subject.AUTHOR and not WORD_CLASSES["person_reference"].isdisjoint(words):

@@ -3,6 +3,8 @@
 from collections import defaultdict
 from collections.abc import Callable, Sequence
 
+from kithnote.catalog.service import OTHER_CODE
+from kithnote.extraction.rule_based.findings import TOPIC
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Match
 
@@ -56,12 +58,15 @@ def _is_part_of(match: Match, rival: Match) -> bool:
 
 
 def _overlaps_idiom(match: Match, rival: Match) -> bool:
-    return rival.group == IGNORED and match.group != IGNORED and not _is_part_of(rival, match)
+    is_idiom = rival.group == IGNORED and match.group != IGNORED
+    return is_idiom and not set(rival.indexes) <= set(match.indexes)
 
 
 def _is_looser(match: Match, rival: Match, words: Sequence[str]) -> bool:
     """In "knee is fine and back hurts", "hurts" goes with "back" only, unlike in a list."""
     if rival.gap_length >= match.gap_length or rival.label == match.label:
+        return False
+    if rival.label == OTHER_CODE or (rival.group == TOPIC and match.group != TOPIC):
         return False
     own_indexes = set(match.indexes) - set(rival.indexes)
     rival_indexes = set(rival.indexes) - set(match.indexes)

@@ -3,8 +3,9 @@
 import re
 from collections.abc import Sequence
 
-from kithnote.extraction.rule_based.lexicon import CUE_MATCHER, ITEM_MATCHER, WORD_CLASSES
+from kithnote.extraction.rule_based.lexicon import CUE_MATCHER, ITEM_MATCHER
 from kithnote.extraction.rule_based.parsing.clauses import split_clauses
+from kithnote.extraction.rule_based.parsing.gaps import find_gap_limits
 from kithnote.extraction.rule_based.parsing.overlaps import select_cues, select_mentions
 from kithnote.extraction.rule_based.parsing.spelling import is_vocabulary_word
 from kithnote.extraction.rule_based.parsing.tokenization import tokenize_text
@@ -15,10 +16,10 @@ def parse_message(text: str, medication_names: Sequence[str] = ()) -> Message:
     tokens = tokenize_text(text, _find_unknown_first_words(medication_names))
     words = [token.word for token in tokens]
 
-    barrier_indexes = {index for index, word in enumerate(words) if word in WORD_CLASSES["barrier"]}
-    cues = select_cues(CUE_MATCHER.find_matches(words, barrier_indexes))
-    barrier_indexes |= {cue.start for cue in cues if cue.group == "boundary"}
-    mentions = select_mentions(ITEM_MATCHER.find_matches(words, barrier_indexes), words)
+    cues = select_cues(CUE_MATCHER.find_matches(words, find_gap_limits(words)))
+    boundary_indexes = {cue.start for cue in cues if cue.group in ("boundary", "predicate")}
+    gap_limits = find_gap_limits(words, boundary_indexes)
+    mentions = select_mentions(ITEM_MATCHER.find_matches(words, gap_limits), words)
 
     clauses = split_clauses(words, [*cues, *mentions])
     clauses_by_token_index = [clause for clause in clauses for _ in range(clause.start, clause.end)]

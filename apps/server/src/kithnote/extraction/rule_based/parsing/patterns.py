@@ -4,23 +4,25 @@ spaCy's `Matcher` tries every pattern at every token, and its `PhraseMatcher` ha
 """
 
 from collections import defaultdict
-from collections.abc import Collection, Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from kithnote.extraction.rule_based.parsing.types import Match
 
-GAP = "..."
-MAX_GAP_LENGTH = 5
+FREE_GAP = "..."
+MODIFIER_GAP = "~"
 
 WordClasses = Mapping[str, frozenset[str]]
+GapLimits = Mapping[str, Sequence[int]]
+"""For each kind of gap and each start index, the index of the first token that it cannot skip."""
 
 
 @dataclass(frozen=True, slots=True)
 class _Element:
     words: frozenset[str]
     is_optional: bool
-    max_gap_length: int
-    """The number of tokens that may be skipped before this element."""
+    preceding_gap: str | None
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,7 +40,11 @@ class PatternMatcher:
 
     def add_pattern(self, group: str, label: str, source: str) -> None:
         left, is_unordered, right = source.partition(" + ")
-        orders = [f"{left} {GAP} {right}", f"{right} {GAP} {left}"] if is_unordered else [source]
+        orders = (
+            [f"{left} {FREE_GAP} {right}", f"{right} {FREE_GAP} {left}"]
+            if is_unordered
+            else [source]
+        )
         for order in orders:
             elements = list(self._parse_elements(order))
             if elements[0].is_optional:
@@ -48,25 +54,23 @@ class PatternMatcher:
                 self._patterns_by_first_word[word].append(pattern)
             self.known_words.update(*(element.words for element in elements))
 
-    def find_matches(self, words: Sequence[str], barrier_indexes: Collection[int]) -> list[Match]:
-        """Return all matches by start index. No gap skips a token in `barrier_indexes`."""
+    def find_matches(self, words: Sequence[str], gap_limits: GapLimits) -> list[Match]:
+        """Return all matches by start index."""
         matches = (
             Match(pattern.group, pattern.label, indexes)
             for start, word in enumerate(words)
             for pattern in self._patterns_by_first_word.get(word, ())
-            for indexes in _match_pattern(pattern, start, words, barrier_indexes)
+            for indexes in _match_pattern(pattern, start, words, gap_limits)
         )
         return list(dict.fromkeys(matches))
 
     def _parse_elements(self, source: str) -> Iterator[_Element]:
-        max_gap_length = 0
-        for term in source.split():
-            if term == GAP:
-                max_gap_length += MAX_GAP_LENGTH
-                continue
-            words = expand_term(term.strip("()"), self._word_classes)
-            yield _Element(words, term.startswith("("), max_gap_length)
-            max_gap_length = 0
+        gaps = (FREE_GAP, MODIFIER_GAP)
+        for previous_term, term in pairwise(["", *source.split()]):
+            if term not in gaps:
+                words = expand_term(term.strip("()"), self._word_classes)
+                gap = previous_term if previous_term in gaps else None
+                yield _Element(words, is_optional=term.startswith("("), preceding_gap=gap)
 
 
 def expand_term(term: str, word_classes: WordClasses) -> frozenset[str]:
@@ -95,19 +99,18 @@ def _inflect_word(word: str) -> set[str]:
 
 
 def _match_pattern(
-    pattern: _Pattern, start: int, words: Sequence[str], barrier_indexes: Collection[int]
+    pattern: _Pattern, start: int, words: Sequence[str], gap_limits: GapLimits
 ) -> list[tuple[int, ...]]:
     paths: list[tuple[int, ...]] = [(start,)]
     for element in pattern.remaining_elements:
         extended_paths = list(paths) if element.is_optional else []
         for path in paths:
-            next_index = path[-1] + 1
-            candidates = words[next_index : next_index + element.max_gap_length + 1]
-            for index, word in enumerate(candidates, next_index):
+            first_index = last_index = path[-1] + 1
+            if element.preceding_gap and first_index < len(words):
+                last_index = gap_limits[element.preceding_gap][first_index]
+            for index, word in enumerate(words[first_index : last_index + 1], first_index):
                 if word in element.words:
                     extended_paths.append((*path, index))
-                if index in barrier_indexes:
-                    break
         paths = extended_paths
         if not paths:
             break

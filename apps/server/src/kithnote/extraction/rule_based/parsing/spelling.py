@@ -46,10 +46,16 @@ def correct_spelling(word: str) -> str:
         return word
     if word in _VOCABULARY_WORDS or word in _DICTIONARY:
         return word
-    closest = process.extractOne(
+    candidates = process.extract(
         word,
         _CANDIDATES_BY_INITIAL.get(word[0], []),
         scorer=OSA.distance,
         score_cutoff=1 if len(word) < MIN_LENGTH_FOR_TWO_EDITS else 2,
     )
-    return closest[0] if closest else word
+    # A dropped or doubled letter is likelier than a wrong one: "stufy" is "stuffy", not "stuff".
+    candidates.sort(key=lambda candidate: (candidate[1], _count_wrong_letters(word, candidate[0])))
+    return candidates[0][0] if candidates else word
+
+
+def _count_wrong_letters(word: str, candidate: str) -> int:
+    return len(set(word) - set(candidate))

@@ -31,6 +31,7 @@ _TOKEN = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 _WORD_HYPHEN = re.compile(r"(?<=[^\W\d])-(?=\w)|(?<=\d)-(?=[^\W\d])")
+_PROPER_NAME = re.compile(r"(?<=[a-z] )[A-Z][a-z]")
 _PLAIN_PUNCTUATION = str.maketrans("’‘`´–—…º", "''''--.°")
 
 _NLP = spacy.blank("en")
@@ -53,7 +54,10 @@ def tokenize_text(text: str, medication_words: Collection[str] = ()) -> list[Tok
     """`medication_words` are names on the circle's list that the vocabulary lacks."""
     # Outside a memory zone, spaCy keeps every word that it has ever seen.
     with _MEMORY_ZONE_LOCK, _NLP.memory_zone():
-        tokens = [_correct_token(token, medication_words) for token in _split_text(text)]
+        name_offsets = {name.start() for name in _PROPER_NAME.finditer(text)}
+        tokens = [
+            _correct_token(token, medication_words, name_offsets) for token in _split_text(text)
+        ]
         tokens = _normalize_variants(tokens)
     return merge_numbers([token for token in tokens if token.word not in WORD_CLASSES["skipped"]])
 
@@ -63,13 +67,16 @@ def _split_text(text: str) -> list[Token]:
     for token in _NLP.make_doc(_WORD_HYPHEN.sub(" ", text.translate(_PLAIN_PUNCTUATION))):
         if word := "." if "\n" in token.text else token.text.strip().lower():
             tokens.append(Token(word, word, token.idx, token.idx + len(token)))
-    return tokens
+    # Patterns can then rely on a full stop at the end of every message.
+    return [*tokens, Token(".", ".", len(text), len(text))]
 
 
-def _correct_token(token: Token, medication_words: Collection[str]) -> Token:
+def _correct_token(
+    token: Token, medication_words: Collection[str], name_offsets: Collection[int]
+) -> Token:
     if token.word in medication_words:
         return replace(token, word=LISTED_MEDICATION_WORD)
-    word = correct_spelling(token.word)
+    word = token.word if token.start_offset in name_offsets else correct_spelling(token.word)
     return Token(word, word, token.start_offset, token.end_offset)
 
 

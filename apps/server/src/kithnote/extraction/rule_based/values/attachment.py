@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import replace
 from itertools import pairwise
 
 from kithnote.catalog.enums import AdlLevel, ItemKind, Severity
@@ -11,6 +12,7 @@ from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.proximity import SEPARATOR_DISTANCE, measure_distance
 from kithnote.extraction.rule_based.values.quantities import convert_for_item, read_quantity
+from kithnote.extraction.rule_based.values.readings import is_unnamed, list_readings
 
 MAX_CLAUSE_LOOKBACK = 3
 MAX_QUANTITY_DISTANCE = 12
@@ -19,7 +21,7 @@ MAX_SEVERITY_DISTANCE = 6
 
 
 def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding]:
-    """Return `findings` with their values, plus one finding for each further drink."""
+    """Return `findings` with their values, plus one finding for each further drink or score."""
     findings_by_clause_index = defaultdict(list)
     for finding in findings:
         findings_by_clause_index[message.get_clause(finding.mention).index].append(finding)
@@ -30,9 +32,8 @@ def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding
         candidates = findings_by_clause_index[clause.index]
         candidates = candidates or findings_by_clause_index[_find_topic_index(message, clause)]
         candidates = [finding for finding in candidates if finding.item.kind != ItemKind.VITAL]
-        for cue in clause.get_cues("quantity"):
-            if cue not in used_cues:
-                added_findings += _attach_quantity(message, cue, candidates)
+        for cue in _list_quantity_cues(message, clause, used_cues):
+            added_findings += _attach_quantity(message, cue, candidates)
         for cue in clause.get_cues("severity") + clause.get_cues("degree"):
             _attach_severity(message, cue, candidates)
         for cue in clause.get_cues("help"):
@@ -46,6 +47,20 @@ def _find_topic_index(message: Message, clause: Clause) -> int:
     first_index = max(clause.index - MAX_CLAUSE_LOOKBACK, 0)
     clauses = message.clauses[first_index : clause.index + 1]
     return next((earlier.index for earlier in reversed(clauses) if earlier.mentions), first_index)
+
+
+def _list_quantity_cues(message: Message, clause: Clause, used_cues: set[Match]) -> list[Match]:
+    """A bare number that no vital took can be a pain score: "headache, down to 2 now"."""
+    bare_cues = {
+        reading.cue
+        for reading in list_readings(message, clause)
+        if not reading.implied_code and is_unnamed(message, reading)
+    }
+    return [
+        replace(cue, label="score") if cue in bare_cues else cue
+        for cue in clause.get_cues("quantity")
+        if cue not in used_cues
+    ]
 
 
 def _attach_quantity(message: Message, cue: Match, candidates: Sequence[Finding]) -> list[Finding]:
@@ -66,7 +81,7 @@ def _attach_quantity(message: Message, cue: Match, candidates: Sequence[Finding]
     if is_corrected_between(message, owner.mention, cue) or (is_near and not owner.quantity):
         owner.quantity = quantity
         owner.evidence.insert(0, cue)
-    elif is_near and cue.label == "volume":
+    elif is_near and cue.label in ("volume", "score"):
         return [Finding(owner.mention, owner.observed_at, quantity=quantity, evidence=[cue])]
     return []
 

@@ -6,6 +6,7 @@ from math import prod
 
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.units import find_unit, round_number
+from kithnote.extraction.rule_based.context.clock import read_interval_minutes
 from kithnote.extraction.rule_based.findings import PAIN_SCORE_UNIT, Quantity
 from kithnote.extraction.rule_based.lexicon import VOCABULARY_DIRECTORY, load_file
 from kithnote.extraction.rule_based.parsing.types import Match, Message
@@ -26,6 +27,8 @@ def read_quantity(message: Message, cue: Match) -> Quantity | None:
             return Quantity(numbers[-1], PAIN_SCORE_UNIT)
         case "duration":
             return Quantity(_read_minutes(words, numbers), "min")
+        case "interval" if minutes := read_interval_minutes(message, cue):
+            return Quantity(Decimal(minutes), "min")
         case "volume":
             return _read_volume(words, numbers)
     return None

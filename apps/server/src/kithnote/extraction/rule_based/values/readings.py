@@ -7,7 +7,7 @@ from decimal import Decimal
 from kithnote.catalog.schemas import CatalogItem, Unit
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.catalog.units import UnitPreferences, find_unit, get_preferred_unit
-from kithnote.extraction.rule_based.context.clock import read_clock_times
+from kithnote.extraction.rule_based.context.clock import list_clock_cues
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import NUMBER_WORD, Clause, Match, Message
 
@@ -19,6 +19,7 @@ _CODES_BY_UNIT_WORD = {
     "kg": "weight",
     "lb": "weight",
     "bpm": "heart_rate",
+    "mmhg": SYSTOLIC_CODE,
     "mmol": "blood_glucose",
     "mg/dl": "blood_glucose",
     "c": "temperature",
@@ -44,7 +45,7 @@ class Reading:
 
 
 def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
-    clock_cues = [cue for cue in clause.get_cues("time", "clock") if read_clock_times(message, cue)]
+    clock_cues = list_clock_cues(message, clause)
     statements = [mention for mention in clause.mentions if mention.label.startswith("weight_")]
     used_indexes = {index for match in [*clock_cues, *statements] for index in match.indexes}
     for cue in clause.get_cues("quantity", "reading", "percent", "pair", "stone", "score"):
@@ -57,6 +58,20 @@ def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
             yield Reading(cue, numbers[0] * POUNDS_PER_STONE + sum(numbers[1:]), "lb")
         else:
             yield Reading(cue, numbers[0], words[-1] if words[-1] in _CODES_BY_UNIT_WORD else None)
+
+
+def is_standalone(message: Message, reading: Reading) -> bool:
+    """A number that is followed by a noun counts something else: "92 birthday cards"."""
+    next_word = message.get_word(reading.cue.end)
+    return bool(reading.implied_code) or next_word in WORD_CLASSES["after_reading"]
+
+
+def is_unnamed(message: Message, reading: Reading) -> bool:
+    """ "It was 180" can continue an earlier vital, and "cholesterol was 180" cannot."""
+    clause = message.get_clause(reading.cue)
+    preceding_words = reversed(message.words[clause.start : reading.cue.start])
+    word = next((word for word in preceding_words if word not in WORD_CLASSES["reading_link"]), ".")
+    return word in WORD_CLASSES["before_reading"] and is_standalone(message, reading)
 
 
 def select_unit(reading: Reading, item: CatalogItem, preferences: UnitPreferences) -> Unit:

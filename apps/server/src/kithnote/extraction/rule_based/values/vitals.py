@@ -12,6 +12,8 @@ from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.values.readings import (
     Reading,
     is_plausible,
+    is_standalone,
+    is_unnamed,
     join_readings,
     list_readings,
     select_unit,
@@ -72,7 +74,6 @@ class VitalReader:
 
     def _find_label(self, reading: Reading) -> Match | None:
         labels = self._list_preceding_labels(reading)
-        # An implausible number right after its label is kept, so that Review can flag it.
         if labels and self._is_directly_after(labels[0], reading):
             return labels[0]
         trailing_labels = [
@@ -84,7 +85,8 @@ class VitalReader:
             )
             and self._message.get_word(label.end) not in WORD_CLASSES["starts_own_reading"]
         ]
-        for label in [*trailing_labels, *(labels if self._is_standalone(reading) else [])]:
+        reachable_labels = [label for label in labels if self._is_within_reach(label, reading)]
+        for label in [*trailing_labels, *reachable_labels]:
             if is_plausible(reading, label.label, self._input.units):
                 return label
         return None
@@ -95,12 +97,17 @@ class VitalReader:
         is_compatible = reading.implied_code in (None, label.label) or (
             (label.label, reading.unit_word) == ("respiratory_rate", "bpm")
         )
-        return is_compatible and WORD_CLASSES["after_label"].issuperset(words_between)
+        if not is_compatible or not WORD_CLASSES["after_label"].issuperset(words_between):
+            return False
+        # "Pulse 720" is kept for Review to flag, but "T 12" and "oxygen at 2" are not readings.
+        unit = select_unit(reading, ITEMS_BY_CODE[label.label], self._input.units)
+        is_unambiguous = self._message.words[label.end - 1] in WORD_CLASSES["unambiguous_label"]
+        return is_unambiguous or unit.min <= reading.value <= unit.max
 
-    def _is_standalone(self, reading: Reading) -> bool:
-        """A number that is followed by a noun counts something else: "92 birthday cards"."""
-        next_word = self._message.get_word(reading.cue.end)
-        return bool(reading.implied_code) or next_word in WORD_CLASSES["after_reading"]
+    def _is_within_reach(self, label: Match, reading: Reading) -> bool:
+        if self._message.get_clause(label) is self._message.get_clause(reading.cue):
+            return is_standalone(self._message, reading)
+        return is_unnamed(self._message, reading)
 
     def _close_labels(self, used_label: Match, reading: Reading) -> None:
         self._open_labels = [
@@ -114,8 +121,7 @@ class VitalReader:
         if reading.implied_code and reading.unit_word != "%":
             code = reading.implied_code
             return code if is_plausible(reading, code, self._input.units) else None
-        previous_word = self._message.get_word(reading.cue.start - 1)
-        if previous_word not in WORD_CLASSES["before_reading"] or not self._is_standalone(reading):
+        if not is_unnamed(self._message, reading):
             return None
         clause = self._message.get_clause(reading.cue)
         items = [ITEMS_BY_CODE[mention.label] for mention in clause.mentions]

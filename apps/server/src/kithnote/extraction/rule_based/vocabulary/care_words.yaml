@@ -16,7 +16,10 @@ clinician: doctor, doctors, gp, pcp, nurse, rn, dn, np, cardiologist, neurologis
   rheumatologist, specialist, consultant, dietitian, physician, cardiology, neurology, oncology,
   urology, podiatry, md, hospice
 staff: $clinician, aide, carer, carers, caregiver, cna, psw, hha, staff, therapist, pharmacist
-third_party: $relative, $acquaintance, $pet, $staff
+thing: remote, phone, computer, ipad, laptop, app, website, portal, screen, tv, pharmacy, office,
+  agency, insurance, company, plant, plants, weather, coffee, tea, soup, market, price, prices,
+  leaves, signal, wifi, traffic, movie, paperwork, battery
+third_party: $relative, $acquaintance, $pet, $staff, $thing
 person_reference: $person, her, his, him, she, he
 
 head: head, forehead, temple, temples, skull, scalp
@@ -34,9 +37,11 @@ tooth: tooth, teeth, gum, gums, molar, dental
 pressure_point: sacrum, sacral, coccyx, tailbone, buttock, buttocks, bottom, bum, butt, backside,
   heel, heels, hip
 body: $head, $chest, $joint, $belly, $leg, $foot, $arm, $face, $pressure_point, neck, skin, groin,
-  ear, ears, mouth, throat, rib, ribs, breast, breasts, armpit, toenail, nail, nails, muscle, muscles
+  ear, ears, mouth, throat, rib, ribs, breast, breasts, armpit, toenail, nail, nails, muscle,
+  muscles
 pain: pain, pains, painful, ache*, achy, achey, hurt, hurts, hurting, sore, soreness, tender,
-  tenderness, throb*, discomfort, agony, twinge, twinges, killing
+  tenderness, throb*, discomfort, agony, twinge, twinges, killing, stabbing, agonizing,
+  excruciating, smarts, smarting
 nagging: bother*, <flaring>
 swollen: swollen, swelling, swelled, swell, swells, puffy, puffier, puffiness, edema, edematous,
   ballooned, balloons, sausages
@@ -63,8 +68,8 @@ meal: breakfast, lunch, dinner, meal, meals, food, snack
 breakfast_food: oatmeal, porridge, cereal, toast, egg, eggs, pancake, pancakes, waffle, waffles,
   oats, weetabix, cornflakes, cheerios, granola, muesli, grits, bagel, omelet, omelette
 snack_food: cookie, cookies, biscuit, biscuits, bikkies, cracker, crackers, yogurt, pudding, banana,
-  apple, fruit, grapes, chips, crisps, popcorn, nuts, cake, muffin, scone, chocolate, jello, custard,
-  icecream, pretzels, donut, pear, peaches, popsicle
+  apple, fruit, grapes, chips, crisps, popcorn, nuts, cake, muffin, scone, chocolate, jello,
+  custard, icecream, pretzels, donut, pear, peaches, popsicle
 main_food: soup, sandwich, salad, chicken, fish, pasta, rice, potato, potatoes, stew, casserole,
   pizza, burger, meatloaf, steak, meat, vegetables, veggies, noodles, spaghetti, curry, pie, roast,
   beans, mash, lasagna, chili, salmon, turkey, plate, tray, bowl, food, meal, meals, leftovers
@@ -80,20 +85,39 @@ named_medication: $drug, <medication>
 medication: $named_medication, medication, pill, pills, tablet, tablets, tabs, capsule, capsules,
   dose, doses, inhaler, inhalers, puffer, puffers, nebulizer, injection, antibiotic, antibiotics,
   painkiller, painkillers, laxative, steroid, steroids, suppository, vitamin, vitamins, statin,
-  eyedrops, puffs, softener, antacid, sedative, supplements, prn, enema, antidepressant
+  eyedrops, puffs, softener, antacid, sedative, supplements, prn, enema, antidepressant, patch,
+  syrup, reliever, killer, killers, shot, oxy, lozenge
+purpose: pain, nausea, anxiety, sleeping, sleep, cough, seizure, bp, heart, allergy, sugar,
+  diarrhea
 give: give, gives, gave, given, giving, administer*, inject*
 refuse: refuse*, refusal, decline*, reject*
 vital: bp, pulse, hr, temperature, oxygen, sats, sat, sugar, glucose, weight, rate, pressure, pain,
   respirations
 counted: mg, mcg, g, gram, grams, unit, units, u, iu, meq, time, times, x, day, week, month, months,
-  year, years, yr, yrs, yo, y, night, second, seconds, sec, secs, step, steps, feet, ft, yards, meters,
-  metres, mile, miles, km, block, blocks, laps, cm, mm, inch, inches, pillow, pillows, people, dollars,
-  bucks, quid, calories, carbs, bites, sips, spoons, spoonfuls, slices, pieces, reps, lpm, th, nd, rd,
-  s, pill, pills, tablet, tablets, puffs, drops, doses, episodes, +
+  year, years, yr, yrs, yo, y, night, second, seconds, sec, secs, step, steps, feet, ft, yards,
+  meters, metres, mile, miles, km, block, blocks, laps, cm, mm, inch, inches, pillow, pillows,
+  people, dollars, bucks, quid, calories, carbs, bites, sips, spoons, spoonfuls, slices, pieces,
+  reps, lpm, th, nd, rd, s, pill, pills, tablet, tablets, puffs, drops, doses, episodes, +
 medication_list: $medication, $determiner, $number, $comma, and, plus, also, of, mg, mcg, units
+# The words that can stand between a verb and its object, as in "had most of her evening pills".
+modifier: $determiner, $object, $degree, $number, $clock, $day_part, $vessel, $vessel_size, $food,
+  $beverage, $medication, $person, $meal, of, all, most, half, ½, ¾, ⅔, quarter, third, none, few,
+  couple, bite, bites, spoonfuls, mouthfuls, sips, slice, slices, piece, pieces, helping, portion,
+  %, about, around, only, just, almost, nearly, maybe, like, hardly, barely, no, and, or, also,
+  every, last, first, second, usual, regular, daily, noon, bedtime, lunchtime, midday, scheduled,
+  oclock, good, great, decent, hearty, light, late, early, hot, cold, warm, scrambled, boiled,
+  fried, cooked, mashed, grilled, cheese, ham, tuna, tomato, orange, cranberry, prune, ginger, iced,
+  diet, herbal, green, thickened, lot, lots, plenty, much, enough, can, ml, oz, liter, l, mg, mcg,
+  g, unit, units, u, rescue, new, other, oral, iv, po, liquid, acting, long, short, strength, pain,
+  bp, heart, nausea, anxiety, sleeping, sleep, cough, sugar, seizure, allergy, thyroid, diabetes,
+  parkinson, parkinsons, memory, cholesterol, eye, -, to, rest, yesterday, today, tomorrow, tonight
 
+after_missing: $sentence_end, $comma, $pronoun, and, again, since, for, from, i, we, please, help,
+  what
 poison: bleach, detergent, poison, antifreeze, cleaner, cleaning, disinfectant, sanitizer, ammonia,
-  pesticide, weedkiller, chemical, chemicals, battery, batteries, polish, pod, pods, gasoline, petrol,
-  kerosene, turpentine, drano, lysol, windex, peroxide, rubbing
+  pesticide, weedkiller, chemical, chemicals, battery, batteries, polish, pod, pods, gasoline,
+  petrol, kerosene, turpentine, drano, lysol, windex, peroxide, rubbing, soap, shampoo, lotion,
+  perfume, mouthwash, paint, thinner, fertilizer, denture, laundry, washing, remover, acetone,
+  mothballs, toxic, poisonous, clorox, dettol
 strained: exhausted, overwhelmed, drained, tired, stressed, struggling, drowning, shattered, alone,
   knackered, depressed, hopeless, helpless, lonely, frazzled, defeated, spent

@@ -5,6 +5,7 @@
 #   an item code          reported for the last day, and not described as long-standing
 #   severe <item code>    the same, with severity severe
 #   sudden <item code>    the same, with a sudden onset
+#   author <item code>    the author has it
 #   a threshold's name    the latest reading of that vital is within the inclusive bounds
 #   a cue's label         from cues/emergency.yaml
 #   a condition code      of the circle
@@ -14,6 +15,7 @@ thresholds:
   critical_oxygen: { item_code: oxygen_saturation, max: 83 }
   low_oxygen: { item_code: oxygen_saturation, max: 87 }
   critical_glucose: { item_code: blood_glucose, max: 40 }
+  very_low_glucose: { item_code: blood_glucose, max: 53.9 }
   low_glucose: { item_code: blood_glucose, max: 69.9 }
   high_glucose: { item_code: blood_glucose, min: 400 }
   critical_slow_pulse: { item_code: heart_rate, max: 35 }
@@ -31,9 +33,9 @@ thresholds:
 
 rules:
   - kind: suicide
-    any: [severe suicidal_thoughts, author_suicidal_thoughts]
+    any: [severe suicidal_thoughts, author suicidal_thoughts]
   - kind: suicide
-    any: [suicidal_thoughts]
+    any: [suicidal_thoughts, farewell]
     with: [suicide_means]
   - kind: breathing
     any: [respiratory_arrest, no_pulse]
@@ -44,7 +46,7 @@ rules:
     with: [shortness_of_breath, wheezing, swallowing_difficulty, severe allergic_reaction]
   - kind: anaphylaxis
     any: [face_swelling]
-    with: [allergic_reaction, hives, sudden swelling]
+    with: [allergic_reaction, hives, allergen, sudden swelling]
   - kind: overdose
     any: [overdose, poison]
   - kind: overdose
@@ -57,20 +59,29 @@ rules:
     any: [low_glucose]
     with: [critical_glucose, drowsiness, confusion, slurred_speech]
     unless: [recovered]
+  - kind: severe_hypoglycemia
+    any: [very_low_glucose]
+    with: [treated]
   - kind: stroke
     any: [facial_droop, one_sided_weakness, slurred_speech, suspected_stroke]
   - kind: stroke
     any: [sudden vision_change, sudden unsteady_gait, sudden word_finding_difficulty]
   - kind: stroke
-    any: [sudden numbness, one_sided_numbness]
+    any: [sudden numbness, one_sided_numbness, author facial_droop, author one_sided_weakness]
+  - kind: stroke
+    any: [word_finding_difficulty, speech_loss]
+    with: [limb_deficit, numbness, vision_change]
   - kind: stroke
     any: [sudden headache]
     with: [severe headache]
   - kind: heart_attack
-    any: [chest_pain, suspected_heart_attack]
+    any: [chest_pain, author chest_pain, suspected_heart_attack]
   - kind: heart_attack
     any: [arm_or_jaw_pain]
     with: [sweating, nausea, shortness_of_breath, pallor]
+  - kind: heart_attack
+    any: [nitroglycerin]
+    with: [not_improving]
   - kind: breathing
     any: [severe shortness_of_breath, cyanosis, severe choking, critical_oxygen, slow_breathing]
     unless: [recovered]
@@ -79,10 +90,14 @@ rules:
     with: [low_oxygen, fast_breathing]
     unless: [recovered]
   - kind: breathing
-    any: [pink_froth]
+    any: [pink_froth, abnormal_breathing, severe wheezing]
+  - kind: breathing
+    any: [shortness_of_breath, wheezing]
+    with: [at_rest, not_improving, speech_loss, plea]
+    unless: [recovered]
   - kind: breathing
     any: [choking, swallowing_difficulty]
-    with: [blocked_airway]
+    with: [blocked_airway, plea]
   - kind: seizure
     any: [seizure]
     with: [first_time, prolonged, head_injury, injury, unresponsive, diabetes, heart_failure]
@@ -99,6 +114,9 @@ rules:
   - kind: bleeding
     any: [blood_in_stool]
     with: [dizziness, pallor, weakness, low_pressure]
+  - kind: bleeding
+    any: [bleeding]
+    with: [not_improving, plea, dizziness, pallor]
   - kind: missing_person
     any: [elopement]
     unless: [found]
@@ -122,5 +140,8 @@ rules:
   - kind: other
     any: [fever, raised_temperature]
     with: [rigidity]
+  - kind: other
+    any: [fever, raised_temperature]
+    with: [confusion, fast_breathing, low_pressure]
   - kind: other
     any: [severe burn, severe head_injury, danger]

@@ -33,6 +33,7 @@ going to: gonna
 want to: wanna
 
 # Everyday short forms
+<filler>: ',uh,, ,um,, ,you know,, ,like,, ,well,'
 and: '&'
 at: '@'
 with: w/, w, c̄
@@ -64,7 +65,12 @@ pullup: pull ups
 <shake>: ensure, ensures, boost, glucerna, fortisip, fortisips, complan, sustagen, nutrition shake,
   nutrition shakes, protein shake, protein shakes, ensure shake, ensure shakes, boost shake
 <flaring>: acting up, playing up, flaring up, flared up, flare up, giving her trouble,
-  giving him trouble, giving her grief, giving him grief, giving her gyp, giving him gyp
+  giving him trouble, giving her grief, giving him grief, giving her gyp, giving him gyp,
+  giving her hell, giving him hell, giving her fits, giving him fits, flaring, flared, flare
+choking: chocking
+choked: chocked
+losing: loosing
+a lot: alot
 gray: grey
 diarrhea: diarrhoea, diarhea, diarrea, diahrrea, diarreah, diarhoea, diahrea
 edema: oedema
@@ -79,7 +85,8 @@ medication: medications, med, meds, medicine, medicines, rx, prescription
 eyedrops: eye drops
 appointment: appt, appts, apt, appointments
 wheelchair: w/c, wheel chair
-vomited: threw up, thrown up, throws up, chucked up, upchucked
+vomited: threw up, thrown up, throws up, chucked up, upchucked, thew up, threw it up, through up,
+  spat up, brought it all up
 vomit: throw up
 vomiting: throwing up, throwin up
 urinate: pass urine, pass water, passed urine, passed water, passes urine, passes water
@@ -151,6 +158,10 @@ short of breath: sob, s.o.b, s.o.b., soboe, sobe, doe, shortness of breath
 nausea or vomiting: n/v, n&v, n+v
 nausea or vomiting or diarrhea: n/v/d
 diarrhea or vomiting: d&v, d+v, d/v
+no fever: afebrile, apyrexial, apyrexic, afeb
+abdomen: lower quadrant, upper quadrant
+bm: number two
+headache: h/a
 signs: s/s, s/sx, sx
 history of: h/o, hx of, hx, pmh, pmhx, s/p
 due to: d/t, r/t
@@ -168,14 +179,15 @@ x2: x2, 2 person, two person, 2pa, ax2, two people, 2 people, two of us, 2 of us
   two carers, two aides, 2 staff, two staff
 x3: x3, x4
 bp: b/p, b.p., b p, blood pressure, blood pressures, nibp
-oxygen: o2, o 2, o two, oxy
+oxygen: o2, o 2, o two
 sats: spo2, sp02, sao2, o2 sat, o2 sats, 02 sat, 02 sats, pulse ox, pulse oximeter, pulse oximetry,
   oxygen saturation, oxygen sat, saturation, saturations, pox, satting, saturating
 temperature: temp, temps, temp., tmax
 sugar: sugars, blood sugar, blood sugars
 respirations: resps, respiration, respiratory rate, resp rate, breathing rate, respiration rate
 water: h2o, h20
-er: a&e, a and e, a & e, e.r., emergency room, emergency department, emergency dept, emerg, casualty
+er: a&e, a and e, a & e, e.r., emergency room, emergency department, emergency dept, emerg,
+  casualty
 assist: asst, assistance
 independent: indep, independently, ind, independant, indep.
 incontinent: incont, incont., incontinence

@@ -4,15 +4,23 @@
 boundary:
   clause_start:
     - $subordinator, $pronoun, i, we, they, mine, so now|the|no|it|that
-    - and|so it|that|there is|was|has, and (then) $day_word, and this|last $day_part
-    - and $person, and my|our, and $determiner $third_party|$spouse $past_verb|$present_verb
+    - and|so it|that|there is|was|has, and (then) $day_word, and this|last $day_part, and $person
+    - and my|our, and $determiner $third_party|$spouse $past_verb|$present_verb
     - my|our $third_party|$spouse|$person $past_verb|$present_verb|came
     - $person $past_verb|$present_verb
     - her|his ($side) $body|$vital|back|speech|breathing|appetite|mood|urine is|was|are|were|has
-    - her|his ($side) $body|back hurts|hurt|aches|looks|look|feels|feel
-    - and no|denies
+    - her|his ($side) $body|back hurts|hurt|aches|looks|look|feels|feel, and no|denies
+    - presents|presenting|presented, and still, comes|brought in with|for, now with|has
   ignored:
     - all|nothing|everything but, now and then, like|than she|he, $say i
+    - in|on|of|to her|his ($side) $body|$vital|back is|was|are|were|has|looks|look|feels|hurts
+    - before|after|until then, who|that|which is|are|was|were not, $preposition $person is|was
+
+# A second verb of the same subject, which no gap reaches past.
+predicate:
+  verb:
+    - and had|has|got|went|ate|took|gave|fell|felt|did|slept|drank|said|says|refused|needed|made|left
+    - and found|saw|put|kept|keeps|used|walked|sat|called|asked|skipped|missed|would|could|can|does
 
 subject:
   person:
@@ -25,30 +33,34 @@ subject:
     - i, my, mine, me, we are|were (all|both) ($degree) worried|exhausted|tired|scared|sad|upset
   third_party:
     - $third_party, my|our (little|older|younger|best|own) $third_party, her|his $spouse
-    - my $number year|years old
+    - my $number year|years old, $person $relative|$acquaintance|$pet|$spouse
+    - my $person|$spouse $relative|$acquaintance, my $relative|$acquaintance $person|$spouse
+    - $possessive (own) mom|dad
 
 # Somebody else is the subject, but acts on or reports about the person.
 care:
   action:
     - $give, notice*, note*, saw, see, found, find, spotted, heard, hear, check*, measure*, weigh*
-    - $say, $think, help*, fed, took|got|brought|put|drove|walked|had $object|$person|his
-    - visit*, came, stopped|dropped|popped by|in|over|round, called, phoned, rang, mention*
-    - forgot, missed, record*, observe*, changed, witnessed, him, with|for|to $person, was|is here
-    - got $number, took|did|got the, sat|stayed with, picked $object, asked, tested, showered
-    - read, mean, meant, typed, wrote, entered, recheck*, retook, redid
+    - $say, $think, help*, fed, took|got|brought|put|drove|walked|had $object|$person|his, visit*
+    - came, stopped|dropped|popped by|in|over|round, called, phoned, rang, mention*, forgot, missed
+    - record*, observe*, changed, witnessed, him, with|for|to $person, was|is here, got $number
+    - took|did|got the, sat|stayed with, picked $object, asked, tested, showered, read, mean, meant
+    - typed, wrote, entered, recheck*, retook, redid
   ignored:
     - called in|out|off, came down with
 
 negation:
   before:
     - no, not, never, without, nor, neither, zero, nil, free of|from, absence of, neg, ø
-    - stopped|quit, none of
+    - stopped|quit, none of, not (go|gone|been|get) (out) for|to|on
+    - not (been|seem|appear|look) (to) (be) in, not think|believe (that) $pronoun|$person|it|there
+    - no longer in, not look|seem|sound like $pronoun
   before_list:
     - deny*, negative|neg for, no complaints|signs|reports|evidence|symptoms of, no complains of
   after:
-    - gone (away|down), went away, resolved, cleared (up), stopped, subsided, disappeared, passed
-    - none, denied, negative, absent, free, nil, broke, lifted, healed (up), not present|noted
-    - no, settled (down), worn|wore off
+    - gone (away), went away, resolved, cleared (up), stopped, subsided, disappeared, passed, none
+    - denied, negative, absent, free, nil, broke, lifted, healed (up), not present|noted, no
+    - settled (down), worn|wore off
   ignored:
     - not only|just|sure|stop|stopping|quit|shake|believe|know|realize|as|unusual|surprised
     - not (been) (getting|gotten|got) (any|much) better|improving|improved|easing|helping|helped
@@ -57,6 +69,9 @@ negation:
     - no better|change|changes|relief|improvement|idea|wonder|doubt|wait|sorry|worse|reason|luck
     - never (been|seen|had) ($object) so|this|such, never stops|stopped, oh no, without warning
     - stopped by|in|over|at|for|to|and, not (been) this|so bad, not too|that bad, no i mean|meant
+    - not (really) $eat|$drink|have (very|too|that) much, no sooner, not long after|before|ago
+    - not dress|wash|feed|bathe|shower|shave|toilet|turn|walk|get|stand|transfer|do ... $reflexive
+    - not do any of, not help but
 
 modality:
   # These reach to the end of the clause.
@@ -65,37 +80,53 @@ modality:
     - do|does|did|should|could|can|would|will|shall $pronoun|i|we|you|anyone|$person
     - how much|many|often|long, how|when|what is|was|has|are|were|should|do|does|can|causes
     - watch|watching|look|looking (out) for, monitor* for, eye on|out, risk of|for, at risk
-    - prevent*, avoid*, so (that) $pronoun does|would|did not, make sure ($pronoun), hope* ($pronoun)
-    - can|could|may|might cause|make|lead, side effect|effects of|include, warned ... about|of
-    - afraid|scared|fear|terrified|frightened|fearful of, read|reading|article|leaflet|video about
+    - prevent*, avoid*, so (that) $pronoun does|would|did not, make sure ($pronoun)
+    - hope* ($pronoun), can|could|may|might cause|make|lead, side effect|effects of|include
+    - warned ... about|of, afraid|scared|fear|terrified|frightened|fearful of
+    - read|reading|article|leaflet|video about
     - worried|worry|worries|nervous|anxious about (her|him) falling|choking|getting|having|another
     - dreamt|dreamed ($pronoun|i), pretend*, signs of ... are, as needed for, show|remind me
     - show|movie|episode|documentary|class|course|training about|where|on, tell me, hopefully
+    - ask*|question* (me|us|her|him) about, we talked about, discussed, what to do
+    - told me|us|her|him to, said|says to, rule out, ruled out, check*|test*|screen* ($object) for
+    - teach*|taught|educate*|instruct*, history of, diagnosed with ... ago, known, prone to
+    - tends to
   # These end where a narrative resumes: "was going to sit down and fell".
   plan:
-    - will, shall, going to, plan* to|on|for, plan|planning (is|a), need|needs to, should, must
-    - might|may|could get|need|try|start|fall|go|take|give|move|end, want* to|a, would like|love
-    - supposed|meant|about|hoping|due|scheduled|booked to, due|scheduled|booked for, remind* ... to
-    - thinking about|of, considering, let us, lets, remember to, not forget, have|has to, please
-    - has|have (a|an|her|his) ($clinician|eye) appointment, offer*, suggest*, recommend*, next
-    - is|are coming, time for, ready for, waiting for, encourage*, goal, target, aim, keep it|her under
-    - try to, sees, bought, buy, order*, refill*, pick* up, limit* (is|of|to), restricted|restriction
+    - will, shall, going to, plan* to|on|for, plan|planning (is|a), need|needs to, should
+    - might|may|could get|need|try|start|fall|go|take|give|move|end, want* to|a, wants
+    - would like|love, supposed|meant|about|hoping|due|scheduled|booked to, due|scheduled|booked for
+    - remind ... to, thinking about|of, considering, let us, lets, remember to, not forget
+    - have|has to, please, has|have (a|an|her|his) ($clinician|eye) appointment, offer*, suggest*
+    - recommend*, next, is|are coming over|to|by|at|for|later|today|this|round, time for, ready for
+    - waiting for, encourage*, goal, target, aim, keep it|her under, try to, sees, bought, buy
+    - order*, refill*, pick* up, limit* (is|of|to), restricted|restriction
+  # These count only when "but" follows: "I thought she had fallen, but she was gardening".
+  belief:
+    - thought|feared (that) $pronoun|$person|it had|was|might|would
+  # These follow what they govern.
   plan_after:
     - is|are (scheduled|booked|due|planned) on|for|at|next|in $weekday|week|$month
-    - is|are scheduled|booked|due|planned|coming, cancel*, reschedule*, postponed
-    - later today|tonight, later this $day_part|week, in $number week, coming up
+    - is|are scheduled|booked|due|planned, is|are coming over|to|by|at|for|later|today|this, cancel*
+    - reschedule*, postponed, later today|tonight, later this $day_part|week, in $number week
+    - appointment coming up, a (common|known) side effect, runs in the family
   ignored:
     - as if, going to the|bed|church|sleep|her|his, next to|door|thing|day|morning, the next
     - not know|remember|tell ... if|whether|how|what|when (much|many|is|was|long)
-    - keep|keeps|kept going to, picked up a cough|cold|bug, have|has to help|feed|lift|do|hold|stop
-    - have|has to sleep|sit|be, needs to be, did not want (to|a), does not want (to|a), limited assist
-    - like she|he is|was going to, have to say, next $number
+    - keep|keeps|kept going to, picked up a cough|cold|bug
+    - have|has to help|feed|lift|do|hold|stop|turn|lean|wash|dress|remind|carry
+    - have|has to sleep|sit|be, needs to be, did not want (to|a), does not want (to|a)
+    - limited assist, like she|he is|was going to, have to say, next $number
+    - day|week|hour|month|months history of, no known, never known
 
 correction:
   marker:
-    - no wait, wait no, i mean|meant, meant, sorry, typo, oops, whoops, correction, actually, wait
-    - scratch|strike|make|ignore that, my mistake|bad, misread, mistyped, read it|that wrong, or rather
-    - should be|say|read, no it is|was, $comma no $comma, wrong number
+    - no wait, wait no, i mean|meant, meant, sorry, typo, oops, whoops, correction, actually
+    - $comma|$sentence_end|oh wait, scratch|strike|make|ignore that, my mistake|bad, misread
+    - mistyped, read it|that wrong, or rather, should be|say|read, no it is|was, $comma no $comma
+    - wrong number
+  ignored:
+    - sorry for|to|about, meant to|for, $pronoun actually, $pronoun $be|$have actually
 
 # The opening of a reply to the assistant's question.
 answer:
@@ -113,8 +144,8 @@ reference:
     - it|that|they ... gone|stopped|passed|resolved|cleared|subsided, it|that went away
     - all|completely gone, gone now
   continued:
-    - it|that is|came|got (come|getting|much|even|gotten) back|worse, still there|bad|going|happening
-    - worse now, getting worse, no|not better
+    - it|that is|came|got (come|getting|much|even|gotten) back|worse
+    - still there|bad|going|happening, worse now, getting worse, no|not better
   repeated:
     - happened|happening again, did|done|doing it again, another $number just, and again
   value:

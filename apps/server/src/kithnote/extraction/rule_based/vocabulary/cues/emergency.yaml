@@ -3,53 +3,122 @@
 # These count only when they are about the person.
 sign:
   suspected_stroke:
-    - having a|another (mini) stroke|tia, think $pronoun|$person (has|is|just|may|might) (have) had a stroke
-    - it|this is|be a stroke, worst headache, headache ... worst, thunderclap, stroke symptoms|signs
+    - having a|another (mini) stroke|tia
+    - think $pronoun|$person (has|is|just|may|might) (have) had a stroke, it|this is|be a stroke
+    - worst headache, headache ... worst, thunderclap, stroke symptoms|signs
     - look*|seem* like a stroke, signs of (a) stroke, just had a stroke
+    - unilateral|half|side of $possessive face|mouth ... funny|odd|wrong|weird|strange|different|off
+    - not smile properly|evenly|straight, pupil|pupils ... bigger|unequal|uneven|blown|different
+    - suddenly|sudden ... not stand|walk|move|see|understand, fast (test) positive, paralyzed on
+    - half|side|unilateral (of) $possessive face ... not move|moving|working
+    - not smile on unilateral, think $pronoun|$person (has|just) had a (mini) stroke|tia, stroke !|?
+    - only half ... face|mouth|smile, talking|speaking (a) ($degree) funny|strangely|weird|oddly
+    - might|may|could be (having) a (mini) stroke
   one_sided_numbness:
     - numb|numbness + unilateral, numb|numbness + left|right side|sided, half ... face ... numb
     - not feel $possessive left|right arm|side|leg, face and arm ... numb
   suspected_heart_attack:
     - having a|another heart attack, it|this is|be a heart attack, look*|seem* like a heart attack
-    - think $pronoun|$person (has|is|just|may|might) (have) had a heart attack
+    - think $pronoun|$person (has|is|just|may|might) (have) had a heart attack, heart attack !|?
+    - clutching|grabbing $possessive (left) arm, might|may|could be (having) a heart attack
   arm_or_jaw_pain:
-    - jaw + $pain, left arm + $pain|heavy, $pain ... down $possessive arm, between ... shoulder blades
+    - jaw + $pain, left arm + $pain|heavy, $pain ... down $possessive arm
+    - between ... shoulder blades
   no_pulse:
     - no pulse|heartbeat, not find|feel (a|her|his|any) pulse|heartbeat, doing|started|starting cpr
     - compressions, heart (has) stopped, think $pronoun is dead|dying, pulseless, agonal
   pink_froth:
     - pink + froth|frothy|foam|foamy
+  abnormal_breathing:
+    - $hardly (even) breathing, gurgle*, stridor, breathing ... shallow and slow
+    - pauses ... breathing, breathing ... slow and shallow, breaths ... far apart
+    - breathing ... $keep stopping, drowning in
+    - breathing|breaths ... very|really|so|extremely slow|slowly|shallow, not breathe at all
+    - really|very|such (a) hard time breathing, really struggling with $possessive breath|breathing
+    - not get ~ word|words out ... breath|breathing|air
+    - not speak|talk ... breath|breathless|wheezing
+    - fighting|struggling to get|catch|take ... air|breath, not get|catch $possessive breath at all
+    - using $possessive neck|stomach|belly muscles
+    - breathing is ($degree) terrible|awful|horrible|scary
+    - only (get|say|speak|manage) (out) a|$number (few|couple) word|words at|between
+    - ribs ... sucking|pulling in
+  speech_loss:
+    - can|could not|$hardly speak|talk, not speaking|talking, gibberish, nonsense
+    - lost $possessive speech
+  limb_deficit:
+    - arm|leg|hand|side ... hanging|limp|weak|heavy|dead|floppy|dragging|dropping
+    - $keep dropping things
+  farewell:
+    - saying|said (her|his) goodbye|goodbyes, $pronoun is done, had enough
+    - not be here|around tomorrow, not be a burden much|any|anymore, it will (all) be over
+    - to $possessive head, threaten*, says goodbye, wrote|left|writing (a) (goodbye) note|letters
+    - giving away $possessive things
   blocked_airway:
     - can not cough|speak|talk|breathe, can not (get|make) it|a|any out|up|sound|noise, still stuck
     - clutching|grabbing|holding (at) $possessive throat
   hard_to_wake:
     - $trouble|harder|impossible|$hardly (to) wake|waking|rouse|rousing|arouse|awaken|rousable
-    - in and out of consciousness, not|$hardly $keep $object awake, slumped (over) and, gone|went limp
+    - in and out of consciousness, not|$hardly $keep $object awake, slumped (over) and
+    - gone|went limp, not (even) open|opening $possessive eyes, slumped (over|in|forward)
+    - not arouse, not stir|stirring
+    - $pronoun|$person|and (is) not moving .|$comma|and|or|at|!|i|please|help, and not moving
+    - is limp, not answer|answering|react|reacting (to) me|us|anything
+    - only responds|responding to pain, $keep passing|blacking out, $keep losing consciousness
+    - not come|coming round|around, stuporous, not get a|any response, not get $object|$person awake
+    - semi conscious, semiconscious
+    - decreased|altered|reduced (level) (of) consciousness|responsiveness
+    - eyes ... rolled|rolling back
+    - shaking|shook|shouting|yelling|calling (at) $object and nothing|no
+    - $pronoun is not answering .|$comma|and|i
+    - $keep going|drifting|fading|slipping in and out .|$comma|and|on
+    - not get anything out of $object
   airway_swelling:
     - tongue|throat + $swollen|closing, throat ... tight|tightening, anaphylaxis, anaphylactic
-    - used|gave|given ... epinephrine
+    - used|gave|given ... epinephrine, tongue ... huge|thick|enormous|doubled
   face_swelling:
     - face|facial|lips|lip + $swollen, face|lips ... blown|blew|puffed|puffing up
   hives:
     - hives, welts, stung, bee|wasp sting
+  allergen:
+    - shrimp, prawns, shellfish, peanut, peanuts, nuts, penicillin, new $medication
   overdose:
-    - overdose*, od, $take|swallowed|ate ... whole|entire|full|half ... bottle|pack|packet|box of ... $medication
-    - $take|swallowed (a|the|her|his) whole|entire bottle|pack|packet|box|week, handful of ... $medication
-    - $take|swallowed|ate|$give ... too many|much ... $medication, week|day worth of ... $medication
-    - $take|swallowed|ate ... week|day of ... $medication, empty $medication bottle|bottles
-    - swallowed all ... $medication, $medication bottle ... empty, bottle is empty, $number times the dose
-    - $take|swallowed ... $medication ... at once, $take|swallowed a bunch|load|dozen ... $medication
+    - overdose*, od
+    - $take|swallowed|ate ... whole|entire|full|half ... bottle|pack|packet|box of ... $medication
+    - handful of ... $medication, $take|swallowed|ate|$give ... too many|much ... $medication
+    - week|day worth of ... $medication, $take|swallowed|ate ... week|day of ... $medication
+    - empty $medication bottle, swallowed all ~ $medication at once, $medication bottle ... empty
+    - bottle is empty, $number times the dose, $take|swallowed a bunch|load|dozen ... $medication
+    - $number units|u ... instead of, insulin ... twice
+    - double|wrong (dose) (of) ($possessive) insulin
+    - $take|swallowed ... whole|entire week|bottle|pack|packet, too much|many $named_medication
+    - $medication ... all gone|missing and, pill box|organizer|bottle ... empty, triple ... dose
+    - $take|swallowed ~ $medication for the (whole) week|month
+    - $take|swallowed $number of $possessive ~ $medication at
+    - morphine|oxycodone|hydromorphone|fentanyl|hydrocodone|digoxin|insulin ... instead of $number
+    - got into the|$possessive|my $medication, bottle of ~ $medication is empty|gone
+    - $take|swallowed a bottle of ~ $medication
+    - $take|swallowed (about|like|maybe|around) $number of $possessive sleeping|pain pills|tablets
   poison:
     - drank|drunk|swallowed|ate|eaten|ingested|drinking ... $poison, was|been poisoned by
   heavy_bleeding:
     - not (get) (it|the) (to) stop* (the) bleeding, bleeding|blood|nosebleed ... not stop*|slow*
-    - bleeding|blood|nosebleed ... and|but i|we|it ... not ... stop*, blood + spurting|gushing|pouring|pumping
+    - bleeding|blood|nosebleed ... and|but i|we|it ... not ... stop*
+    - blood + spurting|gushing|pouring|pumping
     - soak*|bled|bleeding through ... towel|towels|bandage|bandages|gauze|dressing, hemorrhaging
     - lot|lots|pool|loads|full of blood, so much blood, blood everywhere, not get the bleeding
+    - blood all over, covered in blood, still bleeding, $keep bleeding, bleeding a lot|ton
+    - losing blood, bleeding|nosebleed ... for (over|about) $number minute|min|hour and|now
+    - passing ... clots, bleeding|bleeds (really|very|so|pretty) badly|bad|heavily, bleeding badly
+    - blood ... squirting|streaming|flowing
+    - been bleeding for (over|about|almost) $number minute|min|hour
+    - soaking|soaked a|$number pad|pads|towel|towels
   immobile:
     - can not (get) ($object) up|stand|move, can not put|bear|take (any) weight, still on the $floor
     - leg|foot|hip ... shorter|shortened|rotated|angle|deformed, leg|foot ... turned out|outward
-    - bone ... sticking|showing|poking, on the $floor (for) hour|all
+    - bone ... sticking|showing|poking, on the $floor (for) hour|all, not moving, $hardly move
+    - not feel $possessive legs, not get off the $floor, stuck on the $floor
+    - down (a|the) (whole|flight|basement) (of) stairs, off a|the ladder|roof
+    - broke|broken ... hip|neck
   rigidity:
     - rigid, rigidity, stiff neck, neck ... stiff
 
@@ -57,44 +126,65 @@ sign:
 circumstance:
   recovered:
     - fine|ok|better|normal|settled|alert|himself|herself|comfortable|easily|normally now|again|after|since
-    - back to (her|his) normal|baseline|usual|herself|himself, recovered, is fine|ok, coughed it up|out
-    - cleared it, it came (back) out|up, dislodged, resolved, came round|around, now fine|ok|resting
+    - back to (her|his) normal|baseline|usual|herself|himself, recovered, is fine|ok
+    - coughed it up|out, cleared it, it came (back) out|up, dislodged, resolved, came round|around
+    - now fine|ok|resting
   found:
-    - found $object, brought|walked|drove|got $object (back) home|back|inside, safe, is back|home, was found
-    - back home|inside|in, came back|home, turned up, caught up, redirected, spotted $object, returned
+    - found $object, brought|walked|drove|got $object (back) home|back|inside, safe, is back|home
+    - was found, back home|inside|in, came back|home, turned up, caught up, redirected
+    - spotted $object, returned
   not_improving:
-    - not (coming|come|going) (back) up, not better|improving|rising|working|helping, no better|change
-    - still|keeps dropping|falling|low, still (only|at) $number
+    - not (coming|come|going) (back) up, not better|improving|rising|working|helping
+    - no better|change, still|keeps dropping|falling|low, still (only|at) $number
+    - inhaler|nebulizer|puffer|albuterol ... not help*|work*|touch*|doing
+    - nothing is helping|working, not go|going away, no relief, not ease|easing|letting (up|off)
+    - even with pressure, not touch* it
+  at_rest:
+    - at rest, even (just|when|while) ($pronoun) (is) sitting|resting, just sitting, sitting still
+  treated:
+    - after ~ juice|glucose|sugar|candy|soda|jelly|honey
+    - gave|given ~ juice|glucose|sugar ... now|still, glucagon
+  nitroglycerin:
+    - nitroglycerin
+  plea:
+    - what do|should i|we do, please help, help me|please, $sentence_end|$comma help, hurry
+    - worse fast|quickly
   first_time:
     - first (ever) time|seizure|fit|$number, never had|happened
   prolonged:
-    - over|than|past $number minute|min, not stop|stopping|stopped, still seizing|going|fitting|jerking
-    - second|third|another|$number seizure|seizures|fit|fits, back to back, in a row, not coming round|out
+    - over|than|past $number minute|min, not stop|stopping|stopped
+    - still seizing|going|fitting|jerking, second|third|another|$number seizure|seizures|fit|fits
+    - back to back, in a row, not coming round|out
   suicide_means:
-    - gun, pistol, rifle, shotgun, knife, rope, noose, a plan, saving|stockpiling|hoarding ... $medication
-    - a note, locked $reflexive
+    - gun, pistol, rifle, shotgun, knife, rope, noose, a plan
+    - saving|stockpiling|hoarding ... $medication, a note, locked $reflexive
   danger:
-    - call|need|get|send (an) ambulance, calling (an) ambulance, this|it is an emergency, house is on fire
-    - ambulance is coming|on
+    - need|get|send (an) ambulance, calling (an) ambulance, this|it is an emergency
+    - house is on fire, ambulance is coming|on
 
 onset:
   sudden:
-    - sudden, suddenly, out of nowhere, out of the blue, abruptly, all at once, acute, acutely, new onset
-    - never (been) like this, came on (so|very|really) fast|quickly
+    - sudden, suddenly, out of nowhere, out of the blue, abruptly, all at once, acute, acutely
+    - new onset, never (been) like this, came on (so|very|really) fast|quickly
   chronic:
     - $possessive|as|the|per usual, chronic, at|$possessive baseline, residual, as always, unchanged
-    - since|from (her|his|the) (old|last) stroke, normal for $object, same as, longstanding, nothing new
-    - $possessive weak|bad|affected (left|right) side|arm|leg|hand
+    - since|from (her|his|the) (old|last) stroke, normal for $object, same as, longstanding
+    - nothing new, $possessive weak|bad|affected (left|right) side|arm|leg|hand
+    - from|since ... surgery|operation|replacement|arthritis|polio, always, for year|years|months
+    - old|previous|prior stroke, stroke left $object
   ignored:
-    - not (like) $possessive usual|baseline, not normal for $object, than|from $possessive usual|baseline
-    - not (the) same as
+    - not (like) $possessive usual|baseline, not normal for $object
+    - than|from $possessive usual|baseline, not (the) same as
 
 strain:
   author:
     - i am|feel|get (just|feeling|honestly|getting|beyond|absolutely|utterly) ($degree) ($degree) $strained
-    - i have been (feeling) ($degree) $strained, i am|feel (just) ($degree) burned|burnt|worn|wiped out
-    - i (just|really|honestly) can not cope|anymore, i (just|really) can not do|take|handle this|it|much
-    - i (just|really) can not keep doing|going|this, i am not coping|ok, i am (barely|hardly) coping|hanging
-    - i (just|really|desperately) need a break|rest, my wits|wit end, end of my rope|tether, my limit
-    - i have not|$hardly slept, i am running on empty|fumes, i am falling apart, too much for me
-    - how much longer i can, how much more i can, i (just) keep|been crying, caregiver burnout, my breaking
+    - i have been (feeling) ($degree) $strained
+    - i am|feel (just) ($degree) burned|burnt|worn|wiped out
+    - i (just|really|honestly) can not cope|anymore
+    - i (just|really) can not do|take|handle this|it|much
+    - i (just|really) can not keep doing|going|this, i am not coping|ok
+    - i am (barely|hardly) coping|hanging, i (just|really|desperately) need a break|rest
+    - my wits|wit end, end of my rope|tether, my limit, i have not|$hardly slept
+    - i am running on empty|fumes, i am falling apart, too much for me, how much longer i can
+    - how much more i can, i (just) keep|been crying, caregiver burnout, my breaking

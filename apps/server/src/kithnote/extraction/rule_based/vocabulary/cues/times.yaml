@@ -3,6 +3,7 @@
 time:
   today:
     - today, tonight, now, currently, this $day_part|shift, at the moment, earlier today
+    - still has|is|hurts|sore
   yesterday:
     - yesterday ($day_part), last evening
   last_night:
@@ -15,16 +16,18 @@ time:
   elapsed:
     - $number|a minute|min|hour|hr|day|night|week ago, $number day|week back, last week
   clock:
-    - $clock (am|pm), $number am|pm|oclock, at|around|by (about|around) $number|$clock (am|pm|oclock)
+    - $clock (am|pm), $number am|pm|oclock
+    - at|around|by (about|around) $number|$clock (am|pm|oclock)
     - given|noted|administered|done|taken $number, half past $number, at $number was|is
     - about $number this|last|in
   future:
-    - tomorrow ($day_part), next $weekday|week|month|year|time|weekend|$season, this coming, upcoming
+    - tomorrow ($day_part), next $weekday|week|month|year|time|weekend|$season, this coming
+    - upcoming
   remote:
     - last month|year|$season|$month, month|months|year|years|ages ago|back, back in $month|$number
-    - in $month, in the $season, history of, used to, few|several week ago, in the past, long ago
-    - as a child|kid|girl|boy, when $pronoun was young|younger|little, a while ago|back, previous
-    - stroke|attack|surgery|fall|seizure|fell|diagnosed|hip in $number
+    - in $month, in the $season, used to, few|several week ago, in the past, long ago
+    - as a child|kid|girl|boy|teenager|teen, when $pronoun was young|younger|little
+    - a while ago|back, previous, stroke|attack|surgery|fall|seizure|fell|diagnosed|hip in $number
   ignored:
     - since|than|from|like|unlike|until|till|as|to|versus|vs yesterday|$weekday ($day_part)
     - since|than|from|like|unlike|to last night|week|month|year|$season|$weekday
@@ -33,6 +36,7 @@ time:
     - in the past hour|day|week, is|was|get|got|getting used to, started last week|month
     - $vital|is|was|stable|steady|sitting|holding|in|it|hovering|peaked at|around (about) $number
     - up|down by $number, in the fall
+    - stroke|attack|surgery|fall|seizure|fell|hip in $number hour|minute|min|day|week|night|places
 
 day_part:
   morning:
@@ -48,3 +52,9 @@ day_part:
   ignored:
     - good morning|afternoon|evening, since (this|last|yesterday) morning|afternoon|noon|night
     - than|from (this|last) morning|night
+
+# The time that follows belongs to what was said before.
+afterthought:
+  marker:
+    - that|this was|happened (actually|all|on) $day_word|last|at|around|this|about|$number
+    - it happened, mean|meant $day_word|last

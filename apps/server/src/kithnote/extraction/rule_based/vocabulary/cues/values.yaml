@@ -12,14 +12,17 @@ quantity:
   score:
     - $number /10, $number -|to|or $number /10, $number of $number pain
     - pain (level|score|scale) (is|was|of|at) (now|about|at|around) (a|an) $number
-    - rate*|puts|gives|gave (it|pain) (at|as) (a|an) $number, a|an $number
+    - rate* (it|pain) (at|as) (a|an) $number, puts|gives|gave it (at) (a|an) $number, a|an $number
     - a|an $number /10, a|an $number -|to|or $number (/10)
   duration:
-    - $number minute|min|hour|hr, $number hour|hr (and) $number minute|min|m, $number hour and a half
-    - $number (good|solid|full|straight|whole|more) hour|minute
+    - $number minute|min|hour|hr, $number hour|hr (and) $number minute|min|m
+    - $number hour and a half, $number (good|solid|full|straight|whole|more) hour|minute
     - a|an $number minute|min|hour|hr
+  interval:
+    - slept|napped|nap|asleep|through|well (from) (about) $number|$clock (am|pm) to|until|till|til|- (about) $number|$clock (am|pm)
   volume:
-    - $number ml|oz|liter|l, $number ($number) ml|oz $vessel|can, a liter, a liter|$vessel and a half
+    - $number ml|oz|liter|l, $number ($number) ml|oz $vessel|can, a liter
+    - a liter|$vessel and a half
     - half|½|quarter|¾ (of) (a|an|her|his|the) ($vessel_size) $vessel|can|liter|<shake>|cuppa
     - half|½ (of) a|an|her|his|the $number ml|oz ($vessel|can)
     - $number ($vessel_size) $vessel|<shake>|cuppa, couple (of) ($vessel_size) $vessel|cuppa
@@ -27,11 +30,12 @@ quantity:
     - a|another|$number ($vessel_size) $vessel of, couple (of) ($vessel_size) $vessel of
     - half|½|quarter|¾ (of) (a|an|her|his|the) ($vessel_size) $vessel|can of
     - $number ($number) ml|oz $vessel|can of, $number ml|oz (of) <shake>, <shake>, cuppa
-    - a|$number|half|½ (a) $vessel|can of <shake>
-    - a|an $number ml|oz ($vessel|can) (of), a|an $number ml|oz (of) <shake>
+    - a|$number|half|½ (a) $vessel|can of <shake>, a|an $number ml|oz ($vessel|can) (of)
+    - a|an $number ml|oz (of) <shake>
   nothing:
-    - nothing, none, skip*, $refuse, missed, untouched, not (even) touch*, not (have|eat) a bite|thing
-    - left (it) all, left the whole, pushed ... away, turned down, slept through, went without
+    - nothing, none, skip*, $refuse, missed, untouched, not (even) touch*
+    - not (have|eat) a bite|thing, left (it) all, left the whole, pushed ... away, turned down
+    - slept through, went without, not face|manage|stomach|want (any)
   bites:
     - bite|bites|mouthful|mouthfuls|spoonful|spoonfuls|spoons|forkfuls|nibbles, picked|picking at
     - $hardly touched|ate|eaten|any|anything, next to nothing, almost nothing|none
@@ -48,22 +52,27 @@ quantity:
   nearly_all:
     - nearly|almost|practically all|everything|finished, all but, all but a (few|couple) bite|bites
   all:
-    - all, whole, entire, full, everything, finished, cleaned|cleared|clean ($possessive|the) plate
-    - every (last) bite|bit|crumb|scrap, polished, devoured, demolished, wolfed, the lot, seconds
-    - scoffed, gobbled, scarfed
+    - all, whole, entire, full, everything, finish, finished
+    - cleaned|cleared|clean ($possessive|the) plate, every (last) bite|bit|crumb|scrap, polished
+    - devoured, demolished, wolfed, the lot, seconds, scoffed, gobbled, scarfed
   ignored:
-    - $number $counted, a|an $number $counted|lb|kg|%|stone
-    - $number -|to|or $number $counted, $number / $number / $number, $month $number
+    - $number $counted, a|an $number $counted|lb|kg|%|stone, $number -|to|or $number $counted
+    - $number / $number / $number, $month $number
     - room|stage|type|day|age|aged|turned|turning|turns|number|grade|x|q|cycle|round|channel $number
     - not $number (/|over) ($number) (%|kg|lb), instead of $number, not half|all
     - usually|normally|usual|baseline|normal (is|around|about) $number (/|over) ($number) (%|kg|lb)
     - up|down from $number (/|over) ($number) (%|kg|lb), $number of her|his|the|them|those|us
     - $number (degrees) (c|f) out|outside|outdoors, $number degrees in the|here|her|his
     - on|at|oxygen $number l|liter, oxygen ... to|at $number l|liter, $number l|liter (of) oxygen|nc
-    - turned|set|bumped ... ... to $number, the|this|that|which|little|loved|other|last $number
-    - all day|morning|afternoon|evening|night|over|right|by|on|the time, at all, whole time|day|family
-    - most of the day|morning|afternoon|evening|night|time, half asleep|past|way|awake, is|was|felt full
-    - full assist|help|care|of, all (of) ($possessive|the) $medication, finished (about|only) half
+    - turned|set|bumped ... to $number, the|this|that|which|little|loved|other|last $number
+    - all day|morning|afternoon|evening|night|over|right|by|on|week, all the time, at all
+    - whole time|day|family, most of the day|morning|afternoon|evening|night|time
+    - half asleep|past|way|awake, is|was|felt full, full assist|help|care|of
+    - all (of) ($possessive|the) $medication, finished (about|only) half
+    - $number % fio|venturi|venti|mask, fio $number ... $number %, map (of|is|was|at) $number (mmhg)
+    - $number hour|hr|minute|min ago|later|earlier|late|early|before|apart
+    - every|q|within $number hour|hr|minute|min, after $number hour|hr|minute|min
+    - $number pain|bp|heart|sleeping|extra (strength) $medication, $number $medication
 
 # These grade the nearest problem.
 severity:
@@ -73,13 +82,14 @@ severity:
   moderate:
     - moderate, moderately, bad, badly, worse, worsening, worsened, increased, increasing, nasty
     - than usual|normal|yesterday|before|ever, significant, marked, noticeably, constant, constantly
-    - a lot, lots, quite a bit, persistent, unusually, heavy, big, large, nonstop, increasingly, deep
+    - a lot, lots, quite a bit, persistent, unusually, heavy, big, large, nonstop, increasingly
+    - deep
   severe:
     - severe, severely, excruciating, unbearable, agony, agonizing, agonising, terrible, horrible
     - awful, horrendous, dreadful, intense, extreme, worst, crushing, violent, violently, profuse
-    - very|really|so|real|super|extremely bad|badly, much|way|far worse, a lot worse, massive, serious
-    - profusely, uncontrollable, uncontrollably, blinding, splitting, screaming in|with, doubled over
-    - writhing in|with, intolerable, heavily, through the roof, off the charts
+    - very|really|so|real|super|extremely bad|badly, much|way|far worse, a lot worse, massive
+    - serious, profusely, uncontrollable, uncontrollably, blinding, splitting, screaming in|with
+    - doubled over, writhing in|with, intolerable, heavily, through the roof, off the charts
 
 # These grade only the word that follows them.
 degree:
@@ -89,6 +99,8 @@ degree:
     - very, really, so, quite, pretty, super, more, extra, real, totally, completely, absolutely
   severe:
     - extremely, terribly, incredibly, horribly, desperately, unbearably, dreadfully
+  ignored:
+    - not (been|feeling|feel) very|really|so|quite|totally|completely
 
 help:
   independent:
@@ -96,24 +108,37 @@ help:
     - no|without (any) (my) help|assist|support, not need|needed|want|require (any) (my) help|assist
     - mod|modified i|independent, set up (only|help|assist), setup (only|help|assist)
   supervision:
-    - supervision, supervise*, sba, standby (assist|help), stand|stood|standing by (assist), spv, sup
-    - cue*, cueing, prompt*, remind*, reminder, reminders, watched|watching $object, eye on, vcs
-    - me|i (just|only) watch*, just watch*, talked|talk|talking $object through, coax*, no hands on
-    - stood|stayed|waited|standing nearby|close|outside|behind|there, hands off, encouragement, spotting
+    - supervision, supervise*, sba, standby (assist|help), stand|stood|standing by (assist), spv
+    - sup, cue*, cueing, prompt*, remind*, reminder, reminders, watched|watching $object, eye on
+    - vcs, me|i (just|only) watch*, just watch*, talked|talk|talking $object through, coax*
+    - no hands on, stood|stayed|waited|standing nearby|close|outside|behind|there, hands off
+    - encouragement, spotting, stayed|stood|waited|sat (just|right) outside|by|beside|near|nearby
+    - within reach, just in case
   limited:
-    - help*, assist*, min|minimal|minimum|limited|light|partial (a|assist|help) (of) (x1|x2)
-    - cga (x1|x2), contact guard (assist), x1, a hand, steady*, guide*, hha, support*, aided
+    - help*, assist*, min|minimal|minimum|limited|partial (a|assist|help) (of) (x1|x2), cga (x1|x2)
+    - contact guard (assist), x1, a hand, steady*, guide*, hha, support*, aided
     - held|hold|holding|took|on (onto|on) my|her|his arm|elbow, hand held assist
+    - just did|do|washed $possessive back|feet|hair|buttons|socks|shoes, need* a <shake>, my arm
   extensive:
-    - mod|moderate|max|maximum|maximal|extensive|heavy|substantial|major a|assist|help, max, extensive
-    - lot|lots|loads|ton|tons|plenty|deal of help|assist|support, much|more help, x2, moda, maxa
-    - did|do|doing most, most of the work, most of $possessive weight, quite a bit of help, mod
-    - haul*, heave*, practically|half|basically lift*|carry*, had to lift|pull, assist of $number
+    - mod|moderate|max|maximum|maximal|extensive|heavy|substantial|major a|assist|help, max
+    - extensive, lot|lots|loads|ton|tons|plenty|deal of help|assist|support, much|more help, x2
+    - moda, maxa, did|do|doing most, most of the work, most of $possessive weight
+    - quite a bit of help, mod, haul*, heave*, practically|half|basically lift*|carry*
+    - had to lift|pull, assist of $number, can|could not ... $reflexive
+    - practically|half|basically carried $object, $hardly help*, all my strength
+    - can|could not ... by $reflexive, can|could not ... on $possessive own
+    - took|needed|takes both me and
   total:
     - total|full|complete (a|assist|help|care) (x1|x2), dependent (x1|x2), hoyer, hoist*, bed bath
-    - mechanical|sling|ceiling lift, spoon fed|feed|feeding, fed|feed|feeding $object|$person, be|was fed
-    - did|do|doing everything, did|do|doing it all, did|do|doing the entire|whole, did|do all (of) the|it
-    - not help|assist|participate (at) (all), not do any|anything, carried $object, completely, entirely
+    - mechanical|sling|ceiling lift, spoon fed|feed|feeding, fed|feed|feeding $object|$person
+    - be|was fed, did|do|doing ... everything, did|do ... for $object, did|do|doing it all
+    - did|do|doing the entire|whole, did|do all (of) the|it, not help|assist|participate (at) (all)
+    - not do any|anything, carried $object, completely, entirely
+    - can|could not ... $reflexive at all, head to toe
+    - had|have to shave|dress|wash|bathe|feed|turn|change|carry $object
+    - i shaved|dressed|washed|bathed|turned|showered $object, teeth|hair|face for $object
+    - turn*|reposition* ($object) every|q, can|could not ... by $reflexive at all
   ignored:
-    - $number min, full of|glass|cup|meal|plate|breakfast|lunch|dinner|night|day, helped with the pain
-    - wet|soiled|hurt|cut|not|like|in|to|enjoyed|is $reflexive, $medication help*, hour|minute total
+    - $number min, full of|glass|cup|meal|plate|breakfast|lunch|dinner|night|day
+    - helped with the pain, wet|soiled|hurt|cut|not|like|in|to|enjoyed|is $reflexive
+    - $medication help*, hour|minute total

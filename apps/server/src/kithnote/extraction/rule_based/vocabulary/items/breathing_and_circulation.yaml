@@ -5,7 +5,13 @@ statement:
     - breathing + labored|laboured|heavy|hard|harder|heavily|fast|rapid|rapidly|shallow|ragged|worse
     - breathing ... bad|difficult|rough|off|poor, catch $possessive breath, air hunger, tachypnea
     - not catch|get $possessive breath, hard time breathing, work|effort of breathing, tachypneic
-    - not get|take a (full|deep|good) breath, resp|respiratory distress, breathing ... not good|great
+    - not get|take a (full|deep|good) breath, resp|respiratory distress
+    - breathing ... not good|great
+    - not breathing (very|too|so) well|right|properly|normally|great|good, hard to breathe
+    - catching|get|getting $possessive breath (back), $trouble in breathing, out of wind|air
+    - short winded, stop* ... for breath|air, blowing like, breathing like ... marathon|mile|train
+    - hard for $object to breathe, $trouble with $possessive breathing, breathing $trouble
+    - tight breathing, puffy and breathless
   orthopnea:
     - orthopnea, orthopnoea, pnd, not lie|lay|sleep (down) flat, extra|more|$number pillows
     - extra|another|third pillow, sleep*|slept ... propped|upright, sleep*|slept sitting up
@@ -15,62 +21,99 @@ statement:
     - short|out of breath when|if|whenever ($pronoun) lie*|lay*|lying, propped up ... to breathe
     - not|$trouble breathe|breathing when|if|whenever ($pronoun) lie*|lay*|lying
     - had|has to sleep in the|$possessive recliner|chair, woke|wakes|waking (up) gasping
+    - prop* ($object) up ... to breathe|sleep, sit* (bolt) up|upright to breathe|sleep
+    - not breathe in bed, can|could not breathe in bed, can|could not breathe ... lying|laying|flat
+    - stack|pile|mountain of pillows
+    - can|could not breathe when|if|whenever ($pronoun) (is) lie*|lay*|lying|flat
+    - not (be|tolerate|stand) lying flat, worse when|if ($pronoun) (is) lie*|lay*|lying flat
+    - propped (up) on ... pillows, slept|sleeping|sleeps upright
   cough:
-    - cough*, hacking, coughing fit|fits|spell|spells
+    - cough*, hacking, coughing fit|fits|spell|spells, productive|prod|wet|chesty|junky|loose cough
+    - barking like a seal|dog, tickle ... throat, hacked, hack .|$comma
+    - cough* up ... gunk|stuff|crud|muck|goo|junk|green|yellow
   sputum:
     - $sputum, phlegmy, expectorate*, productive|prod|wet|chesty|junky|loose cough, pink foam|froth
-    - bring*|brought|hack* up ... gunk|stuff|crud|green|yellow, green|yellow|brown gunk|stuff|crud
-    - pink frothy|foamy, frothy pink
+    - bring*|brought|hack* up ... gunk|stuff|crud|green|yellow, pink frothy|foamy, frothy pink
+    - green|yellow|brown|thick gunk|stuff|crud|goo, chest + congested|congestion
+    - cough*|hawk*|spit* up ... gunk|stuff|crud|muck|goo|junk|green|yellow
+    - green|yellow|brown muck|junk
   hemoptysis:
-    - hemoptysis, haemoptysis, cough*|spit*|spat ... blood, $sputum + blood|bloody|bloodstained|rusty
-    - blood ... when $pronoun cough*
+    - hemoptysis, haemoptysis, cough*|spit*|spat ... blood
+    - $sputum + blood|bloody|bloodstained|rusty, blood ... when $pronoun cough*
   wheezing:
-    - wheeze*, wheezy, wheezier, stridor, chest|breathing|breath|lungs + whistle*|squeak*|rattle*|rattly
+    - wheeze*, wheezy, wheezier, stridor
+    - chest|breathing|breath|lungs + whistle*|squeak*|rattle*|rattly
     - whistle* ... when $pronoun breathes
+    - chest|breathing|lungs|sounds ... like a|an accordion|kettle|harmonica|squeaky
+    - whistling sound|noise
   nasal_congestion:
     - nose + stuffy|stuffed|runny|running|blocked|dripping|drippy|streaming|bunged|plugged
     - congested, congestion, sniffle*, sniffly, snuffly, sneeze*, rhinorrhea, stuffed up, head cold
-    - sinus|sinuses + blocked|pressure|stuffy, nasal drip|discharge|drainage, snotty, is|sounds stuffy
+    - sinus|sinuses + blocked|pressure|stuffy, nasal drip|discharge|drainage, snotty
+    - is|sounds stuffy, can|could not breathe through|out ... nose, nose ... not stop
+    - nose ... tap|faucet, $keep|constantly blowing $possessive nose, head is (all) stuffed|stuffy
   sore_throat:
     - throat + $pain|scratchy|raw|burning|razor|razors, pharyngitis, strep, hurts|painful to swallow
+    - hurts|painful|pain when|on ($pronoun) swallow*, throat ... on fire
+    - throat|swallowing ... glass|sandpaper|knives
   hoarseness:
     - hoarse, hoarseness, raspy, croaky, croaking, laryngitis, lost|losing $possessive voice
-    - voice + husky|gravelly|scratchy|rough|gone
+    - voice + husky|gravelly|scratchy|rough|gone, sounds|sounded like a frog
+    - frog in $possessive throat, no voice, voice ... croak|cracking|crackly|gruff
   cyanosis:
-    - cyanosis, cyanotic, cyanosed, dusky, turn*|going|gone|went|looks (a) ($degree) blue|purple|bluish
+    - cyanosis, cyanotic, cyanosed, dusky, turn*|going|gone|went|looks (a) ($degree) blue|bluish
+    - $pronoun|face|and (is) turning|going|went purple
     - lip|lips|fingertips|fingernails|nails|nailbeds|nail|face|tongue + blue|bluish|blueish
     - lips|fingertips|nails|nailbeds + purple|purplish|gray, fingers|toes|skin ... blue|bluish
-    - blue|bluish ... around|round the|$possessive mouth
+    - blue|bluish ... around|round the|$possessive mouth, lips ... gray|ashen
   palpitations:
     - palpitation, palpitations, arrhythmia, in|into afib, in|into a fib, irregular heartbeat|pulse
     - heart|heartbeat + race*|pounding|flutter*|fluttery|thumping|skip*|hammering|jumping|flip|galloping
-    - heart|heartbeat|pulse ... irregular|erratic|racing, heart ... beating|going ($degree) fast|funny
-    - flutter*|fluttery + chest, skipping|skipped (a) beat|bpm, heart ... mile a minute
+    - heart|heartbeat|pulse ... irregular|erratic|racing
+    - heart ... beating|going ($degree) fast|funny, flutter*|fluttery + chest
+    - skipping|skipped (a) beat|bpm, heart ... mile a minute
+    - butterflies|bird|fish|flopping|thumping|pounding ... in $possessive chest
+    - ticker + race*|pounding|flutter*|<flaring>, heart ... out of $possessive chest
+    - heart ... somersaults|flips|flipping|crazy|haywire|clappers|thudding, heart ... miss* a beat
+    - fast|rapid|racing heartbeat, heart ... all over the place, heart ... to the dozen
   leg_swelling:
     - $leg|$foot|ankle|ankles + $swollen, cankles, pitting (edema), peripheral|dependent edema
-    - $leg|$foot|ankle|ankles + pitting edema, sock|socks ... marks|dents|indents|lines|digging|grooves
+    - $leg|$foot|ankle|ankles + pitting edema
+    - sock|socks ... marks|dents|indents|lines|digging|grooves
     - $leg|$foot|ankle|ankles ... huge|bigger|fat|trunks|enormous, $leg|$foot|ankles ... puffed (up)
     - shoes|slippers ... not fit, shoes|slippers ... tight, fluid in|on $possessive legs|ankles|feet
-    - lower extremity|extremities + $swollen
+    - lower extremity|extremities + $swollen, not (get|fit) (into) $possessive shoes|slippers (on)
+    - shoes|slippers ... not go on, feet ... too big
+    - ankles|ankle ... disappeared|vanished|spilling|bulging|doubled|twice
+    - not see $possessive ankles|ankle, leaves|left|leave a dent|pit|dimple|indent|thumbprint
+    - legs|ankles|feet ... fluid|waterlogged
+    - legs|ankles|feet ... like|size ... puddings|footballs|grapefruit|grapefruits|melons|logs|elephant|elephants|loaves
   swelling:
     - swollen, swelling, swelled, swells, puffy, puffier, puffiness, edema, edematous, lymphedema
     - puffed|blown|blew up, retaining fluid|water, fluid|water retention, ring|rings ... tight
   abdominal_swelling:
     - $belly + $swollen|distended|distension|distention, bloat*, ascites, distended
-    - $belly ... bigger|huge|tight|hard|drum
+    - $belly ... bigger|huge|tight|hard|drum, looks|looked ... pregnant
+    - $belly ... blown|blew|puffed|sticking up|out, $belly ... balloon|basketball|beach
   dizziness:
-    - dizzy, dizzier, dizziness, lightheaded, lightheadedness, light headed|headedness, vertigo, woozy
-    - giddy, giddiness, room|head|everything ... spin*|spun|swimming|swimmy, head rush, presyncope
-    - $feel|came|went (over) (a) ($degree) faint, nearly|almost|near fainted|syncope
+    - dizzy, dizzier, dizziness, lightheaded, lightheadedness, light headed|headedness, vertigo
+    - woozy, giddy, giddiness, room|head|everything ... spin*|spun|swimming|swimmy, head rush
+    - presyncope, $feel|came|went (over) (a) ($degree) faint, nearly|almost|near fainted|syncope
     - nearly|almost passed|blacked out, like $pronoun (is|was) (going|about) (to|might|would) faint
     - like $pronoun (is|was) (going|about) (to|might|would) pass out, room ... going round|around
+    - swimmy, floor|room|walls ... tilt*|moving|sway*, head ... light|whirling|reeling
+    - like ... on a boat|ship, seeing|saw stars, everything went black|dark|gray, funny turn
+    - merry go round, orthostatic symptoms
   cold_extremities:
     - hand|hands|feet|foot|fingers|toes|extremities + cold|icy|ice|freezing|frozen|cool|icicles
 
 severe:
+  hemoptysis:
+    - cough* ... lot|lots|mouthful|mouthfuls|cup|cupful|clots|loads ... blood
   shortness_of_breath:
-    - gasp*, can|could not|$hardly breathe|breath, fight*|struggle* for (every|each|her|his) air|breath
-    - struggling|fighting to breathe|breath, not (get|getting) (enough|any) air, suffocating
+    - gasp*, can|could not|$hardly breathe|breath
+    - fight*|struggle* for (every|each|her|his) air|breath, struggling|fighting to breathe|breath
+    - not (get|getting) (enough|any) air, suffocating
     - not speak|talk|finish|say (in) (a) (full|whole|complete) sentence|sentences, gulping (for) air
     - too breathless to, like $pronoun is drowning, accessory muscle|muscles, tripod*
 
@@ -78,3 +121,6 @@ ignored:
   figures_of_speech:
     - cough drop|drops|syrup|sweets|mixture, until|till ... blue in the face, out of the blue
     - my heart (just) skipped|sank|stopped (a) (beat), congestive heart, traffic congestion
+    - not breathe through|out ... nose, painted blue, not breathing as|so|too, gasped when|at|in
+    - coughed it up|out, chest ... congested|congestion, gasp* with laughter|surprise|delight
+    - bruise|bruises ... blue|purple|bluish

@@ -1,25 +1,44 @@
 statement:
   nausea:
     - nausea, nauseous, nauseated, queasy, queasiness, $feel (a) ($degree) sick, retch*, dry heave*
-    - sick to $possessive stomach, upset $belly, $belly ... upset|churning|unsettled|turning, bilious
-    - $feel like vomiting|puking, like $pronoun (is|was) (going|about) (to|might|could) $vomit
-    - green around|round the gills, turns|turned $possessive stomach, want* to $vomit
+    - sick to $possessive stomach, upset $belly, $belly ... upset|churning|unsettled|turning
+    - bilious, $feel like vomiting|puking
+    - like $pronoun (is|was) (going|about) (to|might|could) $vomit, green around|round the gills
+    - turns|turned $possessive stomach, want* to $vomit
+    - $belly ... flips|somersaults|icky|funny|off|dodgy|sour|rolling|queasy
+    - makes|made $object gag|heave|sick, $belly $feel (a) ($degree) icky|funny|off, seasick
+    - sickly feeling, looks|looked (a) ($degree) green, pukey
+    - $named_medication for (the|her|his) nausea
   vomiting:
-    - $vomit, been|being sick, was sick $number|once|twice|again|after|in|all|on|everywhere|this|last
+    - $vomit, been|being sick
+    - was sick $number|once|twice|again|after|in|all|on|everywhere|this|last
     - not $keep|hold ... down, brought|bring*|came|threw ... back up, threw ... up, hurled
     - lost $possessive breakfast|lunch|dinner, brought up $possessive $meal, regurgitate*, sicked up
+    - tossed $possessive cookies, chundered, came (right|straight) back up
+    - nothing ... stay*|staying down, not stay down, was|got sick all over, sick x1|x2|x3, vomitus
   diarrhea:
     - diarrhea, the runs|trots|squirts|squits, $stool + loose|watery|runny|liquid|explosive
     - going|went|goes|running straight|right through $object, runny $belly
+    - $stool ... like water|soup|gravy, loose bowel movement|movements
+    - bowel movement|movements ... loose|watery|runny, upset bowels, $stool ... pouring|mushy
+    - the shits, gippy tummy
   constipation:
     - constipated, constipation, bunged|backed|blocked|bound|plugged|stopped up, impacted, impaction
     - no|not|without ... $stool ... day|week, no|not ... $stool (movement|movements) since
-    - no|not|without ... $stool movement|movements ... day|week, day ... no|without (a) $stool (movement)
+    - no|not|without ... $stool movement|movements ... day|week
+    - day ... no|without (a) $stool (movement)
     - not (been|gone) (to) (the) ($toilet) for|in $number day, can|could not poop|poo, straining
     - $stool + hard|pellets|pebbles|rabbit, $trouble pooping, still no|not (a) $stool (movement)
     - not (moved|opened) $possessive bowels, bowels not open|opened|moved, bno
+    - rabbit pellets|droppings|poop, nothing is moving, not (been|gone) for a bm
+    - not (been|gone) for a bm since, not gone since|in|for $weekday|$number|day
+    - not (had) (a) $stool (movement) yet|all, all bunged|clogged
+    - $trouble having|passing|with (a|her|his) $stool (movement)
+    - not (been|gone) to the $toilet since|for|in
   heartburn:
     - heartburn, heart burn, reflux, indigestion, gerd, dyspepsia, acid|sour stomach, acid coming up
+    - food|dinner|lunch|it|onions ... repeating on, burning ... after eating|meals
+    - acid ... throat|mouth
   hematemesis:
     - hematemesis, haematemesis, $vomit + blood|bloody, coffee ground|grounds, $vomit ... bright red
     - $vomit + coffee ground|grounds, brought|bringing up blood, been|being|was sick ... blood
@@ -27,55 +46,86 @@ statement:
     - $stool|diarrhea + blood|bloody|black|tarry|tar|maroon, melena, melaena, hematochezia, brbpr
     - bowel movement + blood|bloody|black|tarry, rectal|rectum|gi + bleed*|blood
     - blood ... toilet (paper|bowl), blood when ($pronoun|i) wipe*, bleeding from $possessive bottom
+    - $stool ... dark|bright red, blood ... back passage, blood in the bowl|pan|commode
   bowel_incontinence:
-    - incontinent + $stool|fecal, soil*|messed|pooped|pooed|dirtied (in) ($possessive|the) $underwear|bed
+    - incontinent + $stool|fecal
+    - soil*|messed|pooped|pooed|dirtied (in) ($possessive|the) $underwear|bed
     - soil*|messed|pooped|pooed|shat $reflexive, $stool|diarrhea accident|accidents, soiled
-    - doubly|double incontinent, lost control of $possessive bowels, $stool in $possessive $underwear
-    - accident ... $stool
+    - doubly|double incontinent, lost control of $possessive bowels
+    - $stool in $possessive $underwear, accident ... $stool, not make it ... for a bm|poo|poop
+    - a blowout, $stool|diarrhea (all) over|down|in $possessive|the bed|leg|legs|floor|sheets
+    - not make it to the $toilet ... bm|poo|poop, had (an|a) ($stool) accident ... $stool
+    - messy accident, had a|an|another $stool|messy accident, filled $possessive $underwear
+    - dirty $underwear
   dry_mouth:
     - mouth|tongue + dry|parched|sandpaper|cotton, cottonmouth, xerostomia, no saliva|spit
+    - mouth|tongue ... sahara|desert|sawdust|sticky, tongue ... stick*|stuck ... roof
   mouth_sores:
     - mouth|tongue|gum|gums|lip|oral + sores|ulcer|ulcers|blisters|lesions, thrush, mucositis
     - canker|cold sore|sores, stomatitis, sore mouth|tongue, mouth|tongue ... sore|raw
     - white patches|coating ... tongue|mouth, a sore ... mouth|tongue|lip|cheek|gum
+    - sores|ulcers|blisters inside|in ... cheek|cheeks|lips
+    - raw spot|spots|patch|patches ... mouth|tongue|gums
   hiccups:
     - hiccup*, hiccough*
   bowel_movement:
     - bm, bms, bowel movement|movements|motion|action, poop*, poo, poos, pooed, stool, stools
     - bowels (have|were) open|opened|moved, moved|opened $possessive bowels, defecate*
-    - did|had|went (a) number $number, passed a motion
+    - passed a motion, bo x1|x2|x3|today|type, finally went .|$comma|!|today|this
 
   urinary_incontinence:
-    - incontinent, incontinent + urine|urinary|bladder, doubly|double incontinent, enuresis, bedwetting
-    - wet|wets|wetting|peed|weed|peeing|urinated (on) $reflexive, had|having (an|another|$number) accident
+    - incontinent, incontinent + urine|urinary|bladder, doubly|double incontinent, enuresis
+    - bedwetting, wet|wets|wetting|peed|weed|peeing|urinated (on) $reflexive
+    - had|having (an|another|$number) accident
     - wet|wets|wetting|peed|soaked|leaked (in|through) ($possessive|the) $underwear|bed|chair|couch
-    - $underwear|bed ($link) ($degree) wet|soaked|soaking|saturated|sodden, leak*|dribble* + urine|pee
-    - not (quite) make|get|reach (it) (to) the $toilet, not make it in time, had|having ($number) accidents
-    - bladder|pee|urine|wee accident|accidents|leak|leaks|leakage, lost control of $possessive bladder
-    - peed|urinated|weed on|in the floor|carpet|hallway|closet, woke (up) wet|soaked
+    - $underwear|bed ($link) ($degree) wet|soaked|soaking|saturated|sodden
+    - leak*|dribble* + urine|pee, not (quite) make|get|reach (it) (to) the $toilet
+    - not make it in time, had|having ($number) accidents
+    - bladder|pee|urine|wee accident|accidents|leak|leaks|leakage
+    - lost control of $possessive bladder, peed|urinated|weed on|in the floor|carpet|hallway|closet
+    - woke (up) wet|soaked, leak* when $pronoun, puddle ... chair|floor|under
+    - not hold $possessive|it urine|bladder|pee|wee|in, wet|soaked|soaking (right) through
+    - wet|soaked $underwear|bed, $number|no|any accidents, an accident overnight|in
   urinary_frequency:
-    - $urinate ... lot|constantly|often|frequently|every|nonstop|loads, $urinate more, nocturia, polyuria
-    - frequent|constantly|$keep (needing|having) (to) $urinate, urinary frequency|urgency, urgency
-    - $urinate all the|night|day (time), $toilet every|constantly, frequency
-    - $keep (needing|having|wanting) (to) going|running|go (to) the $toilet, $keep needing the $toilet
+    - $urinate ... lot|constantly|often|frequently|every|nonstop|loads, $urinate more, nocturia
+    - polyuria, frequent|constantly|$keep (needing|having) (to) $urinate, urinary frequency|urgency
+    - urgency, $urinate all the|night|day (time), $toilet every|constantly, frequency
+    - $keep (needing|having|wanting) (to) going|running|go (to) the $toilet
+    - $keep needing the $toilet
     - $number|several|many times|x|trips (in|last) (the) (night) to|for (a|the|use) (the) $urinate|$toilet
-    - $toilet|pee|wee (about|like) $number times, back and forth to the $toilet, in and out of the $toilet
+    - $toilet|pee|wee (about|like) $number times, back and forth to the $toilet
+    - in and out of the $toilet
+    - running|trips|going|goes|up ... $toilet ... all|lot|constantly|often
+    - up and down to the $toilet, need*|has|have|having to $urinate|go ... constantly|every|often
+    - need*|has to $urinate|go all the time, $urinate $number times, lives|living in|on the $toilet
+    - $number trips to the $toilet
   painful_urination:
     - dysuria, $pain|burn*|sting*|stung (to|on|with|when|while|during) ($pronoun) $urinate
-    - burning (sensation|feeling) on|with|when|while|during ($pronoun) $urinate, $urinate burns|stings|hurts
-    - burn*|sting*|hurts when $pronoun goes|went, $urinate is|was ($degree) painful
+    - burning (sensation|feeling) on|with|when|while|during ($pronoun) $urinate
+    - $urinate burns|stings|hurts, burn*|sting*|hurts when $pronoun goes|went
+    - $urinate is|was ($degree) painful, $urinate ... razor|razors|glass|fire
+    - wince*|cry*|yelp* (out) when $pronoun $urinate, burning down there
+    - $urine + stings|stinging|burns|burning
   blood_in_urine:
     - hematuria, haematuria, $urine|$urinate + blood|bloody|pink|red|clots|pinkish
+    - cloudy|dark ... blood in it, $urine ... cranberry|rose|wine|rusty
   low_urine_output:
-    - not|$hardly (been|had) (a) $urinate, $hardly any $urine, oliguria, anuria, urinary retention
+    - not|$hardly (been|had) (a) $urinate, $hardly (passed|passing|made|done) any $urine
+    - passed|passing (very|a) little $urine, oliguria, anuria, urinary retention
     - scant|low|decreased|reduced|poor|little|no|minimal|less (urine|urinary) output|urine|pee|wee
-    - $urinate (very|a) less|little, only $urinate once|twice, output ... low|down|scant|poor|minimal
-    - $underwear ... dry all|since, $trouble $urinate, not much urine|pee|wee, bag ... empty
+    - $urinate (very|a) less|little, only $urinate once|twice
+    - output ... low|down|scant|poor|minimal, $underwear ... dry all|since, $trouble $urinate
+    - not much urine|pee|wee, bag ... empty, only|just a dribble|trickle, no void|voids|voiding
+    - not (been) passing much, few drops of $urine, $urinate ... less|hardly|barely
+    - not $urinate much, dry $underwear all|since, not been for a wee|pee
   urine_change:
     - $urine + dark|darker|cloudy|smelly|smell*|strong|foul|odor|stink*|concentrated|murky|brown|amber
-    - $urine + sediment|orange|malodorous|fishy|ammonia|cola, it is|was|looks ($degree) cloudy with|and
+    - $urine + sediment|orange|malodorous|fishy|ammonia|cola
+    - it is|was|looks ($degree) cloudy with|and
+    - $urine ... tea|cider|coke|foamy|frothy|milky|thick|reeks|pungent|funny|turbid|odorous|stank|whiffy
 
 ignored:
   figures_of_speech:
-    - step|bar|foot|shower|kitchen|piano|perching stool, on|off|over a|the stool, worried sick, sick of
-    - makes|made me (feel) sick, car accident, is|was (just|so|totally) pooped, black coffee|tea
+    - step|bar|foot|shower|kitchen|piano|perching stool, on|off|over a|the stool, worried sick
+    - sick of, makes|made me (feel) sick, car accident, is|was (just|so|totally) pooped
+    - black coffee|tea

@@ -1,80 +1,139 @@
 statement:
   fatigue:
-    - tired, tiredness, tires, tiring easily, fatigue*, exhausted, exhaustion, weary, drained, sluggish
-    - worn|wiped|tuckered|pooped|washed|tired|zonked out, shattered, knackered, bushed, run down
-    - no|low|little|zero|less energy, lack*|out (of|in) energy, energy ... low|gone|down|poor|zero
-    - not have|got (any|much|the) energy, out of steam|gas, done in, no get up and go, listless, wiped
-    - wore|wears $object out, is|was|seems (totally|completely|just) beat|spent|dragging, no stamina
-    - running on empty|fumes, dead on $possessive feet
+    - tired, tiredness, tires, tiring easily, fatigue*, exhausted, exhaustion, weary, drained
+    - sluggish, worn|wiped|tuckered|pooped|washed|tired|zonked out, shattered, knackered, bushed
+    - run down, no|low|little|zero|less energy, lack*|out (of|in) energy
+    - energy ... low|gone|down|poor|zero, not have|got (any|much|the) energy, out of steam|gas
+    - done in, no get up and go, listless, wiped, wore|wears $object out
+    - is|was|seems (totally|completely|just) beat|spent|dragging, no stamina, running on empty|fumes
+    - dead on $possessive feet, no|lost|lacks|little ($possessive) oomph|pep|zip|spark|vim, no go in
+    - zapped, sapped, flagging, frazzle, is|was|just|so|totally (just|so|totally) pooped
+    - just|really|been dragging (today|all), dragging $reflexive, done for by
+    - nothing (left) in the tank, energy ... toilet|floor|nil|lacking|shot, stuffed|buggered after
+    - like a (wet) rag|dishrag|noodle, hit a|the wall by|at|around, took (it) (all) out of $object
+    - batteries ... flat, everything is (such) an effort, $hardly get off the couch|sofa
+    - bone|dog tired, tuckered
   weakness:
     - weak, weaker, weakness, feeble, frail, frailer, no|little|less strength, asthenia, floppy
     - lost|losing|lacks ($possessive) strength, not have|got (any|much|the) strength, deconditioned
     - legs|knees ... jelly|jello|rubber|rubbery|noodles, $hardly stand, not hold $reflexive up
+    - not|$hardly lift|hold (up) a|$possessive spoon|fork|cup|head|arms
+    - legs ... not hold|carry|support, no power in, strength ... gone|going|failing|poor|decreased
+    - like a rag doll, legs ... lead
   fever:
     - fever, fevers, feverish, febrile, pyrexia, pyrexial, burning up, hot|warm to (the) touch
     - running|has|had|got|spiked|spiking a (slight|high|bit) (of) (a) temperature, high temperature
     - forehead ... hot|warm|burning, feels|felt ($degree) hot|warm, raised|elevated temperature
+    - running|runs (a) ($degree) hot|warm, $pronoun is|was boiling|roasting|scorching
+    - like a|an furnace|oven|radiator, low grade temperature, warm|hot forehead, fry an egg
+    - with a temperature .|$comma|and, $named_medication for (the|her|his) fever
   chills:
     - chills, shiver*, shivery, rigor, rigors, rigours, teeth ... chattering, not get|stay|keep warm
-    - chilled, goosebumps, hot and cold, shaking with (the) cold, $feel ($degree) cold|chilly|freezing
-    - freezing cold
+    - chilled, goosebumps, hot and cold, shaking with (the) cold
+    - $feel ($degree) cold|chilly|freezing, freezing cold, shaking with|and chills|rigors
+    - shaking chills, cold|frozen|chilled to the bone
+    - $pronoun is|was (always|so|just) freezing|frozen|cold, not warm up
   sweating:
     - sweat*, sweaty, clammy, diaphoretic, diaphoresis, perspire*, perspiration, hot flash*|flush*
+    - soaked|drenched|wet|dripping ... with|in sweat
+    - soaked (through) $possessive $underwear with|in sweat
   drowsiness:
     - drowsy, drowsier, drowsiness, sleepy, sleepier, sleepiness, groggy, lethargic, lethargy, dozy
     - somnolent, somnolence, dopey, sedated, nodding|drifting|dropping off, zombie, half asleep
     - $keep falling asleep, $keep dozing (off), not|$hardly|$trouble (to) stay|staying awake
-    - not|$hardly|$trouble (to) $keep $possessive eyes open, not|$hardly|$trouble (to) $keep $object awake
+    - not|$hardly|$trouble (to) $keep $possessive eyes open
+    - not|$hardly|$trouble (to) $keep $object awake
     - sleeping|slept|asleep|sleeps (nearly|almost) all day, sleeping|sleeps (a) (lot|much|way) more
     - sleeping|slept|asleep most of the day, sleeping a lot, in and out of sleep
+    - $keep conking|zonking|dropping|drifting out|off
+    - dozing|sleeping|dozed|slept (on) and off|on all, slept|sleeping the (whole) day away
+    - $trouble (to) $keep awake, fell|falling|falls asleep mid|while|during
+    - eyes|eyelids ... heavy|closing, drugged|doped (up), all $pronoun does|did is|was sleep, zonked
+    - only|just want* to sleep, sleeping|sleeps all the time, fell|falling|falls asleep at the table
+    - want* to sleep all (the) time|day
   malaise:
     - unwell, malaise, under the weather, out of sorts, off color, peaky, is|bit|very|been poorly
     - not (been) $feel|look|looking (very|too|so|that|at) (all) well|good|great|right|hot, flu like
     - $feel|seems|seemed (a) ($degree) off|ill|rough|lousy|rotten|crummy|crappy|awful|terrible|poorly
     - $feel (a) ($degree) blah|yucky|grotty|crook|rubbish|bad|horrible|dreadful|funny|icky, sickly
-    - $feel like crap|death|garbage|rubbish, not (been|feeling|seem|quite|really) (like) herself|himself
-    - coming down with something, just (a) (bit|little) off
+    - $feel like crap|death|garbage|rubbish
+    - not (been|feeling|seem|quite|really) (like) herself|himself, coming down with something
+    - just (a) (bit|little) off, not (feeling|quite) $number % today|yet, run over by a truck|bus
+    - hit by a truck|bus|train
+    - $pronoun|$person is (a) ($degree) sick|ill|crook|off today|.|$comma|and|this|again
+    - not feeling so|too hot, not (quite) right today|in, below par, not up to par|much|snuff
+    - $feel (a) ($degree) yuck|meh|ropey|seedy
   pallor:
     - pale, paler, pallor, pallid, pasty, ashen, ashy, washed out looking, white as a sheet|ghost
     - $link (a) ($degree) gray, gray in the face, went|gone|turned ($degree) white, sallow, gray and
     - no color in, color ... drained, lost (all) $possessive color, and gray, like a ghost, waxy
+    - color ... off|bad|poor|terrible|awful, looks|looked|looking (a) ($degree) washed out
+    - drained of (all) color, looks|looked ($degree) white|peaked, white as chalk|paper|snow
+    - like $pronoun ... seen a ghost, no color, deathly|ghostly white
   weight_loss:
     - lost|losing|lose|loses|dropped|dropping|shed|shedding ... weight, weight loss, thinner, gaunt
     - lost|dropped|down|shed (about|another|by|almost|nearly|over) $number|a lb|kg|stone
     - wasting away, skin and bone|bones, cachectic, emaciated, $number lb|kg lighter|down|loss
     - $clothes ... hanging|falling|hang off, $clothes|rings|belt ... loose|looser|baggy, skinnier
     - weight (is|has|keeps) (been) dropping|falling
+    - getting|gotten|got|looks|looking|become|so|very|painfully ($degree) thin|skinny|bony
+    - fading|wasted away, hole|notch ... belt, belt ... notch|notches|hole|holes
+    - $clothes ... swim*|hang|hanging on, swimming in ... $clothes, $clothes ... too big
+    - dropped|down a|$number (dress) size|sizes, weight (is|was|went) down, nothing of $object
   weight_gain:
     - gain* ... weight, weight gain, put|putting|puts on ... weight, $number lb|kg heavier|up|gain
     - gain*|up|jumped (about|another|by|almost|nearly|over) $number|a lb|kg|stone
     - put on (about|another|almost|nearly|over) $number|a lb|kg|stone, gained a few|couple
-    - weight (is|has|keeps) (been) creeping|climbing|going up
+    - weight (is|has|keeps) (been) creeping|climbing|going up, pack*|pile* on (the) lb|weight|kg
+    - weight (is|was|has) (gone|went|shot|crept) up, heavier than
   insomnia:
     - insomnia, sleepless, not (get|go|fall|getting) (back) (to) sleep|asleep, not sleeping|slept
-    - $trouble (to) (getting|falling|staying|going) (back) (to) sleep|sleeping|asleep, not stay asleep
-    - $hardly (got|had) (any) slept|sleep|sleeping, slept|sleeping|sleeps ($degree) $poorly|fitfully
+    - $trouble (to) (getting|falling|staying|going) (back) (to) sleep|sleeping|asleep
+    - not stay asleep, $hardly (got|had) (any) slept|sleep|sleeping
+    - slept|sleeping|sleeps ($degree) $poorly|fitfully
     - $poorly|broken|no|little|restless|disturbed|fitful|interrupted sleep, toss* and turn*
     - up|awake (nearly|almost) all|half|most|much (of) (the) night, $poorly|restless|broken night
     - not (get|getting) much|any sleep, wide awake at|since|until|from, awake since|until|till|from
-    - $keep waking, woke|waking|wakes|awake|up (up) ... $number|several|multiple|many times|x ... night
-    - woke|waking|wakes (up) $number|several|multiple|many times|x, woke|waking (up) every, lay awake
-    - up and down all night, sleep was|is ($degree) $poorly|broken, awake for hour, up since|until $number
+    - $keep waking
+    - woke|waking|wakes|awake|up (up) ... $number|several|multiple|many times|x ... night
+    - woke|waking|wakes (up) $number|several|multiple|many times|x, woke|waking (up) every
+    - lay awake, up and down all night, sleep was|is ($degree) $poorly|broken, awake for hour
+    - up since|until $number, not drop|nod|drift off
+    - woke|waking (up) (a) lot|lots|constantly|often|repeatedly|frequently, up every hour
+    - never|not|$hardly close*|shut $possessive eyes, never (really) slept|settled, not (get) a wink
+    - awake ... night, was up at $number|$clock (am) and|$comma (again|at) $number|$clock
+    - up $number|several times|x (last) night|overnight, watching the clock, counting sheep
+    - up (and) (about) in|during the night, slept very little, not settle ... night
+    - never went|got back to sleep, up until|till $number am, waking (up) (too) early
+    - not sleep a wink, not think $pronoun slept
   nightmares:
     - nightmares, had|having|has|from|another (a) (bad|terrible) nightmare, night terror|terrors
     - bad|terrible|awful|horrible|scary|vivid|frightening|disturbing|nasty dream|dreams
     - act* out ($possessive) dreams, scream*|shout*|yell*|thrash* (out) in $possessive sleep
+    - woke|wakes|waking (up) screaming|terrified|shouting
+    - dream|dreams|dreaming ... chased|scared|frightened|terrifying
   restless_legs:
     - restless|jumpy|twitchy|fidgety leg|legs, legs ... restless|jumpy|jumping|twitchy|crawling, rls
     - not $keep $possessive legs still, legs ... not stay|keep|stop|settle, creepy crawly ... legs
+    - kick*|jiggle*|thrash* $possessive legs, legs ... kicking|crawly|fidgety|jiggling|antsy
+    - has|had to keep moving ... legs, legs ... not stay|keep|lie still
+    - urge|need* to move $possessive legs, ants|bugs|crawling ... in $possessive legs
 
   rash:
-    - rash, rashes, hives, welts, urticaria, eczema, dermatitis, blotchy, blotches, shingles, psoriasis
-    - red|pink (little|raised) bumps|spots|dots, broke|broken|breaking out in spots|bumps, petechiae
+    - rash, rashes, hives, welts, urticaria, eczema, dermatitis, blotchy, blotches, shingles
+    - psoriasis, red|pink (little|raised) bumps|spots|dots, broke|broken|breaking out in spots|bumps
+    - petechiae, spots|bumps (all) on|over|across ... $body|back|body|torso
+    - breaking|broke|broken out in, spotty
   itching:
     - itch*, itchy, itchiness, pruritus, pruritic, scratching, scratched $reflexive raw, clawing at
+    - skin ... crawling, scratches|scratched (at) $possessive ... all|constantly|raw|until
+    - not stop scratching
   bruising:
     - bruise*, black and blue, black eye, contusion, contusions, ecchymosis, hematoma, haematoma
     - purple mark|marks|patch|patches|spot|spots|blotch|blotches, shiner
+    - $arm|$leg|$joint ... purple|purplish, discoloration|discolouration
+    - colors|colours of the rainbow, bruise|bruises ... turn*|going|gone blue|purple|yellow|green
+    - bruise|bruises ... blue|purple|bluish
   bleeding:
     - bleed, bleeds, bleeding, bled, nosebleed, nosebleeds, bloody nose, epistaxis, hemorrhage*
     - haemorrhage*, blood everywhere|pouring|gushing|spurting|oozing|coming|soaking|dripping|running
@@ -84,45 +143,62 @@ statement:
     - redness, reddened, erythema, erythematous, inflamed, excoriated, excoriation, chafe*, flushed
     - $pressure_point|$leg|$foot|$arm|$joint|skin|groin|area|incision|site|folds + red|pink|redder
     - red|pink area|areas|patch|patches|mark|marks|spot|streak|streaks, red and warm|hot|angry|raw
+    - groin|skin|$pressure_point|folds ... raw|angry, angry (looking) red (patch|area|mark|spot)
+    - nappy|diaper rash
   pressure_sore:
-    - bedsore, bedsores, bed|pressure sore|sores|ulcer|ulcers|injury|wound, decubitus, decub, pu, dti
-    - stage $number|i|ii|iii|iv ... $pressure_point|ulcer|sore, skin (is) breakdown|breaking, unstageable
-    - a|open|new|the|small sore ... $pressure_point, ulcer + $pressure_point, pressure area|spot
-    - open|broken area|spot|skin + $pressure_point, $pressure_point wound
+    - bedsore, bedsores, bed|pressure sore|sores|ulcer|ulcers|injury|wound, decubitus, decub, pu
+    - dti, stage $number|i|ii|iii|iv ... $pressure_point|ulcer|sore, skin (is) breakdown|breaking
+    - unstageable, a|open|new|the|small sore ... $pressure_point, ulcer + $pressure_point
+    - pressure area|spot, open|broken area|spot|skin + $pressure_point, $pressure_point wound
+    - sore on $possessive ($side) $pressure_point, skin ... broken|breaking|broke down
+    - $pressure_point ... opened|open
   wound:
-    - wound, wounds, laceration, lacerations, lac, abrasion, abrasions, gash*, graze*, scrape*, ulcer
-    - skin tear|tears, blister*, scab, scabs, a|small|deep|little|nasty|big|new|the|tiny cut|scratch
-    - cut|nicked|sliced|skinned|tore|split|scratched (open) $possessive ($side) $body, cut $reflexive
-    - cut|cuts|scratch|scratches on|to|above|over ... $body|eyebrow, open sore|sores|area, incision
-    - a|new|small sore on, sores on, tore|broke|torn|broken (the) skin, puncture, ulcers
+    - wound, wounds, laceration, lacerations, lac, abrasion, abrasions, gash*, graze*, scrape*
+    - ulcer, skin tear|tears, blister*, scab, scabs
+    - a|small|deep|little|nasty|big|new|the|tiny|open cut|scratch
+    - cut|nicked|sliced|skinned|tore|split|scratched (open) $possessive ($side) $body
+    - cut $reflexive, cut|cuts|scratch|scratches on|to|above|over ... $body|eyebrow
+    - open sore|sores|area, incision, a|new|small sore on, sores on
+    - tore|broke|torn|broken (the) skin, puncture, ulcers, nicked|scratched|gashed $reflexive
+    - took|taken|tore|ripped|peeled (the|some) skin off, skin ... tore|torn|ripped|split
+    - barked $possessive shin, needed|got|has stitches, steri strips
   dry_skin:
     - skin|$leg|$foot|$arm|elbows|scalp + flaky|flaking|peeling|scaly|chapped, xerosis
     - skin|heels|hands + cracked|cracking, dry (itchy) skin|patches|legs|hands|heels|feet|scalp
     - skin|legs|hands|heels|feet|shins|elbows ... dry
+    - skin ... paper|parchment|sandpaper|leather|alligator|lizard, flaking, flaky
   jaundice:
     - jaundice, jaundiced, icteric, icterus, skin|eyes|whites|face|sclera + yellow*|yellowish
     - $pronoun $link ($link) (a) ($degree) yellow|yellowish, yellow tinge|tint
   hair_loss:
     - hair loss, alopecia, hair ... falling|coming|fell|came|comes out, losing|lost ... hair
     - clumps|handfuls of hair, hair + thinning|shedding, going bald, bald patch|patches|spot|spots
+    - clumps ... out|brush|hairbrush|pillow|comb|drain
+    - hair (all) over|on|in the|$possessive pillow|drain|brush|comb|shower
 
   # A health statement that has no item of its own.
   other:
     - infection, infected, uti, pneumonia, covid, flu, bronchitis, cellulitis, sepsis, septic, virus
-    - lump, lumps, abscess, boil on, cyst, stye, conjunctivitis, pink eye, hernia, hemorrhoids, piles
-    - pus, anemia, anemic, blood clot, dvt, gassy, flatulence, belching, burping, snoring, apnea
+    - lump, lumps, abscess, boil on, cyst, stye, conjunctivitis, pink eye, hernia, hemorrhoids
+    - piles, pus, anemia, anemic, blood clot, dvt, gassy, flatulence, belching, burping, apnea
     - has|have|had|got|caught|getting|with a|some (bad|terrible|nasty|stomach|head|chest) cold|bug
     - bp|sugar|glucose|oxygen|sats|pulse|hr ($link) ($link) (a) ($degree) high|low|elevated
     - $body|mole|stoma|breathing $link (a) ($degree) funny|odd|strange|weird|different|wrong|worse
     - something wrong with $possessive, eye|eyes + watery|crusty|goopy|weepy|bloodshot|gunky|red
-    - tested positive, ingrown, crackles, rhonchi, hypoglycemia, hypoglycemic, hypotensive, had a hypo
-    - discharge|drainage from, mottled, mottling, having|had a (mini) stroke|tia, a heart attack
+    - tested positive, ingrown, crackles, rhonchi, hypoglycemia, hypoglycemic, hypotensive
+    - had a hypo, discharge|drainage from, mottled, mottling, having|had a (mini) stroke|tia
+    - a heart attack, $body|voice|breathing|$urine|stool feels|felt|looks|looked|sounds|smells like
+    - $possessive ($side) $body keeps|keep, complain*|complains of
+    - $trouble with $possessive ($side) $body|back|bladder|bowels
+    - $possessive ($side) $body would not, complain* about $possessive ($side) $body
+    - something (is) (going) on|in|with $possessive ($side) $body, limping, a limp
 
 ignored:
   figures_of_speech:
-    - sick and tired, tired of, no sweat, sweat pants|shirt|suit, in $possessive sweats, weak tea|coffee
-    - wound up|down, rash decision, itching to, scratch that, chilled out, flu shot|jab|vaccine|season
-    - covid shot|jab|vaccine|booster|test, wiped $possessive|the|down|up|it|him, pale yellow|ale|blue
+    - sick and tired, tired of, no sweat, sweat pants|shirt|suit, in $possessive sweats
+    - weak tea|coffee, wound up|down, rash decision, itching to, scratch that, chilled out
+    - flu shot|jab|vaccine|season, covid shot|jab|vaccine|booster|test
+    - wiped $possessive|the|down|up|it|him, pale yellow|ale|blue
     - nearly|almost|about had|died a|of heart|stroke (attack), gave|give|giving me|us a heart attack
     - wound nurse|clinic, blister pack|packs, scratching $possessive|my head, flushed the|it|them
     - scraped $possessive|the plate|bowl, cabin|hay fever, catheter|line|tube|port flushed

@@ -3,133 +3,234 @@ statement:
     - fell, fall, falls, fallen, falling, tumble*, took a spill|header, toppled, keeled over, glf
     - found|find ... on the ($toilet|kitchen|bedroom|hall) $floor, found on $floor, face planted
     - is|was|lying|laying|ended|landed|sitting (up) on the ($toilet|kitchen|bedroom) $floor
-    - slid|slipped|rolled|sliding off|out|from ... $seat|$toilet, slid|lowered|sank ... to (the) $floor
-    - slipped in|on, went down hard|on|in|like, went over backwards, went flying, hit the $floor
-    - landed on $possessive, tripped over|on, tripped|slipped|stumbled ... and fell|landed
-    - tripped|slipped over|on|in ... and fell|landed, lost $possessive balance|footing ... and fell
+    - slid|slipped|rolled|sliding off|out|from ... $seat|$toilet
+    - slid|lowered|sank ... to (the) $floor, slipped in|on, went down hard|on|in|like
+    - went over backwards, went flying, hit the $floor, landed on $possessive
+    - tripped|slipped|stumbled ... and fell|landed, tripped|slipped over|on|in ... and fell|landed
+    - lost $possessive balance|footing ... and fell
     - legs|knee|knees|leg gave|buckled (out|way) and ($pronoun) fell
+    - tripped|slipped ... and went down|over, tripped over, had a (nasty|bad|little) spill|slip|trip
+    - came a cropper, down $pronoun went, went over on|in, took a dive|nosedive
+    - legs|knee|knees|leg gave|buckled (out|way) and down $pronoun went, hit the deck
+    - missed the|a step|chair|seat, found $object|$person down|lying|sprawled
+    - pick*|get|got|lift* $object (up) off the $floor, went splat|sprawling
   near_fall:
     - nearly|almost|near (had|took) (a|another) fell|fall|falls|fallen|tumble|toppled|tripped|slipped
-    - nearly|almost went down|over|flying, stumble*, lost $possessive balance|footing, near miss, tripped
-    - caught|steadied|grabbed $reflexive, caught|grabbed $object before|just|in, i|we caught $object
-    - caught|grabbed $object before $pronoun fell|hit|went, legs|knee|knees|leg buckled, close call
-    - legs|knee|knees|leg gave out|way, stopped|kept|saved $object (from) falling, started to fall
-    - tripped|slipped over|on|in ... but, tripped|slipped over|on|in ... and nearly|almost fell
-    - would have fallen
+    - nearly|almost went down|over|flying, stumble*, lost $possessive balance|footing, near miss
+    - tripped, caught|steadied|grabbed $reflexive, caught|grabbed $object before|just|in
+    - i|we caught $object, caught|grabbed $object before $pronoun fell|hit|went
+    - legs|knee|knees|leg buckled, close call, legs|knee|knees|leg gave out|way
+    - stopped|kept|saved $object (from) falling, started to fall, tripped|slipped over|on|in ... but
+    - tripped|slipped over|on|in ... and nearly|almost fell, would have fallen
+    - tripped|slipped over|on|in ... and|but i|we|$pronoun caught|grabbed
+    - slipped|tripped|wobbled but, caught|grabbed (hold) (of) the rail|counter|wall|banister|table
+    - about fell|went, nearly|almost ended|landed (up) on the $floor, lost $possessive balance but
+    - just saved $reflexive
   head_injury:
     - hit|hitting|bump*|bang*|knock*|struck|cracked|smacked|whacked|bashed|bonked|smashed ... $head
     - head injury|strike|trauma|wound, concussion, concussed, goose egg, head hit|struck|bounced
     - lump|knot|egg|gash|blow|cut|laceration on|to ... $head, split|cut|gashed $possessive $head
+    - clonked|conked|clunked|donked|clocked|thumped|caught|hurt|slammed|clipped $possessive $head
+    - landed|fell on $possessive head|face
+    - cut|gash|bump|bruise|bleeding|blood on|from|to|above $possessive|the ($side) $head|eyebrow
   injury:
-    - injury, injuries, injured, sprain*, fracture*, dislocate*, hurt $reflexive, stubbed, pulled a muscle
+    - injury, injuries, injured, sprain*, fracture*, dislocate*, hurt $reflexive, stubbed
+    - pulled a muscle
     - broke|broken|cracked|twisted|jammed|wrenched|rolled ($determiner) ($side) $joint|$arm|$leg|$foot
     - broke|broken|cracked ($determiner|$number) rib|ribs|bone|bones|nose|pelvis|collarbone|femur|tooth
     - banged|bumped|knocked|whacked|shut|caught|trapped|slammed|hit $possessive ($side) $joint|$arm|$leg|$foot
-    - $joint|$arm|$leg ($link|might) (be) broken, not hurt|injured
+    - $joint|$arm|$leg ($link|might) (be) broken
+    - hurt $possessive ($side) $joint|$arm|$leg|$foot|ribs, dropped ... on $possessive $foot
+    - walked into the|a door|wall|table
+    - pulled|tore|torn|strained a|$possessive muscle|ligament|tendon|hamstring
+    - went over on $possessive ankle, dog|cat bit|bite
   burn:
     - burned|burnt|scalded|singed + $body|$reflexive, scald*, a|small|minor|bad|degrees|nasty burn
     - burn|burns on|to ... $body, burn mark|marks, spill*|spilt hot|boiling ... on|over|down
+    - touched|grabbed the|a hot, sunburn, sunburned, sunburnt, got|was burned|burnt
   choking:
     - choke*, heimlich, down the wrong way|pipe|hole, back blows|slaps, abdominal thrusts
+    - $food|pill|tablet ... lodged, something ... stuck in $possessive throat
   syncope:
-    - fainted, fainting, faints, a faint, syncope, syncopal, passed|passing|passes|blacked|blacking out
-    - blackout, blackouts, lost|loss|lose|losing (of) consciousness, loc, collapse*, out cold, vasovagal
+    - fainted, fainting, faints, a faint, syncope, syncopal
+    - passed|passing|passes|blacked|blacking out, blackout, blackouts
+    - lost|loss|lose|losing (of) consciousness, loc, collapse*, out cold, vasovagal
     - knocked out|unconscious, knocked $reflexive out
+    - was out for (about) a|$number (few) minute|seconds|second|min, went limp ... came to|round
+    - flaked out
   seizure:
-    - seizure, seizures, seizing, convulse*, convulsion, convulsions, is|been|started|was|still fitting
-    - had|having|has a|another (small|big|short) fit, epileptic fit, tonic clonic, grand|petit mal, sz
-    - postictal, post ictal, jerking|shaking all over and, eyes rolled back, whole body ... jerking
+    - seizure, seizures, seizing, convulse*, convulsion, convulsions
+    - is|been|started|was|still fitting, had|having|has a|another (small|big|short) fit
+    - epileptic fit, tonic clonic, grand|petit mal, sz, postictal, post ictal
+    - jerking|shaking all over and, eyes rolled back, whole body ... jerking
   allergic_reaction:
-    - allergic reaction|response, anaphylaxis, anaphylactic, a|bad|drug reaction to, reacting|reacted to the
-    - having|had a (bad) reaction, allergy attack, allergies ... $nagging, angioedema
+    - allergic reaction|response, anaphylaxis, anaphylactic, a|bad|drug reaction to
+    - reacting|reacted to the, having|had a (bad) reaction, allergy attack, allergies ... $nagging
+    - angioedema, allergic to the new, be|is|was an allergy
+    - broke|came out|up in hives|welts after|from, hives after|from
   elopement:
-    - $pronoun|$person (is|has|was) (still|been) (went|gone) missing, went|gone missing, elope*, elopement
-    - not find $person|him, not find her anywhere|.|$comma|and|i, wandered|walked|ran|took|drove off|away
+    - $pronoun|$person|$spouse (is|has|was) (still|been) missing $after_missing, went|gone missing
+    - elope*, elopement, not find him
+    - not find her|$person anywhere|$sentence_end|$comma|and|i|$pronoun|$possessive|the
+    - wandered|walked|ran|took|drove off|away
     - got|slipped|snuck|sneaked|walked|wandered out (of) the (front|back) house|door|building|gate|facility
-    - $pronoun|$person (has|is) (just) disappeared|vanished|escaped, nowhere to be found|seen, got lost
+    - $pronoun|$person (has|is) (just) disappeared|vanished|escaped, nowhere to be found|seen
+    - got lost
     - police|neighbor|neighbors|stranger found|brought $object ... street|road|home|away|blocks|back
     - left the house ... alone|without|night, i|we (do|have) not|no know|idea where $pronoun is|went
-    - open and $pronoun|$person (is|has) gone, no sign of $object|$person, absconded, wandered out|outside
-    - $pronoun|$person is not in the house, let $reflexive out, silver alert
+    - open and $pronoun|$person (is|has) gone, no sign of $object|$person, absconded
+    - wandered out|outside, $pronoun|$person is not in the house, let $reflexive out, silver alert
+    - left|went ... and (still) has not come|returned|been
+    - has (still) not come|gotten|got back|home, $pronoun|$person is gone and|$comma|from
+    - not locate $object|$person, $pronoun|$person is lost
+    - looked|searched|looking|searching everywhere for $object|$person, bed is empty
+    - nobody has seen
+    - found $object|$person ... street|streets|blocks|block|road|highway|miles|mile|bus
+    - turned up at ... house|station, did|done a runner, went awol|walkabout, was missing for
+    - gave me|us|them the slip, made it (out) to the street|road
+    - walked|went|left|drove (out|off) ... ago ... not back|home
+    - i|we (have) lost $person|$object at|in the
   medication_missed:
-    - miss*|forgot|forgotten|forget*|skip*|omitted ... $medication, $medication ... missed|skipped|omitted
+    - miss*|forgot|forgotten|forget*|skip*|omitted ~ $medication
+    - $medication ... missed|skipped|omitted
     - forgot|forgotten|forget* to take|give|use ... $medication, ran|run out of ... $medication
-    - did|has|had|have|is|was not $take|$give|get|had|have|use ... $medication, $medication not given|taken
-    - never took|got|gave|had ... $medication, $medication ... still in|sitting|on|there, held $medication
+    - did|has|had|have|is|was not $take|$give|get|had|have|use ~ $medication
+    - $medication not given|taken, never took|got|gave|had ... $medication
+    - $medication ... still in|sitting|on|there, held $medication
     - $medication (was|were) held|forgotten|untouched
-    - miss*|forgot|skip* ... pain|bp|heart|sleeping|seizure|sugar $medication
+    - miss*|forgot|skip* (to) (take|give) ~ $purpose $medication
+    - did|has|had|have not $take|$give|get|had|have ~ $purpose $medication
+    - except (for) ~ $medication, but not ~ $named_medication
+    - still in the (pill) box|organizer|dosette
+    - found ~ $medication on|in|under ... $floor|pocket|napkin|chair|bed
+    - found ~ $medication on the $floor, went without ~ $medication
+    - no $medication today|this|last|since, missed|forgot them, slept through ~ $medication
   medication_refused:
     - $refuse + $medication, $refuse to take|use|swallow|have ... $medication, cheeking, cheeked
-    - would not $take|swallow|use|have|touch ... $medication, spat|spit*|threw|flushed|hid ... $medication
-    - not want (to) (take) ... $medication, $medication ... spat|spit (them|it) out, spat|spit them out
-    - $refuse ... pain|bp|heart|sleeping|seizure|sugar $medication, not let me give ... $medication
-    - would not take ... pain|bp|heart|sleeping|seizure|sugar $medication
+    - would not $take|swallow|use|have|touch ... $medication
+    - spat|spit*|threw|flushed|hid ... $medication, not want (to) (take) ... $medication
+    - $medication ... spat|spit (them|it) out, spat|spit them out, $refuse ... $purpose $medication
+    - not let me give ... $medication, would not take ~ $purpose $medication
+    - clamp*|shut|closed $possessive mouth|lips ... $medication, said no to ~ $medication
+    - push* ~ $medication away, not get $object|$person to take|swallow ~ $medication
+    - not get ~ $medication into|down, not open $possessive mouth for
   medication_error:
-    - wrong|double|extra|duplicate ($day_part) $medication, double dosed|dosing, doubled up, overdose*
-    - $give|$take|had|got ... wrong|double|extra ($day_part) $medication, medication error|mistake|mix
-    - $give|$take|had|got ... $medication ... twice, got|took|had|given|gave it|them twice
-    - $give|$take|had ... too many|much ... $medication, mixed up ... $medication, $medication mixed up
-    - $give|$take ... $medication ... by mistake|accident, accidentally|mistakenly $give|$take|swallowed
+    - wrong|double|extra|duplicate ($day_part) $medication, double dosed|dosing, doubled up
+    - overdose*, $give|$take|had|got ... wrong|double|extra ($day_part) $medication
+    - medication error|mistake|mix, $give|$take|had|got ... $medication ... twice
+    - got|took|had|given|gave it|them twice, $give|$take|had ... too many|much ... $medication
+    - mixed up ... $medication, $medication mixed up
+    - $give|$take ... $medication ... by mistake|accident
+    - accidentally|mistakenly $give|$take|swallowed
     - accidentally|mistakenly $give|$take ... $medication, $give|$take ... $medication ... instead
     - $pronoun|$person took my ... $medication, took ... else|tomorrow $medication
-    - took|taken|swallowed ... whole|entire|half (a|the) bottle|pack|packet|box|week, handful of ... $medication
+    - took|taken|swallowed ... whole|entire|half (a|the) bottle|pack|packet|week
+    - handful of ... $medication, $give|$take ... $medication ... instead of
+    - $give|$take ~ $medication ... not $number, got|had ~ $medication by mistake|accident
+    - $give|$take ~ mg|units|$medication instead of, both gave ~ $medication
+    - $give|$take ~ $medication again ... forgot|forgetting|realizing, $medication mix up
+    - second dose by mistake, $give|$take $number mg|units|ml instead of
   medication_change:
     - increase*|decrease*|upped|lower*|raise*|reduce*|doubled|halved|adjust*|taper*|switch* ... $medication
-    - changed|changing|stopped|stopping|discontinue*|started|starting|added|cut|bumped ... $medication
+    - changed|changing|stopped|stopping|discontinue*|started|starting|added|cut|bumped ~ $medication
+    - started|starting|cut|cutting ($object|$person) (back|down) on|taking ~ $medication
     - $medication ... increased|decreased|upped|lowered|raised|reduced|doubled|halved|adjusted|switched
     - $medication ($link) (been) changed|stopped|discontinued|started|added|change|changes|increase|cut
-    - new $medication, prescribed, put $object|$person on ... $medication, put ... $medication up|down
-    - took|taken|taking|weaning|came|coming ($object|$person) off ... $medication, $medication up|down to
+    - start*|on|gave|got|has|trying (a|the) new $medication, prescribed
+    - put $object|$person on ... $medication, put ... $medication up|down
+    - took|taken|taking|weaning|came|coming ($object|$person) off ... $medication
+    - $medication up|down to
+    - increase*|upped|lowered|reduced|changed|stopped|started|new|added ~ $purpose $medication
+    - $medication (has) went|gone|goes|going up
+    - $medication (has) went|gone|dropped (down) from|to $number, is now on ~ $medication
+    - no longer on|taking ~ $medication, $clinician ... put|started|has $object|$person on
+    - change|changes to|in ~ $medication, $clinician held|paused ~ $medication
   emergency_visit:
-    - to|in|at|from|into (the) er|ed|emergency, er|ed visit|trip, urgent care, walk in clinic, minor injuries
-    - ambulance|paramedics|ems|emts|medics (just) came|took|arrived|checked|were|was, by|in (an) ambulance
-    - rushed|took|taken|drove|went|sent ($object|$person) to (the) hospital
+    - to|in|at|from|into (the) er|ed|emergency, er|ed visit|trip, urgent care, walk in clinic
+    - minor injuries, ambulance|paramedics|ems|emts|medics (just) came|took|arrived|checked|were|was
+    - by|in (an) ambulance, rushed|took|taken|drove|went|sent ($object|$person) to (the) hospital
+    - called|rang|phoned|dialed (an|the) ambulance|paramedics|ems, hospital by ambulance
   hospital_admission:
     - admitted, admission, readmitted, admitting $object, hospitalized, hospitalised, inpatient
-    - $keep $object|$person (in) overnight, $keep $object|$person in for|.|$comma, kept in, in (the) icu
-    - is (back|still|now) in (the) hospital, $keep $object for observation
+    - $keep $object|$person (in) overnight, $keep $object|$person in for|.|$comma, kept in
+    - in (the) icu, is (back|still|now) in (the) hospital, $keep $object for observation
   hospital_discharge:
     - discharged, home|back|released|out from|of (the) hospital|rehab|ward, hospital discharge
     - hospital sent|let|released $object, left (the) hospital
+    - come|came|got|sent|is home ... from (the) hospital|rehab
+    - brought $object|$person home from (the) hospital
   home_hazard:
-    - left|leaving|leaves ... stove|oven|gas|burner|hob|cooker|iron|tap|taps|faucet|heater|candle|kettle
+    - left|leaving ... stove|oven|gas|burner|hob|cooker|iron|tap|taps|faucet|heater|candle|kettle
     - left ... water|bath running, stove|oven|gas|burner|hob|cooker (was|is) (left|still) on, hazard
-    - smoke|fire|monoxide|co alarm|detector, gas leak, smell* (of|like) gas|smoke, caught|on fire, flooded
+    - smoke|fire|monoxide|co alarm|detector, gas leak, smell* (of|like) gas|smoke, caught (on) fire
+    - house|kitchen|pan|stove|oven|towel ... on fire, flooded
     - loose|broken|wobbly rug|rugs|carpet|step|railing|handrail|banister|wires|floorboard, hazards
-    - left ... door unlocked|open, burned|burnt|melted|scorched the|a pot|pan|kettle|saucepan, a fire
-    - metal|foil|fork in the microwave, steps|path|driveway|walkway|floor + icy|slippery, broken glass
-    - smoke*|cigarette ... with|near|on ... oxygen, cord|cords ... across, full of smoke, boiled dry
-    - heat|heating|furnace|boiler|power (is|was|went|has) (gone) out|off|broken|broke, no heat|heating
+    - left ... door unlocked|open, burned|burnt|melted|scorched the|a pot|pan|kettle|saucepan
+    - a fire, metal|foil|fork in the microwave, steps|path|driveway|walkway|floor + icy|slippery
+    - broken glass, smoke*|cigarette ... with|near|on ... oxygen, cord|cords ... across
+    - full of smoke, boiled dry
+    - heat|heating|furnace|boiler|power (is|was|went|has) (gone) out|off|broken|broke
+    - no heat|heating, rug|mat|carpet ... sliding|slides|slipping|curling|curled|bunched|loose
+    - door ... wide open all, door was (left) unlocked
+    - heater|candle ... next|near|close ... curtains|bed|blanket|papers
+    - stair|hall|porch|landing light|bulb ... out|blown|gone, water (all) on|over the floor
+    - rail|railing|handrail|banister|bar ... loose|wobbly, frayed|exposed cord|wire|wires
+    - pot|pan|kettle ... burning|burnt|smoking|scorched, smoking in bed, mold|mould on|in
+    - left ... door (wide) open
   equipment_failure:
     - $equipment ... broke|broken|died|dead|failed|malfunction*|leaking|cracked|snapped|jammed|faulty|quit
     - $equipment ... not work|working|charge|charging|turn|lock|locking|inflate|inflating|draining|start
-    - $equipment ... stopped (working), broken|faulty|dead $equipment, $equipment ... packed|conked|gave up|out
-    - wheel ... came|fell|coming off|loose, tank|cylinder|oxygen ... empty, oxygen ran out, out of oxygen
-    - catheter|foley|tube|tubing ... blocked|clogged|kinked|dislodged, $equipment ... error|alarming|beeping
-    - catheter|foley|tube|sensor came|fell|pulled out|off, $equipment ... <flaring>
+    - $equipment ... stopped|stuck|errors (working), broken|faulty|dead $equipment
+    - $equipment ... packed|conked|gave up|out, wheel ... came|fell|coming off|loose
+    - tank|cylinder|oxygen ... empty, oxygen ran out, out of oxygen
+    - catheter|foley|tube|tubing ... blocked|clogged|kinked|dislodged
+    - $equipment ... error|alarming|beeping, catheter|foley|tube|sensor came|fell|pulled out|off
+    - $equipment ... <flaring>, oxygen|battery|batteries ... died|dead|flat|failed
+    - $equipment ... kaput|busted|bust|fritz|blink
+    - bed|lift|hoist|recliner ... not go|move|raise|lower (up|down)
+    - tank|cylinder ran|run|running out, $equipment ... shut*|cut* off|out
+    - $equipment ... not (turn|switch|come) on, $equipment ... flat|deflated|wobbly|bent|crack|split
+    - $equipment ... not hold|holding
 
 severe:
+  seizure:
+    - seizure|seizing|fitting|convulsing ... over|than $number minute|min, status epilepticus
+    - is|been|was fitting ... over|than $number minute|min
+  burn:
+    - $body ... badly|severely burned|burnt|scalded, badly|severely burned|burnt|scalded ... $body
+    - third degrees burn|burns, $clothes|hair|sleeve caught (on) fire
   unresponsive:
-    - unresponsive, nonresponsive, non|not responsive, unconscious, not conscious, unrousable, unarousable
-    - not respond|responding, not wake|waking|rouse|awaken, not get $object|$person to wake|respond
-    - not be woken|roused|awakened, not come|coming round|around|to ., comatose, lifeless, obtunded
+    - unresponsive, nonresponsive, non|not responsive, unconscious, not conscious, unrousable
+    - unarousable, not respond|responding, not wake|waking|rouse|awaken
+    - not get $object|$person to wake|respond, not be woken|roused|awakened
+    - not come|coming round|around|to ., comatose, lifeless, obtunded
     - no response to|when|from her|him|voice|pain|touch|i, $hardly responsive|conscious|responding
   respiratory_arrest:
     - not|stopped|stops|quit breathing, no longer breathing, respiratory|cardiac arrest, apneic
     - breathing (has) stopped, not think $pronoun is breathing, not see|feel|hear $object breathing
     - chest is not moving|rising, not tell if $pronoun is breathing
   choking:
-    - $pronoun|$person (is) (still) choking, choking (right) now, stuck|lodged in $possessive airway|windpipe
+    - $pronoun|$person (is) (still) choking, choking (right) now
+    - stuck|lodged in $possessive airway|windpipe
 
 ignored:
   other_meanings:
     - this|last|next fall, fall risk|precautions|prevention|alarm|mat|detector|weather|colors|leaves
-    - fell|fall|falls|falling|fallen apart|behind|through|for|silent|short|ill|quiet, fell|falling in love
-    - fall|falls|falling|fallen (back) asleep, fell back asleep, fell|falling out with, falls clinic|team
+    - fell|fall|falls|falling|fallen apart|behind|through|for|silent|short|ill|quiet
+    - fell|falling in love, fall|falls|falling|fallen (back) asleep, fell back asleep
+    - fell|falling out with, falls clinic|team
     - $vital|snow|rain|night|prices|it|picture|phone|cup|glass|tree (has|is) fell|falling|fallen|falls
-    - choked up, choked|choking back, choking hazard|risk, hit the nail, head out|home|off|over|to|back
-    - passed|passing out candy|the|cards|cookies, passed out on the couch|sofa, collapsed into|onto $seat
-    - admitted that|she|he|it, admitted to me|being|feeling|having|not, burned|burnt out, stumbled on|across
-    - had|having a fit when|about|over|because|of, not respond|responding to ... texts|calls|treatment|email
-    - not wake (up) until|till|once|during|at|all, not (want) to wake, as prescribed, banging my head
-    - not respond|responding to ... $medication, tripped the|a breaker|alarm, extra strength
+    - choked up, choked|choking back, choking hazard|risk, hit the nail
+    - head out|home|off|over|to|back, passed|passing out candy|the|cards|cookies
+    - passed out on the couch|sofa, collapsed into|onto $seat, admitted that|she|he|it
+    - admitted to me|being|feeling|having|not, burned|burnt out, stumbled on|across
+    - had|having a fit when|about|over|because|of
+    - not respond|responding to ... texts|calls|treatment|email
+    - not wake (up) until|till|once|during|at|all, not (want) to wake, as prescribed
+    - banging my head, not respond|responding to ... $medication, tripped the|a breaker|alarm
+    - extra strength, unresponsive to my|our|the|treatment|$medication
+    - killing myself trying|to|over|with|laughing
+    - since|from the|her|his|that (last|big) fall|seizure|admission|injury|fracture
+    - last fall|seizure, do|did not (want) (to) wake $object|$person
+    - passed|passing out flyers|food|gifts|presents|treats, not respond|responding well
+    - not wake $object|$person for

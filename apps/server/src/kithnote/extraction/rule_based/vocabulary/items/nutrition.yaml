@@ -12,54 +12,83 @@ topic:
 
 statement:
   breakfast:
-    - $eat ... breakfast|$breakfast_food, $food ... for|at breakfast, $eat ... $food ... for|at breakfast
-    - breakfast (was|of) ... $food, breakfast eaten|done, good|big|light|small|hearty breakfast
+    - $eat ~ breakfast|$breakfast_food, $food ... for|at breakfast
+    - $eat ~ $food ... for|at breakfast, breakfast (was|of) ... $food, breakfast eaten|done
+    - good|big|light|small|hearty breakfast
+    - bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl|slice ~ $breakfast_food
   lunch:
-    - $eat ... lunch, $food ... for|at lunch, $eat ... $food ... for|at lunch, lunch (was|of) ... $food
-    - lunch eaten|done, good|big|light|small|hearty lunch
+    - $eat ~ lunch, $food ... for|at lunch, $eat ~ $food ... for|at lunch, lunch (was|of) ... $food
+    - ate|eat|eaten|polished|wolfed|picked ... lunch, $eat ... for lunch, lunch eaten|done
+    - good|big|light|small|hearty lunch
   dinner:
-    - $eat ... dinner, $food ... for|at dinner|tea, $eat ... $food ... for|at dinner|tea
+    - $eat ~ dinner, $food ... for|at dinner|tea, $eat ~ $food ... for|at dinner|tea
     - dinner (was|of) ... $food, dinner eaten|done, good|big|light|small|hearty dinner
     - ate|eaten|eat (all|half|most) (of) $possessive tea
   snack:
-    - snack*, $eat ... $snack_food, $eat ... snack, $food ... for|as (a) snack, elevenses
-    - $eat ... $food ... for|as (a) snack
+    - snack*, ate|snacked ... $snack_food, $eat ~ $snack_food, $eat ~ snack
+    - $food ... for|as (a) snack, elevenses, $eat ~ $food ... for|as (a) snack
   unspecified_meal:
-    - ate, eaten, $eat ... $main_food, cleaned|cleared $possessive|the plate, eating well
+    - ate, eaten, ate ... $main_food, $eat ~ $main_food, cleaned|cleared $possessive|the plate
+    - eating well, bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl ~ $main_food
   fluid_intake:
-    - drank, sipped, sipping, sips, has|is|only drunk, $drink|had|having|finished|managed ... $beverage
-    - took|gave|got|given|accepted|tolerated ... $vessel|can|ml|oz ... $beverage, drinking well|plenty
-    - $vessel|can|ml|oz|liter|l (of) (orange|apple|cranberry|prune|iced|hot|warm|ginger) $beverage
+    - drank, sipped, sipping, sips, has|only drunk, is drunk ~ $beverage|$vessel
+    - $drink ... $beverage, got ~ $beverage into|down|in $object, drinking well|plenty
+    - $vessel|can|ml|oz|liter|l ~ $beverage, had|having|finish*|managed|gave ~ $beverage
     - $beverage|intake|hydration (intake|total|today|in) (is|was|so) (far|about) $number ml|oz|liter|l
-    - cuppa, $number|an|a|half <shake>, $number ml|oz po|in|total|intake, $vessel|ml|oz to drink
+    - cuppa, $number|an|a|half (whole) <shake>, $number ml|oz po|in|total|intake
+    - $vessel|ml|oz to drink, a pot of tea|coffee, kept down ~ $beverage
 
   poor_appetite:
     - no|poor|little|low|zero|less|decreased|reduced|small|bad|diminished appetite, anorexia
     - appetite ... poor|down|gone|low|bad|off|terrible|decreased|reduced|worse|nonexistent|dropped
     - lost|losing|loss|lack (of|her|his) appetite, not (have|got|had) much|any|an (of) (an) appetite
-    - not (feel|feeling|been|seem) (very|really|that|at) (all) hungry, off $possessive food, not eating
-    - $hardly eating|eats, no|not interest|interested in food|eating, appetite ... not good|great|there
-    - not want|wanting (to) (any|anything) (to) eat|food, not feel like eating, poor (po|oral) intake
-    - eating (very|much|a) (lot) less|little|poorly, eat*|ate like a bird, would not eat anything
-    - not eat|eaten much|well, ate (very) little|poorly, not fancy ... food|anything, full after
+    - not (feel|feeling|been|seem) (very|really|that|at) (all) hungry, off $possessive food
+    - not eating, $hardly eating|eats, no|not interest|interested in food|eating
+    - appetite ... not good|great|there, not want|wanting (to) (any|anything) (to) eat|food
+    - not feel like eating, poor (po|oral) intake, eating (very|much|a) (lot) less|little|poorly
+    - eat*|ate like a bird, would not eat anything, not eat|eaten much|well
+    - ate (very) little|poorly, not fancy ... food|anything, full after
+    - push* ($possessive|the) food|it|dinner|lunch around, nothing appeals|tempts
+    - nothing sounds|looks good, would not eat .|$comma|and|much|today|or, turn* $possessive nose up
+    - gone off ($possessive) food|eating, not (be) tempted, not tempt $object
+    - $trouble (to) get|getting $object to eat, picking at ($possessive) food
+    - not face food|eating|anything, no desire ... eat|food, food ... not appeal|interest
+    - not bothered about|with food, $refuse to eat .|$comma|and|or|anything|today, stopped eating
+    - eating next to nothing
   swallowing_difficulty:
-    - dysphagia, $trouble|not ... swallow|swallowing, swallow|swallowing ... $trouble|worse|effort|delayed
-    - food|pill|pills|tablets|things|bread|meat ... stick|sticks|sticking|stuck|catching, pocket* food
+    - dysphagia, $trouble|not ... swallow|swallowing
+    - swallow|swallowing ... $trouble|worse|effort|delayed
+    - food|pill|pills|tablets|things|bread|meat ... stick|sticks|sticking|stuck|catching
+    - pocket* food
     - cough*|splutter*|gag* on|with|after|when|while ($pronoun|thin|her|his) $beverage|$drink|swallow*
     - cough* every time $pronoun $drink|eats|swallows, pocketing, aspirate*, holding food in
+    - $trouble (to) get|getting ~ food|$medication|it|them|anything down
+    - food|pills|it ... not go down, sputter*|splutter*|gag* on|with, hard time swallowing
+    - $number|several goes|tries|attempts to swallow, wet|gurgly voice
+    - cough* (a) (lot) during|at|with meals|meal, they $keep getting stuck
+    - stuck in $possessive throat
   chewing_difficulty:
-    - $trouble|not ... chew|chewing, chewing ... $trouble|hurts|slow|forever|ages, forever|ages to chew
-    - dentures ... loose|slip*|rubbing, dentures ... not fit|fitting
+    - $trouble|not ... chew|chewing, chewing ... $trouble|hurts|slow|forever|ages
+    - forever|ages to chew, dentures ... loose|slip*|rubbing, dentures ... not fit|fitting
+    - chews|chewing|chewed forever|endlessly, gumming, not manage|bite ... meat|steak|crusts
+    - too tough|hard to chew
   excessive_thirst:
     - thirsty, thirstier, thirst, polydipsia, parched, not get enough water, not get enough to drink
     - drinking constantly|nonstop|gallons|buckets, guzzling, $keep asking for water|drinks
+    - drinking like a fish|camel, constantly|always asking for water|drinks|a, not stop drinking
+    - glass after glass, not quench, gulping (down) water, chugging water
   taste_change:
     - taste* ... metal|metallic|funny|off|weird|strange|wrong|different|bland|bitter|cardboard|odd|tin
     - metallic|metal|funny|bad|bitter|strange|weird|no taste, not taste, dysgeusia, taste change*
     - lost|loss|losing ... taste, nothing tastes, everything|food tastes
+    - taste*|sucking|mouth ... pennies|coins|copper|chemicals|sawdust, no flavor|flavour, flavorless
+    - tasteless, taste* of|like nothing, taste* ... same|awful|horrible|soapy|soap, taste buds
   dehydration_signs:
     - dehydrated, dehydration, eyes + sunken, skin ... tenting|tents, poor (skin) turgor, dried out
     - lips + cracked|dry|chapped, dry mucous membranes, not drinking (enough|much), $hardly drinking
+    - not (had|drunk|drank|drink) much|enough|anything to drink
+    - not drink|drunk much|enough|anything, skin stays|stayed (up|pinched|tented), sunken
+    - dry as a bone|chip, $hardly drunk|drank (anything|any)
 
 ignored:
   times_of_day:
@@ -68,4 +97,5 @@ ignored:
     - with|during|over ($possessive) breakfast|lunch|dinner|food|meals, after|before $pronoun ate
   not_eaten:
     - made|make|making|cook*|fix*|prepare* ($object|his|some) breakfast|lunch|dinner
-    - in ($possessive|some) applesauce|pudding|yogurt|oatmeal, goose egg, egg on
+    - in ($possessive|some) applesauce|pudding|yogurt|oatmeal, goose egg, need* a <shake>
+    - a <shake> up|out|to|from|in|of, <shake> that|she|he

@@ -1,31 +1,49 @@
 statement:
   pain:
-    - pain, pains, painful, ache*, achy, achey, hurts, hurting, sore, soreness, tenderness, throbbing
-    - discomfort, agony, wince*, grimace*, moan*|groan* when|with|in, myalgia, myalgias, neuralgia
-    - $arm|rib|ribs|side|jaw|eye|eyes|groin|muscles|everything|it hurt|tender, hurt all over
+    - pain, pains, painful, ache*, achy, achey, hurts, hurting, sore, soreness, tenderness
+    - throbbing, discomfort, agony, wince*, grimace*, moan*|groan* when|with|in, myalgia, myalgias
+    - neuralgia, $arm|rib|ribs|side|jaw|eye|eyes|groin|muscles|everything|it hurt|tender
+    - hurt all over, cried|cries|crying|yelled|screamed|yelps (out) in|with pain, said|says ow|ouch
+    - uncomfortable, $named_medication for (the|her|his) pain
   headache:
-    - headache, headaches, headachy, migraine, migraines, cephalgia, h / a, $head + $pain
-    - head ... pounding|splitting|thumping|banging, pounding|splitting|thumping|bad head, of|denies ha
+    - headache, headaches, headachy, migraine, migraines, cephalgia, $head + $pain
+    - head ... pounding|splitting|thumping|banging, pounding|splitting|thumping|bad head
+    - of|denies ha, vise|vice|band|jackhammer|hammer|pressure|drum ... $head
+    - pressure|pain behind $possessive eyes, head ... explode*|burst*|split, $head ... $nagging
+    - head ... in a vise|vice, $named_medication for (the|her|his) headache
   chest_pain:
-    - $chest + $pain, angina, cp, heart hurts|pain|pains, clutch*|grab*|holding (at) $possessive chest
+    - $chest + $pain, angina, cp, heart hurts|pain|pains
+    - clutch*|grab*|holding (at) $possessive chest
     - $chest + pressure|tight|tightness|tightening|heavy|heaviness|squeezing|crushing|vise|vice
-    - elephant|weight|band|brick|sitting ... on|around|across $possessive|the|my chest
+    - weight|band|brick ... on|around|across $possessive|the|my chest, burning ... $chest
+    - $chest ... constricted|gripping|$nagging, fist ... chest
   back_pain:
     - backache, backaches, lumbago, sciatica, lbp, back|spine|lumbar|tailbone|flank $pain|$nagging
     - $possessive|lower|upper|low|my|$person back ... $pain|$nagging, back $link ... $pain|$nagging
-    - $pain ... $possessive|the|my|lower|upper|low|mid|in|to $back, sore|bad|aching|achy|painful back
-    - back and|or ($possessive) ($side) $body ($link) $pain, back (went|is|gone) out, back spasm*
+    - $pain ... $possessive|the|my|lower|upper|low|mid|in|to $back
+    - sore|bad|aching|achy|painful back, back and|or ($possessive) ($side) $body ($link) $pain
+    - back (went|is|gone) out, back spasm*, done|did|put $possessive back in|out
+    - threw|thrown $possessive back out, bad back
+    - tweaked|wrenched|strained|pulled|hurt $possessive (lower) back, because of $possessive back
+    - $possessive back $link ($degree) bad|terrible|awful|worse|murder
   neck_pain:
     - neck + $pain|$nagging, crick ... neck, neckache, cricked
+    - tweaked|wrenched|strained $possessive neck, kink ... neck, not turn $possessive head|neck
   joint_pain:
     - $joint + $pain, $joint|arthritis|gout ... $nagging, arthritis ... $pain|bad|worse, arthralgia
+    - $joint $link ($degree) bad|terrible|awful|murder, bad $joint today|again
+    - gout ... back|attack|bad, complain* about|of $possessive ($side) $joint
+    - favoring|favouring|nursing $possessive ($side) $joint
   abdominal_pain:
     - $belly + $pain, stomachache, bellyache, tummyache, $belly + cramp*, colic, griping
     - holding|clutching|guarding $possessive $belly, $belly ... $nagging
+    - $belly ... knots|knife|gnawing|burning, complain* about|of $possessive $belly
   leg_pain:
     - $leg + $pain, $leg ... $nagging, claudication
   foot_pain:
     - $foot + $pain, $foot ... $nagging|burning|burn, plantar fasciitis, $foot ... on fire
+    - walking on (broken|hot) glass|coals|needles|pebbles
+    - complain* about|of $possessive ($side) $foot
   muscle_cramps:
     - cramp*, crampy, spasm*, charley|charlie horse|horses, $leg|muscle|muscles seized|knotted up
   ear_pain:
@@ -33,9 +51,14 @@ statement:
   tooth_pain:
     - toothache, toothaches, $tooth + $pain|$nagging
 
+severe:
+  chest_pain:
+    - elephant|truck|someone|somebody|something ... on $possessive|the|my chest
+
 ignored:
   figures_of_speech:
     - a|such (a|real|royal|total) pain in the neck|butt|ass|arse|backside|bum|rear, what|such a pain
     - is|was|being a (real|royal|total) pain, is|was|what|such a (real|total|big|huge) headache
     - sore subject|point|loser, hurt|hurts $possessive|my feelings, not hurt to, sight for sore eyes
-    - pain clinic|doctor|specialist|team|management, painful to watch|see, killing time, hurts to see
+    - pain clinic|doctor|specialist|team|management, painful to watch|see, killing time
+    - hurts to see, hurts|pains me

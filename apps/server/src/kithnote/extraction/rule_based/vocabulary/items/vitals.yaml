@@ -6,7 +6,8 @@ topic:
   blood_pressure_diastolic:
     - diastolic, dbp, bottom|lower number
   temperature:
-    - temperature, t, thermometer, fever, fevers, febrile, pyrexia
+    - temperature, t, thermometer, fever, fevers, febrile, pyrexia, feverish, burning up
+    - feels|felt ($degree) hot|warm
   oxygen_saturation:
     - sats, sat, oxygen, oximeter, ox, desat*, desaturate*, room air, ra
     - finger thing|thingy|clip|monitor|gadget|probe|reader
@@ -15,7 +16,7 @@ topic:
   blood_glucose:
     - sugar, glucose, bg, bgl, bs, bsl, cbg, fsbs, fsbg, fbs, fbg, rbs, fs, gluc, glucometer, meter
     - fingerstick, finger stick|prick, accucheck, accu chek|check, dexcom, libre, cgm, fasting
-    - bm (is|was|of) $number, bloods were|are, hypo
+    - bm (is|was|of) $number, bloods, hypo
   weight:
     - weight, weigh*, wt, wgt, scale, scales
 
@@ -27,5 +28,8 @@ statement:
 
 ignored:
   not_a_reading:
-    - $number hr of|nap|walk, sat in|on|out|outside|down|up|with|by|for|there|at, sugar free
-    - on top, top of, t shirt, by heart, heart failure|doctor|attack, bear|bearing weight
+    - $number hr of|nap|walk, sat in|on|out|outside|down|up|with|by|for|there|at, sugar free, on top
+    - top of, t shirt, by heart, heart failure|doctor|attack, bear|bearing weight
+    - arterial|venous|pulse|intracranial|eye|water|tire|airway pressure, fall|pain|coma|braden scale
+    - room|house|water|bath|outside temperature, target|goal|dry|ideal weight, sliding scale
+    - $number hr $sentence_end|$comma|and|this|last|today|in|after|ago|later|total, for $number hr

@@ -1,0 +1,66 @@
+"""Which day a clause is about: "yesterday", "on Tuesday", "3 days ago"."""
+
+from datetime import UTC, datetime, timedelta
+
+from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
+from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
+
+# An absurd "999999 weeks ago" would leave the range of datetime.
+MAX_ELAPSED_TIME = timedelta(days=366)
+
+_WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
+_DAYS_AGO_BY_LABEL = {"today": 0, "yesterday": 1, "last_night": 1, "two_days_ago": 2}
+_DURATIONS_BY_UNIT = {
+    "minute": timedelta(minutes=1),
+    "min": timedelta(minutes=1),
+    "hour": timedelta(hours=1),
+    "hr": timedelta(hours=1),
+    "day": timedelta(days=1),
+    "night": timedelta(days=1),
+    "week": timedelta(weeks=1),
+}
+
+
+def list_day_cues(clause: Clause) -> list[Match]:
+    return clause.get_cues("time", *_DAYS_AGO_BY_LABEL, "weekday", "elapsed")
+
+
+def list_inherited_day_cues(message: Message) -> list[Match | None]:
+    """Return for each clause the day of an earlier clause that still applies to it."""
+    inherited_cues: list[Match | None] = []
+    cue = None
+    for clause in message.clauses:
+        if cue and not _extends_to(message, cue, clause):
+            cue = None
+        inherited_cues.append(cue)
+        cue = next(reversed(list_day_cues(clause)), cue)
+    return inherited_cues
+
+
+def resolve_day(message: Message, cue: Match, now: datetime) -> datetime:
+    words = message.get_words(cue)
+    if cue.label == "weekday":
+        weekday = next(_WEEKDAYS.index(word) for word in words if word in _WEEKDAYS)
+        day_count = (now.weekday() - weekday) % 7 or (7 if "last" in words else 0)
+        return now - timedelta(days=day_count)
+    if cue.label == "elapsed":
+        unit = next(_DURATIONS_BY_UNIT[word] for word in words if word in _DURATIONS_BY_UNIT)
+        count = next(iter(message.get_numbers(cue)), 1)
+        elapsed_time = min(float(count) * unit, MAX_ELAPSED_TIME)
+        return (now.astimezone(UTC) - elapsed_time).astimezone(now.tzinfo)
+    return now - timedelta(days=_DAYS_AGO_BY_LABEL[cue.label])
+
+
+def _extends_to(message: Message, cue: Match, clause: Clause) -> bool:
+    """An opening day ("yesterday she...") reaches further than a closing one ("...yesterday")."""
+    words = message.words[clause.start : clause.end]
+    if not WORD_CLASSES["present_verb"].isdisjoint(words):
+        return False
+    cue_clause = message.get_clause(cue)
+    is_same_sentence = cue_clause.sentence_index == clause.sentence_index
+    reports = [*cue_clause.mentions, *cue_clause.get_cues("quantity")]
+    if all(cue.start <= report.start for report in reports):
+        return is_same_sentence or cue.label == "yesterday"
+    is_narrative = not WORD_CLASSES["narrative_verb"].isdisjoint(words)
+    has_reading = bool(clause.get_cues("quantity", "reading", "pair", "percent"))
+    return is_same_sentence and is_narrative and not has_reading and cue.label != "last_night"
