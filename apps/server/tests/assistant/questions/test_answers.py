@@ -78,8 +78,8 @@ async def test_weight_summary_gives_range_latest_and_change(owner):
 
     assert await get_reply_text(owner, "How has her weight been this month?") == (
         "Weight: 3 readings in March, between 70.0 kg and 72.5 kg. "
-        "The latest is 1.4 kg more than on March 1.\n"
-        "Last recorded: Weight (71.4 kg) today at 8:00 AM, logged by you."
+        "The latest is 1.4 kg more than on March 1. Last entry:\n"
+        "• Weight (71.4 kg) today at 8:00 AM, logged by you"
     )
 
 

@@ -3,7 +3,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from kithnote.assistant.questions.parsing import QuestionKind, parse_questions
+from kithnote.assistant.questions.kinds import QuestionKind
+from kithnote.assistant.questions.parsing import parse_questions
 from kithnote.catalog.enums import GlucoseUnit, UnitSystem
 from kithnote.catalog.service import CATALOG
 from kithnote.catalog.units import UnitPreferences
@@ -34,6 +35,8 @@ def get_labels(question):
         ("when did ruth last have a bowel movement", "Bowel movement"),
         ("When was her last shower?", "Bathing"),
         ("When did she last throw up?", "Vomiting"),
+        ("how long since her last shower", "Bathing"),
+        ("She was dizzy. Has that happened before?", "Dizziness"),
         ("When did she last eat?", "Meals"),
         ("When did she last see the doctor?", "Appointment"),
         ("What’s her blood pressure?", "Blood pressure"),
@@ -58,7 +61,12 @@ def test_question_asks_for_the_latest_reading(text, expected_topic):
         ("How many falls in the last two weeks?", "Fall", "in the last 14 days"),
         ("Any falls since Monday?", "Fall", "since March 16"),
         ("What did she eat yesterday?", "Meals", "yesterday"),
-        ("Did she eat lunch?", "Lunch", "today"),
+        ("Did she have lunch?", "Lunch", "today"),
+        ("Did she miss any doses this week?", "Missed or refused doses", "in the last 7 days"),
+        ("Does she have a fever?", "Fever or temperature", "today"),
+        ("Does she need help with bathing?", "Bathing", "today"),
+        ("Did she have a normal bowel movement yesterday?", "Bowel movement", "yesterday"),
+        ("What's her weight compared to last week?", "Weight", "since March 9"),
         ("Did she take her blood pressure pills this morning?", "Medication", "this morning"),
         ("Did she have her water pill?", "Medication", "today"),
         ("How did she sleep last night?", "Sleep", "last night"),
@@ -102,6 +110,8 @@ def test_question_about_dosing_or_diagnosis_is_medical_advice(text):
         "When is her next appointment?",
         "Did she fall on February 30?",
         "What was her weight on 3/4?",
+        "How was her weight in the summer?",
+        "When did the swelling start?",
     ],
 )
 def test_question_that_the_record_cannot_answer_is_unsupported(text):
@@ -117,11 +127,18 @@ def test_question_that_the_record_cannot_answer_is_unsupported(text):
         "Did her exercises. Was tired after.",
         "Has a cough",
         "I don't know how much she drank",
-        "Weight 71.4 I think?",
+        "Weight 71 I think?",
+        "BP 150/90?",
     ],
 )
 def test_report_is_not_a_question(text):
     assert parse_text(text) == []
+
+
+def test_question_about_the_assistant_is_not_an_overview():
+    [question] = parse_text("How are you?")
+
+    assert question.kind == QuestionKind.ABOUT_ASSISTANT
 
 
 def test_question_after_a_report_ignores_the_report():

@@ -23,7 +23,11 @@ MAX_LISTED_READING_COUNT = 5
 def describe_latest(topic: Topic, readings: Sequence[Reading], reader: Reader) -> Paragraph:
     if not readings:
         return Paragraph(f"{topic.label}: none recorded.")
-    return Paragraph(f"Last recorded:{_list_readings(readings, reader)}", readings, readings)
+    if len(readings) == 1:
+        text = f"Last recorded: {describe_with_author(readings[0], reader)}."
+    else:
+        text = f"Last recorded:{_list_readings(readings, reader)}"
+    return Paragraph(text, readings, readings)
 
 
 def describe_empty_period(
@@ -39,9 +43,9 @@ def describe_period(
     topic: Topic, period: Period, readings: Sequence[Reading], reader: Reader
 ) -> Paragraph:
     """Summarize `readings`, which are newest first and not empty."""
-    if statistics := describe_statistics(readings, period, reader):
-        latest = describe_latest(topic, readings[:1], reader)
-        return Paragraph(f"{topic.label}: {statistics}\n{latest.text}", readings, readings[:1])
+    if len(readings) > 1 and (statistics := describe_statistics(readings, period, reader)):
+        heading = f"{topic.label}: {statistics} Last entry:"
+        return Paragraph(heading + _list_readings(readings[:1], reader), readings, readings[:1])
 
     present_readings = [reading for reading in readings if not reading.is_absent]
     if not present_readings:
@@ -78,10 +82,7 @@ def describe_allergies(allergies: Sequence[Allergy]) -> Paragraph:
 
 
 def _list_readings(readings: Sequence[Reading], reader: Reader) -> str:
-    descriptions = [describe_with_author(reading, reader) for reading in readings]
-    if len(descriptions) == 1:
-        return f" {descriptions[0]}."
-    return "".join(f"\n• {description}" for description in descriptions)
+    return "".join(f"\n• {describe_with_author(reading, reader)}" for reading in readings)
 
 
 def _sum_fluids(readings: Sequence[Reading]) -> Decimal:

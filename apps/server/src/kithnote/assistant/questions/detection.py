@@ -18,13 +18,15 @@ _OPEN_QUESTION = (
 )
 # These mark a question only where a clause starts.
 _CLAUSE_OPENER = (
-    r"what happened|(?:what|how) about|who (?:gave|logged|recorded|took)|how (?:much|many|often)|"
+    r"what happened|(?:what|how) about|who (?:gave|logged|recorded|took)|"
+    r"how (?:much|many|often|long since)|"
     r"(?:tell|show|remind|give) me|catch me up|summari[sz]e|is (?:it|this|that)|"
     r"(?:any|latest) (?=\D*$)"
 )
 _CLAUSE_START = r"(?:^|(?<=[,;:] )|(?<=\band )|(?<=\bbut )|(?<=\balso ))"
 _REPORTED_SPEECH = re.compile(r"\b(?:ask(?:s|ed|ing)|sa(?:ys|id|ying)|knows?|remember)\b( me)?\W*$")
-_HEDGE = re.compile(r"\b(?:i think|i guess|maybe|probably)\b")
+# "She fell, I think?" and "BP 150/90?" report something.
+_UNCERTAIN_REPORT = re.compile(r"\b(?:i think|i guess|maybe|probably)\b|\d[./]\d")
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[?!\n])|(?<=\.)(?!\d)")
 
 
@@ -46,7 +48,9 @@ def _split_questions(sentence: str, opener: re.Pattern[str]) -> list[str]:
     start_indexes = [match.start() for match in opener.finditer(sentence)]
     if not start_indexes:
         last_clause = sentence.rpartition(", ")[2]
-        is_question = re.search(r"\w ?\?$", last_clause) and not _HEDGE.search(last_clause)
+        is_question = re.search(r"\w ?\?$", last_clause) and not _UNCERTAIN_REPORT.search(
+            last_clause
+        )
         return [last_clause] if is_question else []
     if _REPORTED_SPEECH.search(sentence[: start_indexes[0]]):
         return []

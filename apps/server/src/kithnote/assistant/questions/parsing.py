@@ -3,9 +3,9 @@
 import re
 from dataclasses import dataclass, replace
 from datetime import datetime
-from enum import Enum, auto
 
 from kithnote.assistant.questions.detection import find_question_texts
+from kithnote.assistant.questions.kinds import QuestionKind, find_fixed_kind
 from kithnote.assistant.questions.periods import (
     LAST_NIGHT_LABEL,
     Period,
@@ -21,16 +21,6 @@ DEFAULT_TREND_DAY_COUNT = 30
 MAX_PARSED_QUESTION_COUNT = 10
 
 
-class QuestionKind(Enum):
-    LATEST = auto()
-    SUMMARY = auto()
-    """Of one topic in a period, or of the whole period if there is no topic."""
-    MEDICATION_LIST = auto()
-    ALLERGY_LIST = auto()
-    MEDICAL_ADVICE = auto()
-    UNSUPPORTED = auto()
-
-
 @dataclass(frozen=True)
 class Question:
     kind: QuestionKind
@@ -38,33 +28,8 @@ class Question:
     period: Period | None = None
 
 
-_DOSING_PHRASES = [
-    "should|shall|safe|side effects?|dosage|what dose",
-    r"(?:can|could|do) (?:i|we) (?:give|stop|skip|double|crush|mix|increase|reduce|do|need)",
-    r"(?:can|could) \w+ (?:take|have)|does \w+ need",
-]
-_DIAGNOSIS_PHRASES = [
-    r"why|cause[sd]?|causing|diagnos\w+|means?|wrong with|a sign of|do you think",
-    "dangerous|serious|worry|normal|too (?:high|low|much|many)",
-    r"(?:could|might) (?:it|this|that|she|he)|is (?:it|this|that)|does \w+ have(?! any)",
-]
-# The first match wins.
-_PATTERNS_BY_KIND = {
-    QuestionKind.ALLERGY_LIST: re.compile(r"\b(?:allergic to|allergies)\b"),
-    QuestionKind.MEDICAL_ADVICE: re.compile(
-        rf"\b(?:{'|'.join(_DOSING_PHRASES + _DIAGNOSIS_PHRASES)})\b"
-    ),
-    QuestionKind.MEDICATION_LIST: re.compile(
-        r"\b(?:meds|medications?|medicines?|pills|tablets) (?:(?:is|does) \w+ (?:on|tak)|list)|"
-        r"\bwhat are \w+ (?:meds|medications|medicines)|\bnext dose|\b(?:meds|pills|dose) due"
-    ),
-    # A date such as 3/4 is March 4 in some regions and April 3 in others.
-    QuestionKind.UNSUPPORTED: re.compile(
-        r"\b(?:next|tomorrow|due|will|how (?:do|can) i|\d+/\d+)\b"
-    ),
-}
 _LATEST = re.compile(
-    r"\b(?:when|whens|last|latest|most recent|current|now|what time|who|since|ago|ever)\b"
+    r"\b(?:when|whens|last|latest|most recent|current|now|what time|who|since|ago|ever|before)\b"
 )
 _TREND = re.compile(
     r"\b(?:been|often|many|average|highest|lowest|usual\w*|trend\w*|chang\w+|gain\w*|los[te]|"
@@ -73,8 +38,10 @@ _TREND = re.compile(
 _OVERVIEW = re.compile(
     r"\b(?:how(?:'?s| is| was| has| did| are| were)(?! (?:the|her|his) (?!day))|"
     r"what happened|what did (?:i miss|\w+ do)|"
-    r"catch me up|summary|summari[sz]e|updates?|anything|logged|recorded)\b"
+    r"catch me up|summary|summari[sz]e|updates?|anything|log(?:ged)?|recorded)\b"
 )
+_REFERENCE_TO_REPORT = re.compile(r"\b(?:that|this|it) happen")
+_ILLNESS_QUESTION = re.compile(r"\b(?:does \w+ have|has \w+ got)\b")
 _FOLLOW_UP = re.compile(r"^(?:and|(?:what|how) about)\b")
 
 
@@ -102,9 +69,8 @@ def _find_previous_question(extraction_input: ExtractionInput, person_name: str)
 def _parse_text(
     text: str, extraction_input: ExtractionInput, previous: Question | None
 ) -> list[Question]:
-    for kind, pattern in _PATTERNS_BY_KIND.items():
-        if pattern.search(text):
-            return [Question(kind)]
+    if kind := find_fixed_kind(text):
+        return [Question(kind)]
 
     now = extraction_input.sent_at.astimezone(extraction_input.time_zone).replace(tzinfo=None)
     try:
@@ -112,13 +78,16 @@ def _parse_text(
     except ValueError:
         return [Question(QuestionKind.UNSUPPORTED)]
 
-    if topics := find_topics(text, extraction_input.medication_names):
+    topic_text = extraction_input.text.lower() if _REFERENCE_TO_REPORT.search(text) else text
+    if topics := find_topics(topic_text, extraction_input.medication_names):
         period = period or (previous.period if previous else None)
         return [_build_question(text, topic, period, now) for topic in topics]
     if previous and previous.topic and period:
         return [replace(previous, kind=QuestionKind.SUMMARY, period=period)]
     if _OVERVIEW.search(text) or (period and _FOLLOW_UP.match(text)):
         return [Question(QuestionKind.SUMMARY, period=period or build_day(now.date(), now))]
+    if _ILLNESS_QUESTION.search(text):
+        return [Question(QuestionKind.MEDICAL_ADVICE)]
     return [Question(QuestionKind.UNSUPPORTED)]
 
 

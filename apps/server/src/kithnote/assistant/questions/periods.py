@@ -46,7 +46,9 @@ def find_period(text: str, now: datetime) -> tuple[Period | None, str]:
     `now` is a local time without a zone. Raise `ValueError` for a date that does not exist.
     """
     for pattern, build_period in _PERIOD_RULES:
-        if match := re.search(rf"\b(?P<since>since )?(?:{pattern})\b", text):
+        if match := re.search(
+            rf"\b(?P<since>since |than |compared (?:to|with) )?(?:{pattern})\b", text
+        ):
             period = build_period(match, now)
             if match["since"]:
                 label = f"since {format_date(period.start.date(), now.date())}"

@@ -6,7 +6,8 @@ from sqlalchemy import ColumnElement, and_, exists, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.assistant.questions import answers
-from kithnote.assistant.questions.parsing import Question, QuestionKind
+from kithnote.assistant.questions.kinds import QuestionKind
+from kithnote.assistant.questions.parsing import Question
 from kithnote.assistant.questions.periods import Period
 from kithnote.assistant.questions.topics import DOSES, Topic
 from kithnote.assistant.readings import Reading, load_readings
@@ -26,6 +27,10 @@ LATEST_DOSE_COUNT = 3
 MEDICAL_ADVICE_TEXT = (
     "I can’t give medical advice, suggest doses or say what is causing something. Please ask the "
     "care team or a pharmacist. If it seems urgent, don’t wait."
+)
+ABOUT_ASSISTANT_TEXT = (
+    "I’m here to keep the record with you. Tell me about the day and I’ll turn it into entries "
+    "for you to check, or ask me what has been logged."
 )
 UNSUPPORTED_TEXT = (
     "I can’t answer that from the record. You can ask things like “When was the last fall?” or "
@@ -64,6 +69,8 @@ async def _answer_question(
             return answers.describe_allergies(await list_allergies(session, access.circle))
         case Question(QuestionKind.MEDICAL_ADVICE):
             return Paragraph(MEDICAL_ADVICE_TEXT)
+        case Question(QuestionKind.ABOUT_ASSISTANT):
+            return Paragraph(ABOUT_ASSISTANT_TEXT)
     return Paragraph(UNSUPPORTED_TEXT)
 
 

@@ -8,7 +8,13 @@ from kithnote.catalog.enums import Category, ItemKind
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.service import CATALOG, DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.extraction.rule_based.lookup import find_mentioned_item_codes
-from kithnote.observations.normalization import BLOOD_PRESSURE_CODES, DOSE_CODES, DOSE_GIVEN_CODE
+from kithnote.observations.normalization import (
+    BLOOD_PRESSURE_CODES,
+    DOSE_CODES,
+    DOSE_GIVEN_CODE,
+    DOSE_MISSED_CODE,
+    DOSE_REFUSED_CODE,
+)
 
 
 @dataclass(frozen=True)
@@ -37,6 +43,7 @@ def _build_kind_topic(label: str, kind: ItemKind) -> Topic:
 DOSES = Topic("Medication", DOSE_CODES)
 FLUIDS = _build_item_topic("fluid_intake")
 SLEEP = _build_item_topic("sleep")
+_MISSED_DOSES = Topic("Missed or refused doses", (DOSE_MISSED_CODE, DOSE_REFUSED_CODE))
 _BLOOD_PRESSURE = Topic("Blood pressure", BLOOD_PRESSURE_CODES)
 _MEALS = Topic(
     "Meals", ("unspecified_meal", "breakfast", "lunch", "dinner", "snack", "poor_appetite")
@@ -77,6 +84,7 @@ _TOPICS_BY_PATTERN = {
     "doctor|gp": _build_item_topic("medical_appointment"),
     "hospital": Topic("Hospital", ("hospital_admission", "hospital_discharge", "emergency_visit")),
 }
+_MISSED = re.compile(r"\b(?:miss|skip|refus|forg[eo]t)")
 
 
 def find_topics(text: str, medication_names: Sequence[str]) -> list[Topic]:
@@ -99,9 +107,9 @@ def find_topics(text: str, medication_names: Sequence[str]) -> list[Topic]:
     ]
     # In "blood pressure pills" and "water pill", the other item only names the medication.
     if DOSES in topics:
-        return [DOSES]
-    return [topic for topic in dict.fromkeys(topics) if not _has_narrower_topic(topic, topics)]
+        return [_MISSED_DOSES if _MISSED.search(text) else DOSES]
+    return [topic for topic in dict.fromkeys(topics) if not _has_broader_topic(topic, topics)]
 
 
-def _has_narrower_topic(topic: Topic, topics: list[Topic]) -> bool:
-    return any(set(other.item_codes) < set(topic.item_codes) for other in topics)
+def _has_broader_topic(topic: Topic, topics: list[Topic]) -> bool:
+    return any(set(other.item_codes) > set(topic.item_codes) for other in topics)
