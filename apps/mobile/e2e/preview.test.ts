@@ -1,9 +1,12 @@
 import { execFileSync, spawn } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { chromium } from 'playwright-core';
 
 import { findFreePort, stopProcess, waitForUrl } from './support/processes';
 import { API_URL, createAccount, PASSWORD } from './support/server';
 
+const outputDirectory = mkdtempSync(`${tmpdir()}/kithnote-preview-`);
 let previewProcess;
 let previewUrl;
 let browser;
@@ -11,9 +14,12 @@ let browser;
 beforeAll(async () => {
   const port = await findFreePort();
   previewUrl = `http://127.0.0.1:${port}`;
-  previewProcess = spawn('vite', ['dev/preview', '--port', port], {
+  const viteArguments = ['dev/preview', '--outDir', outputDirectory];
+  execFileSync('vite', ['build', ...viteArguments, '--logLevel', 'error'], {
     env: { ...process.env, VITE_API_URL: API_URL },
-    stdio: 'ignore',
+  });
+  previewProcess = spawn('vite', ['preview', ...viteArguments, '--port', port], {
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   await waitForUrl(previewUrl, previewProcess);
   const { CHROMIUM_PATH = execFileSync('which', ['chromium']).toString().trim() } = process.env;
@@ -23,6 +29,7 @@ beforeAll(async () => {
 afterAll(async () => {
   await stopProcess(previewProcess);
   await browser.close();
+  rmSync(outputDirectory, { recursive: true });
 });
 
 test('the preview takes a message through Review into Records', async () => {
