@@ -53,3 +53,16 @@ async def test_name_is_printed_as_typed(members, name):
 
 async def test_script_without_a_font_is_named(owner):
     assert "1. Is [Arabic text] safe?" in await get_summary_text(owner, questions=["Is شاي safe?"])
+
+
+async def test_question_taller_than_a_page_continues_on_the_next(owner):
+    text = await get_summary_text(owner, questions=["😅 " * 150])
+
+    assert text.count("Cold") == 150
+
+
+@pytest.mark.parametrize("range_days", [1, 366])
+async def test_chart_without_a_number_is_drawn_for_any_range(owner, range_days):
+    await save_observation(owner, "blood_glucose", valueText="HI")
+
+    assert "Blood sugar · HI" in await get_summary_text(owner, rangeDays=range_days)

@@ -122,6 +122,12 @@ async def test_medication_shows_its_schedule_and_dose_counts(owner):
     assert "Lasix 40 mg, daily at 8 AM, 8 PM 1 given, 1 missed" in await get_summary_text(owner)
 
 
+async def test_weekly_medication_names_its_days(owner):
+    await create_medication(owner, dailyTimes=["08:30"], weekdays=[1, 7])
+
+    assert "Lasix 40 mg, Mon, Sun at 8:30 AM" in await get_summary_text(owner)
+
+
 async def test_medication_stopped_within_the_period_is_marked(owner):
     await create_medication(owner, dailyTimes=[], stopDate="2026-07-12")
 

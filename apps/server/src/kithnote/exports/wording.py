@@ -1,12 +1,15 @@
+from calendar import day_abbr
 from datetime import date, time
 
-from kithnote.medications.models import Medication
+from kithnote.medications.models import ALL_WEEKDAYS, Medication
 from kithnote.trends.summaries import format_short_date
 
 
 def describe_dosage(medication: Medication) -> str:
     times = ", ".join(_format_time(daily_time) for daily_time in medication.daily_times)
-    schedule = "as needed" if medication.is_as_needed else f"daily at {times}"
+    is_daily = tuple(medication.weekdays) == ALL_WEEKDAYS
+    days = "daily" if is_daily else ", ".join(day_abbr[day - 1] for day in medication.weekdays)
+    schedule = "as needed" if medication.is_as_needed else f"{days} at {times}"
     return f"{medication.dose}, {schedule}" if medication.dose else schedule
 
 

@@ -33,6 +33,7 @@ def build_questions(questions: list[str], width: float) -> list[Flowable]:
             for number, question in enumerate(questions, start=1)
         ],
         colWidths=[26, width - 26],
+        splitInRow=1,
         style=[
             ("BACKGROUND", (0, 0), (-1, -1), text.TINT_COLOR),
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
