@@ -18,7 +18,7 @@ export function AboutPersonScreen({ navigation, route }: ScreenProps<'AboutPerso
   const circle = useCircle();
 
   return (
-    <Screen header={<ScreenHeader title={t('title', { name: circle.personName })} />}>
+    <Screen header={<ScreenHeader title={t('title')} subtitle={circle.personName} />}>
       <PersonDetails />
       {circle.role === 'owner' ? (
         <Button
