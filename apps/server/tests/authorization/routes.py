@@ -39,6 +39,8 @@ class Route:
 
 ROUTES = [
     Route("GET", "/catalog", ANYONE),
+    Route("GET", "/health", ANYONE),
+    Route("GET", "/ready", ANYONE),
     Route("POST", "/auth/verification-codes", ANYONE, {"email": "nobody@example.com"}),
     Route("POST", "/auth/session", dict.fromkeys(ANYONE, "invalid_credentials"), CREDENTIALS),
     Route(

@@ -1,7 +1,17 @@
 import pytest
+from sqlalchemy import func, select
 
 
 async def test_server_with_a_database_is_ready(client):
+    assert (await client.get("/ready")).status_code == 204
+
+
+async def test_server_is_ready_after_losing_its_connection(client, session_factory, schema_engine):
+    async with session_factory() as session:
+        backend_pid = await session.scalar(select(func.pg_backend_pid()))
+    with schema_engine.connect() as connection:
+        connection.execute(select(func.pg_terminate_backend(backend_pid, 5000)))
+
     assert (await client.get("/ready")).status_code == 204
 
 

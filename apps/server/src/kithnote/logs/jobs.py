@@ -19,7 +19,8 @@ def _handle_logging_setup(**_: object) -> None:
 
 
 def _handle_task_start(task_id: str, args: list[str], **_: object) -> None:
-    bind_contextvars(request_id=task_id, job=args[0])
+    # Celery's built-in cleanup task has no arguments.
+    bind_contextvars(request_id=task_id, job=args[0] if args else None)
 
 
 def _handle_task_end(state: str, **_: object) -> None:
