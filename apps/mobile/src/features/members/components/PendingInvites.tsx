@@ -24,11 +24,10 @@ export function PendingInvites(): ReactElement | null {
         <ListRow
           key={invite.id}
           leading={<IconTile icon="email-outline" />}
-          title={formatCode(invite.code)}
+          title={invite.email ?? formatCode(invite.code)}
           subtitle={joinDetails(
             t(`roleTitles.${invite.role}`),
-            t('daysLeft', { count: countDaysLeft(invite.expiresAt, new Date()) }),
-            invite.email
+            t('daysLeft', { count: countDaysLeft(invite.expiresAt, new Date()) })
           )}
           trailing={<Icon name="share-variant-outline" />}
           onPress={() => navigation.navigate('InviteDetail', { circleId, inviteId: invite.id })}

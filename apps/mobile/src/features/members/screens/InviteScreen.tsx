@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { z } from 'zod';
 
-import { Button, FormTextField, Screen, ScreenHeader, UnsavedChangesGuard } from '@/components/ui';
+import { Button, Screen, ScreenHeader, UnsavedChangesGuard } from '@/components/ui';
+import { createEmailSchema, EmailField } from '@/features/auth';
 import { useCircle, useCircleMutation } from '@/features/circles';
 import type { ScreenProps } from '@/navigation/types';
 import { createInvite } from '@/services/api/endpoints/invites';
@@ -14,10 +15,7 @@ import { AccessFields, type Access } from '../components/AccessFields';
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElement {
   const { t } = useTranslation('members', { keyPrefix: 'invite' });
-  const emailSchema = z.email({
-    pattern: z.regexes.unicodeEmail,
-    error: useTranslation('auth').t('emailInvalid'),
-  });
+  const emailSchema = createEmailSchema(useTranslation('auth').t);
   const { id: circleId, personName } = useCircle();
   const [formId] = useState(() => createUuid());
   const [access, setAccess] = useState<Access>({ role: 'contributor', sensitiveAccess: false });
@@ -28,14 +26,14 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
       z.object({
         email: z
           .string()
-          .transform((text) => text.trim() || null)
-          .pipe(emailSchema.nullable()),
+          .trim()
+          .pipe(emailSchema.or(z.literal(''))),
       })
     ),
   });
 
   const submitForm = handleSubmit(({ email }) => {
-    const fields = { ...access, email };
+    const fields = { ...access, email: email || null };
     // Equal fields give an equal id, so a retry after a lost response creates no second invite.
     const inviteId = deriveUuid(JSON.stringify(fields), formId);
     creation.mutate(
@@ -50,10 +48,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
       footer={<Button label={t('create')} isLoading={creation.isPending} onPress={submitForm} />}
     >
       <AccessFields value={access} onChange={setAccess} />
-      <FormTextField
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+      <EmailField
         control={control}
         name="email"
         label={t('email')}

@@ -6,6 +6,7 @@ import { CircleProvider, useCircles } from '@/features/circles';
 
 import { useProfileSetting } from '../hooks/useProfileSetting';
 import { MuteSwitch } from './MuteSwitch';
+import { PermissionNotice } from './PermissionNotice';
 
 export function NotificationsSection(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'notifications' });
@@ -16,6 +17,7 @@ export function NotificationsSection(): ReactElement {
   return (
     <>
       <SectionHeading title={t('title')} />
+      {(notifyConcerns.value || notifyEntries.value) && <PermissionNotice />}
       <ListCard>
         <SwitchRow label={t('concerns')} description={t('concernsHint')} {...notifyConcerns} />
         <SwitchRow label={t('entries')} description={t('entriesHint')} {...notifyEntries} />
