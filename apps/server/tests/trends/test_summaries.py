@@ -23,7 +23,7 @@ async def test_weight_summary_prefers_a_recent_change(owner, weights, expected_s
 @pytest.mark.parametrize(
     ("heart_rates", "expected_summary"),
     [
-        ([50, None, 100], "Within Ruth’s usual range on the 2 days logged"),
+        ([50, None, 100], "Every reading within Ruth’s usual range"),
         ([112, 78], "Above Ruth’s usual range on 1 day"),
         ([45, 48], "Below Ruth’s usual range on 2 days"),
         ([45, 112, 120], "Below Ruth’s usual range on 1 day, above it on 2"),

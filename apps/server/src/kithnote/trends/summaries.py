@@ -116,4 +116,4 @@ def _summarize_against_range(data: ChartData, person_name: str) -> str:
         return f"Below {usual_range} on {format_day_count(below_count)}"
     if above_count:
         return f"Above {usual_range} on {format_day_count(above_count)}"
-    return f"Within {usual_range} on {_format_logged(data)}"
+    return f"Every reading within {usual_range}"

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { OpenConcerns } from '@/features/concerns';
-import { TodayDoses } from '@/features/medications';
 import { useFormatters } from '@/localization';
 import type { DashboardResponse } from '@/services/api/types';
 
@@ -36,7 +35,6 @@ export function Overview({ dashboard, updatedAt }: OverviewProps): ReactElement 
       <OpenConcerns groups={concernGroups} />
       <CategoryCounts day={today} />
       {activitySummary.latestAt && <ActivitySummaryCard summary={activitySummary} />}
-      <TodayDoses />
     </>
   );
 }

@@ -18,7 +18,7 @@ export function UnsavedMessagesReminder(): ReactNode {
       <ListRow
         leading={<IconTile icon="message-alert-outline" tone="warning" />}
         title={t('unsavedTitle', { count })}
-        subtitle={t('unsavedMessage', { count })}
+        subtitle={t('unsavedMessage')}
         onPress={() => navigation.navigate('Chat')}
       />
     </ListCard>

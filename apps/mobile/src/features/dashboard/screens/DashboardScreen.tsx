@@ -5,7 +5,9 @@ import { RefreshControl } from 'react-native';
 import { QueryState, Screen } from '@/components/ui';
 import { CircleHeader, useCircle } from '@/features/circles';
 import { TodayDoses } from '@/features/medications';
+import { NotificationPrompt } from '@/features/notifications';
 import { TrendsSection } from '@/features/trends';
+import { isRejection } from '@/services/api/errors';
 import { invalidateCircle, useUserStores } from '@/store';
 import { useColors } from '@/theme';
 
@@ -37,16 +39,17 @@ export function DashboardScreen(): ReactElement {
       <QueryState query={query}>
         {(dashboard) =>
           dashboard.hasEntries ? (
-            <>
-              <Overview dashboard={dashboard} updatedAt={new Date(query.dataUpdatedAt)} />
-              <TrendsSection dashboard={dashboard} hasLoadError={query.isError} />
-            </>
+            <Overview dashboard={dashboard} updatedAt={new Date(query.dataUpdatedAt)} />
           ) : (
             <EmptyDashboard />
           )
         }
       </QueryState>
-      {!query.data?.hasEntries && <TodayDoses />}
+      <TodayDoses />
+      <NotificationPrompt />
+      {query.data?.hasEntries && !isRejection(query.error) && (
+        <TrendsSection dashboard={query.data} hasLoadError={query.isError} />
+      )}
     </Screen>
   );
 }
