@@ -1,0 +1,144 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { RefreshControl } from 'react-native';
+
+import { sendMessage } from './support/flows';
+import { openTab, pressButton } from './support/interactions';
+import { launchInCircle, restartApp } from './support/phone';
+import { addMember, createOwner, saveRows } from './support/server';
+
+const WEIGHT_ROW = { itemCode: 'weight', valueNumber: 71 };
+const DAY_MS = 24 * 60 * 60 * 1000;
+const TIMER_APIS: FakeableAPI[] = [
+  'cancelAnimationFrame',
+  'clearImmediate',
+  'clearInterval',
+  'clearTimeout',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setImmediate',
+  'setInterval',
+  'setTimeout',
+];
+
+async function launchWithWeight() {
+  const owner = await createOwner({ timeZone: 'UTC' });
+  await saveRows(owner, WEIGHT_ROW);
+  const phone = await launchInCircle(owner);
+  await screen.findByText('71.0 kg');
+  return { owner, phone };
+}
+
+async function launchWithEntriesFromMaria() {
+  const owner = await createOwner();
+  const maria = await addMember(owner, 'Maria', 'contributor');
+  await launchInCircle(owner);
+  await screen.findByText(/No observations yet/);
+  await saveRows(maria, WEIGHT_ROW, { itemCode: 'lunch', valueNumber: 50 });
+}
+
+test('the empty dashboard opens Chat', async () => {
+  await launchInCircle(await createOwner());
+  await screen.findByText('No observations yet, tell the app about today');
+
+  await pressButton('Describe today');
+
+  expect(await screen.findByLabelText('Message')).toBeVisible();
+});
+
+test('the card that names what is not logged yet opens Chat', async () => {
+  await launchWithWeight();
+
+  await pressButton(/Not logged yet: breathing, swelling/);
+
+  expect(await screen.findByLabelText('Message')).toBeVisible();
+});
+
+test('a viewer is led to Records instead of being asked about the day', async () => {
+  const owner = await createOwner();
+  await saveRows(owner, WEIGHT_ROW);
+  await launchInCircle(await addMember(owner, 'Dr. Patel', 'viewer'));
+
+  await pressButton(/Ruth’s day so far/);
+
+  expect(await screen.findByText('Weight · 71.0 kg')).toBeVisible();
+});
+
+test('the author is reminded of a message that is not saved', async () => {
+  await launchInCircle(await createOwner(), 'Chat');
+  await sendMessage('Weight 71.4 kg');
+
+  await openTab('Dashboard');
+
+  expect(await screen.findByText('1 message not saved yet')).toBeVisible();
+});
+
+test('today’s counts follow what another member saves', async () => {
+  await launchWithEntriesFromMaria();
+
+  expect(await screen.findByRole('button', { name: 'Meals, 1 entry' })).toBeVisible();
+});
+
+test('the handoff lists what others logged', async () => {
+  await launchWithEntriesFromMaria();
+
+  await pressButton(/2 entries from Maria/);
+
+  expect(await screen.findByText('Weight · 71.0 kg')).toBeVisible();
+});
+
+test('leaving the handoff marks it seen', async () => {
+  await launchWithEntriesFromMaria();
+  await pressButton(/Since you last looked/);
+  await screen.findByText('Weight · 71.0 kg');
+
+  await pressButton('Back');
+
+  await screen.findByText('How is Ruth today?');
+  await waitFor(() => expect(screen.queryAllByText('Since you last looked').length).toBe(0));
+});
+
+test('pulling down loads a change that no event announced', async () => {
+  const { owner } = await launchWithWeight();
+  await owner.client.patch('/me', { unitSystem: 'us' });
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('156.5 lb')).toBeVisible();
+});
+
+describe('with a server that never responds', () => {
+  const server = createServer();
+  beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+  afterAll(() => server.close().closeAllConnections());
+
+  test('a restart shows the cached dashboard', async () => {
+    const { phone } = await launchWithWeight();
+    const { port } = server.address() as AddressInfo;
+
+    await restartApp({ ...phone, apiUrl: `http://127.0.0.1:${port}` });
+
+    expect(await screen.findByText('71.0 kg')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Physical, 1 entry' })).toBeVisible();
+  });
+});
+
+describe('offline on the next day', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('the cached day is not presented as today', async () => {
+    const { phone } = await launchWithWeight();
+    phone.setAirplaneMode(true);
+    jest.useFakeTimers({ now: Date.now() + DAY_MS, doNotFake: TIMER_APIS });
+
+    await restartApp(phone);
+
+    expect(await screen.findByText(/^Last updated: Yesterday/)).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+    expect(screen.queryByText(/^Today|Not logged yet/)).toBeNull();
+  });
+});
