@@ -15,6 +15,7 @@ SEVERE_STATEMENT = "severe"
 TOPIC = "topic"
 
 PAIN_SCORE_UNIT = "/10"
+MAX_PAIN_SCORE = 10
 _MIN_PAIN_SCORES = {Severity.SEVERE: 7, Severity.MODERATE: 4, Severity.MILD: 0.5, Severity.NONE: 0}
 
 
@@ -63,3 +64,7 @@ class Finding:
             score = self.quantity.value
             return next(level for level, minimum in _MIN_PAIN_SCORES.items() if score >= minimum)
         return self.severity or Severity.MILD
+
+
+def is_vital(code: str) -> bool:
+    return code in ITEMS_BY_CODE and ITEMS_BY_CODE[code].kind == ItemKind.VITAL

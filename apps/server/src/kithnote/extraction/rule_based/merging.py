@@ -53,8 +53,10 @@ def _is_more_specific(message: Message, neighbor: Finding, finding: Finding) -> 
     clause, neighbor_clause = map(message.get_clause, (finding.mention, neighbor.mention))
     if finding.item.code == OTHER_CODE:
         is_placed = neighbor.item.code != OTHER_CODE and neighbor.is_complete
-        is_problem = neighbor.takes_severity or neighbor.item.kind == ItemKind.VITAL
-        return clause is neighbor_clause and is_placed and is_problem
+        # "Her sugar was high, 320" says nothing beyond the reading.
+        if neighbor.item.kind == ItemKind.VITAL:
+            return neighbor.item.code in [mention.label for mention in clause.mentions]
+        return clause is neighbor_clause and is_placed and neighbor.takes_severity
     return (
         neighbor.item.code in SPECIFIC_CODES_BY_GENERAL_CODE.get(finding.item.code, ())
         and (neighbor.is_complete or clause.sentence_index == neighbor_clause.sentence_index)

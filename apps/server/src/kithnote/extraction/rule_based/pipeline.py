@@ -44,7 +44,7 @@ def extract_findings(message: Message, extraction_input: ExtractionInput) -> lis
 def _collect_findings(message: Message, extraction_input: ExtractionInput) -> list[Finding]:
     conversation = Conversation(extraction_input.history)
     findings = [
-        *find_implied_findings(message, conversation, extraction_input),
+        *find_implied_findings(message, conversation, extraction_input.sent_at),
         *VitalReader(message, conversation, extraction_input).read_findings(),
         *(
             _build_finding(message, mention, extraction_input)

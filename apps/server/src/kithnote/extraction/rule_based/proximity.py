@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
-from kithnote.extraction.rule_based.parsing.types import Match, Message
+from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 
 SEPARATOR_DISTANCE = 4
+MAX_CLAUSE_LOOKBACK = 3
 
 
 def measure_distance(message: Message, first: Match, second: Match) -> int:
@@ -24,3 +25,9 @@ def find_nearest_match(message: Message, match: Match, candidates: Sequence[Matc
     return min(
         candidates, key=lambda candidate: measure_distance(message, match, candidate), default=None
     )
+
+
+def find_topic_clause(message: Message, clause: Clause) -> Clause:
+    """A clause that names no item continues an earlier one: "her back hurts, about 7/10"."""
+    clauses = message.clauses[max(clause.index - MAX_CLAUSE_LOOKBACK, 0) : clause.index + 1]
+    return next((earlier for earlier in reversed(clauses) if earlier.mentions), clause)

@@ -3,6 +3,7 @@
 import re
 from datetime import time
 
+from kithnote.extraction.rule_based.findings import is_vital
 from kithnote.extraction.rule_based.parsing.types import (
     CLOCK_WORD,
     NUMBER_WORD,
@@ -24,7 +25,7 @@ def read_clock_times(message: Message, cue: Match) -> list[time]:
     index = _list_number_indexes(message, cue)[0]
     text = message.tokens[index].text
     parts = _HOUR_AND_MINUTE.fullmatch(text)
-    if not parts or _has_unit(message, cue, index):
+    if not parts or _has_unit(message, cue, index) or _is_vital_value(message, cue, index):
         return []
     hour, minute = int(parts[1]), int(parts[2] or (30 if "half" in words else 0))
     if hour > 12 or text.startswith("0"):
@@ -52,3 +53,13 @@ def _list_number_indexes(message: Message, cue: Match) -> list[int]:
 def _has_unit(message: Message, cue: Match, index: int) -> bool:
     quantity_cues = message.get_clause(cue).get_cues("quantity")
     return any(index in quantity_cue.indexes[:-1] for quantity_cue in quantity_cues)
+
+
+def _is_vital_value(message: Message, cue: Match, index: int) -> bool:
+    """The 130 is a time in "lunch at one thirty", but a value in "pulse racing at 130"."""
+    clause, token = message.get_clause(cue), message.tokens[index]
+    return (
+        len(token.text) == len("130")
+        and any(is_vital(mention.label) for mention in clause.mentions)
+        and message.words[clause.start : clause.end].count(NUMBER_WORD) == 1
+    )

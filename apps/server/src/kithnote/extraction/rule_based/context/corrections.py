@@ -55,7 +55,7 @@ def _contradicts(finding: Finding, earlier: Finding) -> bool:
 
 
 def _is_correction(message: Message, finding: Finding, earlier: Finding) -> bool:
-    """ "140 this morning, actually 180 after lunch" gives two times, so it is two readings."""
+    """Two stated times mean two readings: "140 this morning, actually 180 after lunch"."""
     clauses = [message.get_clause(finding.anchor), message.get_clause(earlier.anchor)]
     have_times = all(clause.get_cues("time") or clause.get_cues("day_part") for clause in clauses)
     if have_times and finding.observed_at != earlier.observed_at:

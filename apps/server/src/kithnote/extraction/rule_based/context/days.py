@@ -14,7 +14,6 @@ _DURATIONS_BY_UNIT = {
     "minute": timedelta(minutes=1),
     "min": timedelta(minutes=1),
     "hour": timedelta(hours=1),
-    "hr": timedelta(hours=1),
     "day": timedelta(days=1),
     "night": timedelta(days=1),
     "week": timedelta(weeks=1),

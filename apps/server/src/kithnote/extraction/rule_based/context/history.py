@@ -1,18 +1,21 @@
 """What a message means given the conversation: "yes", "it's gone now", "half of it"."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from functools import cached_property
+from itertools import takewhile
 
 from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.service import ITEMS_BY_CODE
-from kithnote.extraction.rule_based.findings import STATEMENT, TOPIC, Finding
+from kithnote.extraction.rule_based.findings import STATEMENT, TOPIC, Finding, is_vital
 from kithnote.extraction.rule_based.lookup import find_mentioned_item_codes
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.values.doses import DOSE_CODES
-from kithnote.extraction.types import ExtractionInput, HistoryMessage
+from kithnote.extraction.types import HistoryMessage
 
 MAX_HISTORY_MESSAGE_COUNT = 3
 MAX_HISTORY_TEXT_LENGTH = 500
+OPENING_CLAUSE_COUNT = 2
 
 
 class Conversation:
@@ -36,43 +39,39 @@ class Conversation:
 
 
 def find_implied_findings(
-    message: Message, conversation: Conversation, extraction_input: ExtractionInput
+    message: Message, conversation: Conversation, sent_at: datetime
 ) -> list[Finding]:
     """Return the items that the message's opening refers to without naming them."""
-    findings = []
-    if answer := _find_answer(message, conversation):
-        mention, is_absent = answer
-        findings.append(Finding(mention, extraction_input.sent_at, is_absent=is_absent))
-    for clause in message.clauses[:2]:
-        cues = clause.get_cues("reference")
-        if cues and all(mention.label == "unspecified_meal" for mention in _list_stated(clause)):
-            mention = _resolve_reference(cues[0], conversation.recent_codes)
-            if mention:
-                is_absent = cues[0].label == "resolved"
-                return [*findings, Finding(mention, extraction_input.sent_at, is_absent=is_absent)]
-        if clause.mentions:
-            break
-    return findings
-
-
-def _list_stated(clause: Clause) -> list[Match]:
-    return [
-        mention
-        for mention in clause.mentions
-        if ITEMS_BY_CODE[mention.label].kind != ItemKind.ADL or mention.group != TOPIC
+    findings = [
+        _find_answer(message.clauses[0], conversation.asked_code, sent_at),
+        _find_reference(message, conversation, sent_at),
     ]
+    return [finding for finding in findings if finding]
 
 
-def _find_answer(message: Message, conversation: Conversation) -> tuple[Match, bool] | None:
-    """Return the item that the assistant asked about, and whether the answer denies it."""
-    code = conversation.asked_code
-    if not code or ITEMS_BY_CODE[code].kind == ItemKind.VITAL or not message.clauses:
+def _find_answer(clause: Clause, asked_code: str | None, sent_at: datetime) -> Finding | None:
+    if not asked_code or is_vital(asked_code):
         return None
-    first_clause = message.clauses[0]
-    for cue in first_clause.get_cues("answer"):
+    for cue in clause.get_cues("answer"):
         if cue.start == 0:
-            return Match(STATEMENT, code, cue.indexes), cue.label == "denial"
-    return None if first_clause.mentions else (Match(TOPIC, code, (0,)), False)
+            mention = Match(STATEMENT, asked_code, cue.indexes)
+            return Finding(mention, sent_at, is_absent=cue.label == "denial")
+    return None if clause.mentions else Finding(Match(TOPIC, asked_code, (0,)), sent_at)
+
+
+def _find_reference(
+    message: Message, conversation: Conversation, sent_at: datetime
+) -> Finding | None:
+    for clause in takewhile(_names_no_item, message.clauses[:OPENING_CLAUSE_COUNT]):
+        for cue in clause.get_cues("reference"):
+            if mention := _resolve_reference(cue, conversation.recent_codes):
+                return Finding(mention, sent_at, is_absent=cue.label == "resolved")
+    return None
+
+
+def _names_no_item(clause: Clause) -> bool:
+    """The verb in "ate half of it" does not say which meal it was."""
+    return all(mention.label in ("unspecified_meal", "eating") for mention in clause.mentions)
 
 
 def _resolve_reference(cue: Match, recent_codes: Sequence[str]) -> Match | None:

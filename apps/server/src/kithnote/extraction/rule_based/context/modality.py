@@ -1,5 +1,6 @@
 """Whether a mention reports something recent, rather than a question, a plan or old history."""
 
+from kithnote.extraction.rule_based.context.lists import find_list_head
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.proximity import find_nearest_match
@@ -9,7 +10,7 @@ def is_factual(message: Message, mention: Match) -> bool:
     clause = message.get_clause(mention)
     return not (
         _is_question(message, clause)
-        or _is_hypothetical(message, clause, mention)
+        or _is_hypothetical(message, find_list_head(message, clause) or clause, mention)
         or _is_out_of_period(message, clause, mention)
     )
 
@@ -20,28 +21,36 @@ def _is_question(message: Message, clause: Clause) -> bool:
 
 
 def _is_hypothetical(message: Message, clause: Clause, mention: Match) -> bool:
-    # A cue inside a mention is part of its wording, as "wants to" is in "wants to die".
-    used_indexes = {index for match in [mention, *clause.mentions] for index in match.indexes}
     return any(
-        _is_in_scope(message, cue, mention)
+        _governs(message, cue, mention)
         for cue in clause.get_cues("modality")
-        if cue.start not in mention.indexes and not used_indexes.issuperset(cue.indexes)
+        if cue.label == "opening" or not _is_wording(cue, clause, mention)
     )
 
 
-def _is_in_scope(message: Message, cue: Match, mention: Match) -> bool:
+def _is_wording(cue: Match, clause: Clause, mention: Match) -> bool:
+    """A cue can be part of a mention, as "wants to" is in "wants to die"."""
+    return cue.start in mention.indexes or clause.mention_indexes.issuperset(cue.indexes)
+
+
+def _governs(message: Message, cue: Match, mention: Match) -> bool:
+    """The labels are explained in vocabulary/cues/context.yaml."""
     if cue.label == "plan_after":
         return cue.end > mention.start and "and" not in message.words[mention.end : cue.start]
-    if cue.label == "belief":
-        return cue.start < mention.end and message.get_word(message.get_clause(cue).end) == "but"
-    # A plan to end one's life is itself the observation.
-    if cue.start >= mention.end or (cue.label, mention.label) == ("plan", "suicidal_thoughts"):
+    if cue.start >= mention.end:
         return False
-    words_between = message.words[cue.end : mention.start + 1]
-    is_interrupted = "and" in words_between and not WORD_CLASSES["past_verb"].isdisjoint(
-        words_between
-    )
-    return cue.label == "condition" or not is_interrupted
+    clause = message.get_clause(cue)
+    match cue.label:
+        case "opening":
+            return WORD_CLASSES["clause_opener"].issuperset(message.words[clause.start : cue.start])
+        case "belief":
+            return message.get_word(clause.end) == "but"
+        case "plan":
+            words = set(message.words[cue.end : mention.start + 1])
+            resumes_narrative = "and" in words and bool(words & WORD_CLASSES["past_verb"])
+            # A plan to end one's life is itself the observation.
+            return not resumes_narrative and mention.label != "suicidal_thoughts"
+    return True
 
 
 def _is_out_of_period(message: Message, clause: Clause, mention: Match) -> bool:

@@ -1,81 +1,64 @@
 """Whether a message denies what it mentions."""
 
-from kithnote.extraction.rule_based.findings import TOPIC
+from kithnote.catalog.service import OTHER_CODE
+from kithnote.extraction.rule_based.context.lists import (
+    find_list_head,
+    has_only_items,
+    is_disjunction,
+)
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
-
-MAX_UNRELATED_WORD_COUNT = 1
-MAX_LIST_CLAUSE_COUNT = 8
 
 
 def find_negation(message: Message, mention: Match) -> Match | None:
     """Return the cue that denies `mention`, if there is one."""
     clause = message.get_clause(mention)
-    for cue in _list_free_cues(clause, mention, "before", "before_list"):
-        if cue.start < mention.end and _is_in_scope(message, clause, cue.end, mention.start):
-            return cue
-    for cue in _list_free_cues(clause, mention, "after"):
-        is_final = message.get_word(cue.end) in WORD_CLASSES["after_resolution"]
-        words_between = message.words[mention.end : cue.start]
-        is_linked = WORD_CLASSES["before_resolution"].issuperset(words_between)
-        if cue.start >= mention.end and is_final and is_linked:
+    # The "no" of "no appetite" is part of a mention, and denies nothing.
+    used_indexes = clause.mention_indexes.union(mention.indexes)
+    for cue in clause.get_cues("negation"):
+        denies = _denies_preceding if cue.label == "after" else _denies_following
+        if cue.start not in used_indexes and denies(message, cue, mention):
             return cue
     return _find_list_negation(message, clause)
 
 
-def _list_free_cues(clause: Clause, mention: Match, *labels: str) -> list[Match]:
-    """The "no" of "no appetite" is part of a mention, and denies nothing."""
-    used_indexes = _get_mention_indexes(clause).union(mention.indexes)
-    cues = clause.get_cues("negation", *labels)
-    return [cue for cue in cues if cue.start not in used_indexes]
-
-
-def _get_mention_indexes(clause: Clause) -> set[int]:
-    return {index for mention in clause.mentions for index in mention.indexes}
-
-
-def _is_in_scope(message: Message, clause: Clause, start: int, end: int) -> bool:
-    words = message.words[start:end]
-    if not WORD_CLASSES["negation_end"].isdisjoint(words):
+def _denies_following(message: Message, cue: Match, mention: Match) -> bool:
+    words_between = message.words[cue.end : mention.start]
+    if cue.start >= mention.end or not WORD_CLASSES["negation_end"].isdisjoint(words_between):
         return False
-    unrelated_count = _count_unrelated_words(message, clause, start, end)
-    return "or" in words[-2:] or unrelated_count <= MAX_UNRELATED_WORD_COUNT
+    if "or" in words_between[-2:]:
+        return True
+    if cue.label == "before" and _starts_new_phrase(message, cue, mention):
+        return False
+    return has_only_items(message, message.get_clause(cue), cue.end, mention.start)
 
 
-def _count_unrelated_words(message: Message, clause: Clause, start: int, end: int) -> int:
-    mention_indexes = _get_mention_indexes(clause)
-    return sum(
-        index not in mention_indexes and message.words[index] not in WORD_CLASSES["negation_filler"]
-        for index in range(start, end)
+def _starts_new_phrase(message: Message, cue: Match, mention: Match) -> bool:
+    """Without punctuation, "no fever very tired" and "no issues ate lunch" are two phrases."""
+    if not WORD_CLASSES["disjunction"].isdisjoint(message.words[cue.end : mention.end + 1]):
+        return False
+    if not WORD_CLASSES["simple_past_verb"].isdisjoint(
+        message.words[cue.end + 1 : mention.start + 1]
+    ):
+        return True
+    return any(
+        cue.end <= other.start and other.end <= mention.start and other.label != OTHER_CODE
+        for other in message.get_clause(cue).mentions
+    )
+
+
+def _denies_preceding(message: Message, cue: Match, mention: Match) -> bool:
+    return (
+        cue.start >= mention.end
+        and WORD_CLASSES["before_resolution"].issuperset(message.words[mention.end : cue.start])
+        and message.get_word(cue.end) in WORD_CLASSES["after_resolution"]
     )
 
 
 def _find_list_negation(message: Message, clause: Clause) -> Match | None:
-    """ "Denies pain, nausea" and "no pain, nausea or cough" deny all; "no pain, tired" does not."""
-    if not _is_list_member(message, clause):
+    """Unlike "denies pain, nausea" and "no pain, nausea or cough", "no pain, tired" denies one."""
+    head = find_list_head(message, clause)
+    if head is None:
         return None
-    following_clauses = message.clauses[clause.index : clause.index + MAX_LIST_CLAUSE_COUNT]
-    has_disjunction = any(
-        "or" in message.words[member.start : member.end]
-        for member in following_clauses
-        if member.sentence_index == clause.sentence_index and _is_list_member(message, member)
-    )
-    labels = ["before_list", "before"] if has_disjunction else ["before_list"]
-    first_index = max(clause.index - MAX_LIST_CLAUSE_COUNT, 0)
-    for previous in reversed(message.clauses[first_index : clause.index]):
-        if previous.sentence_index != clause.sentence_index:
-            break
-        if not _is_list_member(message, previous):
-            return next(reversed(previous.get_cues("negation", *labels)), None)
-    return None
-
-
-def _is_list_member(message: Message, clause: Clause) -> bool:
-    words = message.words[clause.start : clause.end]
-    return (
-        WORD_CLASSES["statement_word"].isdisjoint(words)
-        and not clause.get_cues("negation")
-        and (not clause.mentions or any(mention.group != TOPIC for mention in clause.mentions))
-        and _count_unrelated_words(message, clause, clause.start, clause.end)
-        <= MAX_UNRELATED_WORD_COUNT
-    )
+    labels = ["before_list", "before"] if is_disjunction(message, clause) else ["before_list"]
+    return next(reversed(head.get_cues("negation", *labels)), None)

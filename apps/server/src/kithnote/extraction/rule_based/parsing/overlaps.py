@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Callable, Sequence
 
 from kithnote.catalog.service import OTHER_CODE
-from kithnote.extraction.rule_based.findings import TOPIC
+from kithnote.extraction.rule_based.findings import TOPIC, is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Match
 
@@ -13,17 +13,14 @@ IGNORED = "ignored"
 
 def select_cues(matches: Sequence[Match]) -> list[Match]:
     """Keep the longest cue of each group: "no help" over "help", "not only" over "not"."""
-    cues = _remove_matches(
-        matches, lambda match, rival: match.group == rival.group and _is_part_of(match, rival)
-    )
-    return [cue for cue in cues if cue.label != IGNORED]
+    return [cue for cue in _remove_matches(matches, _is_shorter_cue) if cue.label != IGNORED]
 
 
 def select_mentions(matches: Sequence[Match], words: Sequence[str]) -> list[Match]:
     """Keep the most specific reading of each word: "chest pain" over "pain"."""
     mentions = _remove_matches(matches, _overlaps_idiom)
     mentions = _remove_matches(mentions, lambda match, rival: _is_looser(match, rival, words))
-    mentions = _remove_matches(mentions, _is_part_of)
+    mentions = _remove_matches(mentions, _is_less_specific)
     return [mention for mention in mentions if mention.group != IGNORED]
 
 
@@ -55,6 +52,21 @@ def _remove_matches(
 
 def _is_part_of(match: Match, rival: Match) -> bool:
     return len(match.indexes) < len(rival.indexes) and set(match.indexes) < set(rival.indexes)
+
+
+def _is_shorter_cue(match: Match, rival: Match) -> bool:
+    """A number goes with the unit after it: "pain 3 days" has no pain score."""
+    if match.group != rival.group:
+        return False
+    lacks_unit = match.label == "score" and rival.start == match.end - 1 < rival.end - 1
+    return lacks_unit or _is_part_of(match, rival)
+
+
+def _is_less_specific(match: Match, rival: Match) -> bool:
+    """In "pulse racing at 110", "pulse" is part of a symptom and still names the number."""
+    if is_vital(match.label) and not is_vital(rival.label):
+        return False
+    return _is_part_of(match, rival)
 
 
 def _overlaps_idiom(match: Match, rival: Match) -> bool:

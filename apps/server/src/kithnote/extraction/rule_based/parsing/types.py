@@ -53,6 +53,10 @@ class Clause:
     mentions: list[Match] = field(default_factory=list)
     cues: list[Match] = field(default_factory=list)
 
+    @property
+    def mention_indexes(self) -> set[int]:
+        return {index for mention in self.mentions for index in mention.indexes}
+
     def get_cues(self, group: str, *labels: str) -> list[Match]:
         """Return the cues of `group` that have one of `labels`, or all if none is given."""
         return [

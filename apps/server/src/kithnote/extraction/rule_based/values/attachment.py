@@ -10,11 +10,14 @@ from kithnote.extraction.rule_based.context.corrections import is_corrected_betw
 from kithnote.extraction.rule_based.findings import Finding
 from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
-from kithnote.extraction.rule_based.proximity import SEPARATOR_DISTANCE, measure_distance
+from kithnote.extraction.rule_based.proximity import (
+    SEPARATOR_DISTANCE,
+    find_topic_clause,
+    measure_distance,
+)
 from kithnote.extraction.rule_based.values.quantities import convert_for_item, read_quantity
 from kithnote.extraction.rule_based.values.readings import is_unnamed, list_readings
 
-MAX_CLAUSE_LOOKBACK = 3
 MAX_QUANTITY_DISTANCE = 12
 MAX_LEVEL_DISTANCE = 10
 MAX_SEVERITY_DISTANCE = 6
@@ -30,7 +33,9 @@ def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding
     added_findings = []
     for clause in message.clauses:
         candidates = findings_by_clause_index[clause.index]
-        candidates = candidates or findings_by_clause_index[_find_topic_index(message, clause)]
+        candidates = (
+            candidates or findings_by_clause_index[find_topic_clause(message, clause).index]
+        )
         candidates = [finding for finding in candidates if finding.item.kind != ItemKind.VITAL]
         for cue in _list_quantity_cues(message, clause, used_cues):
             added_findings += _attach_quantity(message, cue, candidates)
@@ -40,13 +45,6 @@ def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding
             _attach_level(message, cue, candidates)
     _share_levels(message, [finding for finding in findings if finding.item.kind == ItemKind.ADL])
     return sorted([*findings, *added_findings], key=lambda finding: finding.mention.start)
-
-
-def _find_topic_index(message: Message, clause: Clause) -> int:
-    """A clause that names no item continues an earlier one: "her back hurts, about 7/10"."""
-    first_index = max(clause.index - MAX_CLAUSE_LOOKBACK, 0)
-    clauses = message.clauses[first_index : clause.index + 1]
-    return next((earlier.index for earlier in reversed(clauses) if earlier.mentions), first_index)
 
 
 def _list_quantity_cues(message: Message, clause: Clause, used_cues: set[Match]) -> list[Match]:

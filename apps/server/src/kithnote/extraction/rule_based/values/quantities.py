@@ -7,11 +7,9 @@ from math import prod
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.units import find_unit, round_number
 from kithnote.extraction.rule_based.context.clock import read_interval_minutes
-from kithnote.extraction.rule_based.findings import PAIN_SCORE_UNIT, Quantity
+from kithnote.extraction.rule_based.findings import MAX_PAIN_SCORE, PAIN_SCORE_UNIT, Quantity
 from kithnote.extraction.rule_based.lexicon import VOCABULARY_DIRECTORY, load_file
 from kithnote.extraction.rule_based.parsing.types import Match, Message
-
-MAX_PAIN_SCORE = 10
 
 _MEASURES = load_file(VOCABULARY_DIRECTORY / "measures.yaml", dict[str, dict[str, Decimal]])
 
@@ -42,7 +40,7 @@ def convert_for_item(quantity: Quantity, item: CatalogItem) -> Quantity | None:
 
 
 def _read_minutes(words: Sequence[str], numbers: Sequence[Decimal]) -> Decimal:
-    if "hour" not in words and "hr" not in words:
+    if "hour" not in words:
         return numbers[0]
     return numbers[0] * 60 + sum(numbers[1:]) + (30 if "half" in words else 0)
 

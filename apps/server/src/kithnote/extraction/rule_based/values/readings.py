@@ -1,19 +1,23 @@
 """The numbers in a message that can be vital signs, and their value for a given vital."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
 from kithnote.catalog.schemas import CatalogItem, Unit
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.catalog.units import UnitPreferences, find_unit, get_preferred_unit
 from kithnote.extraction.rule_based.context.clock import list_clock_cues
+from kithnote.extraction.rule_based.findings import MAX_PAIN_SCORE, PAIN_SCORE_UNIT, is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import NUMBER_WORD, Clause, Match, Message
+from kithnote.extraction.rule_based.proximity import find_topic_clause
 
 POUNDS_PER_STONE = 14
 # A lighter weight without the word "weight" is a change or an object, not an adult.
 MIN_ADULT_WEIGHT_KG = 28
+# The noun is counted in "temp 2 days", but starts a new phrase in "pulse 72 feet swollen".
+MAX_TYPICAL_COUNT = 30
 
 _CODES_BY_UNIT_WORD = {
     "kg": "weight",
@@ -48,7 +52,7 @@ def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
     clock_cues = list_clock_cues(message, clause)
     statements = [mention for mention in clause.mentions if mention.label.startswith("weight_")]
     used_indexes = {index for match in [*clock_cues, *statements] for index in match.indexes}
-    for cue in clause.get_cues("quantity", "reading", "percent", "pair", "stone", "score"):
+    for cue in clause.get_cues("quantity", "reading", "percent", "pair", "stone", "score", "count"):
         words, numbers = message.get_words(cue), message.get_numbers(cue)
         if cue.indexes[words.index(NUMBER_WORD)] in used_indexes or "/10" in words:
             continue
@@ -56,6 +60,9 @@ def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
             yield Reading(cue, numbers[0], diastolic_value=numbers[1])
         elif cue.label == "stone":
             yield Reading(cue, numbers[0] * POUNDS_PER_STONE + sum(numbers[1:]), "lb")
+        elif cue.label == "count":
+            if numbers[0] > MAX_TYPICAL_COUNT:
+                yield Reading(replace(cue, indexes=cue.indexes[:1]), numbers[0])
         else:
             yield Reading(cue, numbers[0], words[-1] if words[-1] in _CODES_BY_UNIT_WORD else None)
 
@@ -67,11 +74,21 @@ def is_standalone(message: Message, reading: Reading) -> bool:
 
 
 def is_unnamed(message: Message, reading: Reading) -> bool:
-    """ "It was 180" can continue an earlier vital, and "cholesterol was 180" cannot."""
+    """An earlier vital can continue in "it was 180", but not in "cholesterol was 180"."""
     clause = message.get_clause(reading.cue)
     preceding_words = reversed(message.words[clause.start : reading.cue.start])
     word = next((word for word in preceding_words if word not in WORD_CLASSES["reading_link"]), ".")
     return word in WORD_CLASSES["before_reading"] and is_standalone(message, reading)
+
+
+def is_portion_or_score(message: Message, reading: Reading) -> bool:
+    """After "ate lunch," 75% is not an oxygen level, and after "headache," 6 is not a glucose."""
+    if not reading.unit_word and reading.value > MAX_PAIN_SCORE:
+        return False
+    unit = reading.unit_word or PAIN_SCORE_UNIT
+    mentions = find_topic_clause(message, message.get_clause(reading.cue)).mentions
+    codes = [mention.label for mention in mentions if not is_vital(mention.label)]
+    return any(ITEMS_BY_CODE[code].unit == unit for code in codes)
 
 
 def select_unit(reading: Reading, item: CatalogItem, preferences: UnitPreferences) -> Unit:
@@ -104,6 +121,9 @@ def join_readings(message: Message, first: Reading, second: Reading, code: str) 
     is_pair = WORD_CLASSES["pair_separator"].issuperset(words_between)
     if code == SYSTOLIC_CODE and is_pair and second.value < first.value:
         return Reading(cue, first.value, diastolic_value=second.value)
+    # An oximeter also shows a pulse, so the 78 of "sats 94 and 78" may not be a saturation.
+    if code == "oxygen_saturation" and is_pair and message.get_word(cue.end) in (".", ","):
+        return Reading(cue, first.value)
     is_tenths = not words_between and first.value % 1 == 0 and second.value in range(10)
     if code == "temperature" and is_tenths:
         return Reading(cue, first.value + second.value / 10)

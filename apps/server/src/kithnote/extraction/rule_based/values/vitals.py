@@ -2,16 +2,16 @@
 
 from collections.abc import Iterator
 
-from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.service import CONDITIONS_BY_CODE, DIASTOLIC_CODE, ITEMS_BY_CODE
 from kithnote.catalog.units import get_preferred_unit
 from kithnote.extraction.rule_based.context.history import Conversation
-from kithnote.extraction.rule_based.findings import TOPIC, Finding, Quantity
+from kithnote.extraction.rule_based.findings import TOPIC, Finding, Quantity, is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.values.readings import (
     Reading,
     is_plausible,
+    is_portion_or_score,
     is_standalone,
     is_unnamed,
     join_readings,
@@ -38,7 +38,7 @@ class VitalReader:
 
     def read_findings(self) -> Iterator[Finding]:
         for clause in self._message.clauses:
-            mentions = [mention for mention in clause.mentions if _is_vital(mention.label)]
+            mentions = [mention for mention in clause.mentions if is_vital(mention.label)]
             self._open_labels = [
                 label
                 for label in [*self._open_labels, *mentions]
@@ -76,10 +76,12 @@ class VitalReader:
         labels = self._list_preceding_labels(reading)
         if labels and self._is_directly_after(labels[0], reading):
             return labels[0]
+        is_small_count = reading.value in range(10)  # As in "tea with 2 sugars".
         trailing_labels = [
             label
             for label in self._open_labels
-            if 0 <= label.start - reading.cue.end <= MAX_TRAILING_LABEL_DISTANCE
+            if not is_small_count
+            and 0 <= label.start - reading.cue.end <= MAX_TRAILING_LABEL_DISTANCE
             and WORD_CLASSES["before_trailing_label"].issuperset(
                 self._message.words[reading.cue.end : label.start]
             )
@@ -121,35 +123,30 @@ class VitalReader:
         if reading.implied_code and reading.unit_word != "%":
             code = reading.implied_code
             return code if is_plausible(reading, code, self._input.units) else None
-        if not is_unnamed(self._message, reading):
-            return None
-        clause = self._message.get_clause(reading.cue)
-        items = [ITEMS_BY_CODE[mention.label] for mention in clause.mentions]
-        competing_unit = "%" if reading.unit_word else "/10" if reading.value <= 10 else None
-        if competing_unit in {item.unit or "" for item in items if item.kind != ItemKind.VITAL}:
+        if not is_unnamed(self._message, reading) or is_portion_or_score(self._message, reading):
             return None
         asked_code = self._conversation.asked_code
-        if asked_code and _is_vital(asked_code) and not self._read_codes:
+        if asked_code and is_vital(asked_code) and not self._read_codes:
             return asked_code if reading.implied_code in (None, asked_code) else None
-        codes = [*self._list_recent_codes(), *self._list_routine_codes(reading, clause)]
+        codes = [*self._list_recent_codes(), *self._list_routine_codes(reading)]
         return next((code for code in codes if self._is_typical(reading, code)), None)
 
     def _list_recent_codes(self) -> Iterator[str]:
         yield from self._read_codes
-        yield from filter(_is_vital, filter(None, [self._conversation.asked_code]))
-        yield from filter(_is_vital, self._conversation.recent_codes)
+        yield from filter(is_vital, filter(None, [self._conversation.asked_code]))
+        yield from filter(is_vital, self._conversation.recent_codes)
 
-    def _list_routine_codes(self, reading: Reading, clause: Clause) -> list[str]:
+    def _list_routine_codes(self, reading: Reading) -> list[str]:
         """With heart failure, "he was 198 this morning" is a weight, if nothing else fits."""
         follows_verb = self._message.get_word(reading.cue.start - 1) == "was"
-        if not follows_verb and not clause.get_cues("day_part"):
+        if not follows_verb and not self._message.get_clause(reading.cue).get_cues("day_part"):
             return []
         codes = {
             code
             for condition in self._input.conditions
             if condition in CONDITIONS_BY_CODE
             for code in CONDITIONS_BY_CODE[condition].daily_item_codes
-            if _is_vital(code) and self._is_typical(reading, code)
+            if is_vital(code) and self._is_typical(reading, code)
         }
         return list(codes) if len(codes) == 1 else []
 
@@ -173,7 +170,3 @@ class VitalReader:
     def _read_meter_text(self, mention: Match) -> Finding:
         is_high = not {"hi", "high"}.isdisjoint(self._message.get_words(mention))
         return Finding(mention, self._input.sent_at, value_text="HI" if is_high else "LO")
-
-
-def _is_vital(code: str) -> bool:
-    return ITEMS_BY_CODE[code].kind == ItemKind.VITAL

@@ -69,7 +69,8 @@ breakfast_food: oatmeal, porridge, cereal, toast, egg, eggs, pancake, pancakes, 
   oats, weetabix, cornflakes, cheerios, granola, muesli, grits, bagel, omelet, omelette
 snack_food: cookie, cookies, biscuit, biscuits, bikkies, cracker, crackers, yogurt, pudding, banana,
   apple, fruit, grapes, chips, crisps, popcorn, nuts, cake, muffin, scone, chocolate, jello,
-  custard, icecream, pretzels, donut, pear, peaches, popsicle
+  custard, icecream, pretzels, donut, pear, peaches, popsicle, applesauce, berries, strawberries,
+  cheesecake, brownie, candy, toastie
 main_food: soup, sandwich, salad, chicken, fish, pasta, rice, potato, potatoes, stew, casserole,
   pizza, burger, meatloaf, steak, meat, vegetables, veggies, noodles, spaghetti, curry, pie, roast,
   beans, mash, lasagna, chili, salmon, turkey, plate, tray, bowl, food, meal, meals, leftovers
@@ -77,7 +78,9 @@ food: $breakfast_food, $snack_food, $main_food
 drink: drink, drinks, drank, drunk, drinking, sip*, downed, gulped
 beverage: water, tea, teas, coffee, coffees, juice, milk, soda, pop, coke, cola, lemonade, squash,
   cordial, broth, gatorade, pedialyte, lucozade, smoothie, milkshake, cocoa, ale, sprite, decaf,
-  fluid, fluids, liquid, liquids, oj, latte, cuppa, <shake>
+  fluid, fluids, liquid, liquids, oj, latte, cuppa, <shake>, wine, beer, sherry, ovaltine, horlicks,
+  cappuccino, seltzer, powerade, ribena, nectar
+fraction: half, ½, quarter, ¾, third, ⅔, most
 vessel: cup, teacup, glass, tumbler, beaker, mug, cans, carton, bottle, pint, quart
 vessel_size: small, big, large, full, whole, tall, more, entire, nice, extra
 
@@ -93,11 +96,12 @@ give: give, gives, gave, given, giving, administer*, inject*
 refuse: refuse*, refusal, decline*, reject*
 vital: bp, pulse, hr, temperature, oxygen, sats, sat, sugar, glucose, weight, rate, pressure, pain,
   respirations
-counted: mg, mcg, g, gram, grams, unit, units, u, iu, meq, time, times, x, day, week, month, months,
-  year, years, yr, yrs, yo, y, night, second, seconds, sec, secs, step, steps, feet, ft, yards,
-  meters, metres, mile, miles, km, block, blocks, laps, cm, mm, inch, inches, pillow, pillows,
-  people, dollars, bucks, quid, calories, carbs, bites, sips, spoons, spoonfuls, slices, pieces,
-  reps, lpm, th, nd, rd, s, pill, pills, tablet, tablets, puffs, drops, doses, episodes, +
+other_unit: mg, mcg, g, gram, grams, unit, units, u, iu, meq, year, years, yr, yrs, yo, y, cm, mm,
+  dollars, bucks, quid, calories, carbs, lpm, th, nd, rd, s, ft, yards, meters, metres, seconds,
+  sec, secs, times
+counted: time, x, day, week, month, months, night, second, step, steps, feet, mile, miles, km,
+  block, blocks, laps, inch, inches, pillow, pillows, people, bites, sips, spoons, spoonfuls,
+  slices, pieces, reps, drops, episodes, +, $medication
 medication_list: $medication, $determiner, $number, $comma, and, plus, also, of, mg, mcg, units
 # The words that can stand between a verb and its object, as in "had most of her evening pills".
 modifier: $determiner, $object, $degree, $number, $clock, $day_part, $vessel, $vessel_size, $food,

@@ -142,6 +142,6 @@ rules:
     with: [rigidity]
   - kind: other
     any: [fever, raised_temperature]
-    with: [confusion, fast_breathing, low_pressure]
+    with: [fast_breathing, low_pressure]
   - kind: other
     any: [severe burn, severe head_injury, danger]

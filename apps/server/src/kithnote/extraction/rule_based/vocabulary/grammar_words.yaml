@@ -4,7 +4,7 @@ number: <number>
 clock: <clock>
 comma: ','
 sentence_end: ., !, ?, ;
-skipped: um, uh, umm, erm, 's, ', ", “, ”, :, =, ~, (, ), [, ], _, #, •, <filler>
+skipped: "um, uh, umm, erm, <filler>, 's, ', \", “, ”, :, =, ~, (, ), [, ], _, #, •"
 possessive: her, his, their
 determiner: a, an, the, some, any, this, that, these, those, both, another, $possessive
 object: her, him, them
@@ -27,7 +27,7 @@ degree: very, really, so, quite, pretty, too, extremely, super, bit, little, sli
 poorly: badly, poorly, terribly, awful, terrible, horribly, horrible, poor, bad, lousy, rough
 hardly: hardly, barely, scarcely
 trouble: trouble, difficulty, difficulties, problem, problems, struggle*, issues, difficult, hard
-side: left, right, l, r, lt, rt, bilateral, lower, upper
+side: left, right, l, r, bilateral, lower, upper
 weekday: monday, tuesday, wednesday, thursday, friday, saturday, sunday
 month: january, february, march, april, may, june, july, august, september, october, november,
   december, jan, feb, aug, sept, oct, nov, dec

@@ -17,6 +17,9 @@ multiplier:
   half: 0.5
   ½: 0.5
   ¾: 0.75
+  third: 0.33
+  ⅔: 0.67
+  most: 0.75
   couple: 2
 
 milliliters:

@@ -17,6 +17,8 @@ before_subject: $clause_opener, $determiner, even, poor, old, little, new, other
   apparently, honestly, actually, meanwhile, unfortunately, sorry, yes, no, of, $number
 
 # Negation
+disjunction: or, nor, /
+simple_past_verb: ate, took, gave, went, drank, fell, slept, napped, walked
 negation_filler: $be, $have, $get, $seem, $determiner, $side, $comma, ., /, or, nor, more, further,
   new, other, real, really, very, too, so, at, all, much, sign, signs, symptoms, of, evidence,
   complain*, complaint, complaints, report*, episode, episodes, obvious, noticeable, visible, acute,
@@ -24,7 +26,7 @@ negation_filler: $be, $have, $get, $seem, $determiner, $side, $comma, ., /, or, 
   today, particularly, longer, trouble, problems, issues, recent, known, actually, $number, single,
   face, manage, want, wanted, look, any
 negation_end: and, just, only, still, except, from, due, for, after, before, since, despite, with,
-  without, instead, besides, -, help*, like, why, how, about, in
+  without, instead, besides, -, help*, like, why, how, about, in, stop, quit, rid
 before_resolution: $be, $have, $seem, all, completely, totally, finally, now, today, to, pretty,
   much, fully, entirely, already
 after_resolution: $sentence_end, $comma, $subordinator, $pronoun, $day_word, and, this, completely,

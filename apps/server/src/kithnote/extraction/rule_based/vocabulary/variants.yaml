@@ -58,6 +58,7 @@ neighbor: neighbour, another resident, another patient, other resident
 neighbors: neighbours, other residents
 breakfast: brekkie, brekky, bfast, bkfst, brkfst, bkfast, brunch
 dinner: supper, evening meal, din
+cocoa: hot chocolate
 icecream: ice cream
 yogurt: yoghurt
 pajamas: pyjamas, pjs
@@ -71,6 +72,7 @@ choking: chocking
 choked: chocked
 losing: loosing
 a lot: alot
+little: lil
 gray: grey
 diarrhea: diarrhoea, diarhea, diarrea, diahrrea, diarreah, diarhoea, diahrea
 edema: oedema
@@ -121,6 +123,9 @@ minute: minutes, mins
 # Numbers and units
 one hundred: a hundred
 one thousand: a thousand
+point 0: point zero, point oh
+0 /10: zero out of ten, zero out of 10
+no: zero
 forty: fourty
 ½: 1/2
 quarter: 1/4, ¼, one quarter, one fourth, a fourth
@@ -162,6 +167,8 @@ no fever: afebrile, apyrexial, apyrexic, afeb
 abdomen: lower quadrant, upper quadrant
 bm: number two
 headache: h/a
+left: lt, lt.
+right: rt, rt.
 signs: s/s, s/sx, sx
 history of: h/o, hx of, hx, pmh, pmhx, s/p
 due to: d/t, r/t
@@ -179,7 +186,7 @@ x2: x2, 2 person, two person, 2pa, ax2, two people, 2 people, two of us, 2 of us
   two carers, two aides, 2 staff, two staff
 x3: x3, x4
 bp: b/p, b.p., b p, blood pressure, blood pressures, nibp
-oxygen: o2, o 2, o two
+oxygen: o2, o 2, o two, 02
 sats: spo2, sp02, sao2, o2 sat, o2 sats, 02 sat, 02 sats, pulse ox, pulse oximeter, pulse oximetry,
   oxygen saturation, oxygen sat, saturation, saturations, pox, satting, saturating
 temperature: temp, temps, temp., tmax
@@ -188,6 +195,7 @@ respirations: resps, respiration, respiratory rate, resp rate, breathing rate, r
 water: h2o, h20
 er: a&e, a and e, a & e, e.r., emergency room, emergency department, emergency dept, emerg,
   casualty
+minimal assist: min assist, min asst, min assistance
 assist: asst, assistance
 independent: indep, independently, ind, independant, indep.
 incontinent: incont, incont., incontinence

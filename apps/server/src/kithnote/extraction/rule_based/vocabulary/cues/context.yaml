@@ -19,7 +19,7 @@ boundary:
 # A second verb of the same subject, which no gap reaches past.
 predicate:
   verb:
-    - and had|has|got|went|ate|took|gave|fell|felt|did|slept|drank|said|says|refused|needed|made|left
+    - and had|has|got|went|ate|took|gave|fell|felt|did|slept|drank|said|says|refused|needed|made
     - and found|saw|put|kept|keeps|used|walked|sat|called|asked|skipped|missed|would|could|can|does
 
 subject:
@@ -31,6 +31,7 @@ subject:
     - $pronoun
   author:
     - i, my, mine, me, we are|were (all|both) ($degree) worried|exhausted|tired|scared|sad|upset
+    - $feel ... myself
   third_party:
     - $third_party, my|our (little|older|younger|best|own) $third_party, her|his $spouse
     - my $number year|years old, $person $relative|$acquaintance|$pet|$spouse
@@ -51,12 +52,13 @@ care:
 
 negation:
   before:
-    - no, not, never, without, nor, neither, zero, nil, free of|from, absence of, neg, ø
-    - stopped|quit, none of, not (go|gone|been|get) (out) for|to|on
-    - not (been|seem|appear|look) (to) (be) in, not think|believe (that) $pronoun|$person|it|there
-    - no longer in, not look|seem|sound like $pronoun
+    - no, not, never, without, nor, neither, nil, free of|from, absence of, neg, ø, stopped|quit
+    - none of, not (go|gone|been|get) (out) for|to|on, not (been|seem|appear|look) (to) (be) in
+    - not think|believe (that) $pronoun|$person|it|there, no longer in
+    - not look|seem|sound like $pronoun, nothing, not associated|accompanied with|by, no associated
   before_list:
     - deny*, negative|neg for, no complaints|signs|reports|evidence|symptoms of, no complains of
+    - deny* being in
   after:
     - gone (away), went away, resolved, cleared (up), stopped, subsided, disappeared, passed, none
     - denied, negative, absent, free, nil, broke, lifted, healed (up), not present|noted, no
@@ -71,7 +73,8 @@ negation:
     - stopped by|in|over|at|for|to|and, not (been) this|so bad, not too|that bad, no i mean|meant
     - not (really) $eat|$drink|have (very|too|that) much, no sooner, not long after|before|ago
     - not dress|wash|feed|bathe|shower|shave|toilet|turn|walk|get|stand|transfer|do ... $reflexive
-    - not do any of, not help but
+    - not do any of, not help but, $meal|$food (is|was) all gone
+    - no|without (any) trouble|problem|problems|difficulty (with) getting|walking|dressing|showering|eating|standing|transferring
 
 modality:
   # These reach to the end of the clause.
@@ -90,7 +93,8 @@ modality:
     - ask*|question* (me|us|her|him) about, we talked about, discussed, what to do
     - told me|us|her|him to, said|says to, rule out, ruled out, check*|test*|screen* ($object) for
     - teach*|taught|educate*|instruct*, history of, diagnosed with ... ago, known, prone to
-    - tends to
+    - tends to, mean|do|normal|ok|safe|common when|to, it normal|common|ok|safe for
+    - read|heard that ... cause*
   # These end where a narrative resumes: "was going to sit down and fell".
   plan:
     - will, shall, going to, plan* to|on|for, plan|planning (is|a), need|needs to, should
@@ -100,7 +104,15 @@ modality:
     - have|has to, please, has|have (a|an|her|his) ($clinician|eye) appointment, offer*, suggest*
     - recommend*, next, is|are coming over|to|by|at|for|later|today|this|round, time for, ready for
     - waiting for, encourage*, goal, target, aim, keep it|her under, try to, sees, bought, buy
-    - order*, refill*, pick* up, limit* (is|of|to), restricted|restriction
+    - order*, refill*, pick* up, limit* (is|of|to), restricted|restriction, usually, normally
+    - typically, $possessive normal|usual|baseline|average|typical $vital
+    - made|booked|make an|her|his appointment
+  # These open a question or an instruction, and count only at the start of a clause.
+  opening:
+    - has|have|had|is|was|are|were (not) $pronoun|$person|we|there|anyone|anybody|someone, any
+    - is|are it|that|this|$number, is|are|was|were|has|have|does|do $possessive $vital|$body
+    - is a $vital, give, take, check, use, weigh, keep, let, make, try, do not let|give, be careful
+    - note to
   # These count only when "but" follows: "I thought she had fallen, but she was gardening".
   belief:
     - thought|feared (that) $pronoun|$person|it had|was|might|would
@@ -110,6 +122,7 @@ modality:
     - is|are scheduled|booked|due|planned, is|are coming over|to|by|at|for|later|today|this, cancel*
     - reschedule*, postponed, later today|tonight, later this $day_part|week, in $number week
     - appointment coming up, a (common|known) side effect, runs in the family
+    - got|was|is|been moved|pushed
   ignored:
     - as if, going to the|bed|church|sleep|her|his, next to|door|thing|day|morning, the next
     - not know|remember|tell ... if|whether|how|what|when (much|many|is|was|long)
@@ -117,7 +130,8 @@ modality:
     - have|has to help|feed|lift|do|hold|stop|turn|lean|wash|dress|remind|carry
     - have|has to sleep|sit|be, needs to be, did not want (to|a), does not want (to|a)
     - limited assist, like she|he is|was going to, have to say, next $number
-    - day|week|hour|month|months history of, no known, never known
+    - day|week|hour|month|months history of, no known, never known, as usually
+    - than usually|normally, breathing|eating|walking|acting normally, $pronoun is|was ok to
 
 correction:
   marker:
@@ -131,8 +145,10 @@ correction:
 # The opening of a reply to the assistant's question.
 answer:
   confirmation:
-    - yes, yeah, yep, yup, yea, $pronoun did|does|has, i think so, afraid so, a little|bit
-    - definitely, slightly
+    - yes, yeah, yep, yup, yea, $pronoun did|does|has, i think so, afraid so, a little|bit, slightly
+    - definitely $sentence_end|$comma|did
+  ignored:
+    - not sure|certain, no idea, $pronoun did|does not know|say|remember
   denial:
     - no, nope, nah, none, not, never, $pronoun did|does|has not
 

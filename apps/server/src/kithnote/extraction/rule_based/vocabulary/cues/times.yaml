@@ -14,7 +14,7 @@ time:
   weekday:
     - $weekday ($day_part), on|last $weekday ($day_part), this past $weekday
   elapsed:
-    - $number|a minute|min|hour|hr|day|night|week ago, $number day|week back, last week
+    - $number|a minute|min|hour|day|night|week ago, $number day|week back, last week
   clock:
     - $clock (am|pm), $number am|pm|oclock
     - at|around|by (about|around) $number|$clock (am|pm|oclock)
@@ -28,13 +28,16 @@ time:
     - in $month, in the $season, used to, few|several week ago, in the past, long ago
     - as a child|kid|girl|boy|teenager|teen, when $pronoun was young|younger|little
     - a while ago|back, previous, stroke|attack|surgery|fall|seizure|fell|diagnosed|hip in $number
+    - year|years|month|months back
+    - $number|a|many|some|several (few|couple) (of) month|months|year|years ago|back
+    - a few|couple (of) week ago|back, when $pronoun was ... in $month|$number $pronoun
   ignored:
     - since|than|from|like|unlike|until|till|as|to|versus|vs yesterday|$weekday ($day_part)
     - since|than|from|like|unlike|to last night|week|month|year|$season|$weekday
     - than (it|she|he|they) was|were|did yesterday, the last week|month|year|night
     - since|started|began|from (about) $number|a day|week|month|months ago, in the past $number|few
     - in the past hour|day|week, is|was|get|got|getting used to, started last week|month
-    - $vital|is|was|stable|steady|sitting|holding|in|it|hovering|peaked at|around (about) $number
+    - pain|is|was|are|were|stable|steady|holding|hovering|peaked|high|low|elevated at|around (about) $number
     - up|down by $number, in the fall
     - stroke|attack|surgery|fall|seizure|fell|hip in $number hour|minute|min|day|week|night|places
 

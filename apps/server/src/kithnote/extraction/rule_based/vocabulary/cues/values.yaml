@@ -2,7 +2,9 @@
 
 quantity:
   reading:
-    - $number (degrees) (c|f), $number kg|lb|bpm|mmol|mg/dl|mmhg
+    - $number (degrees) (c|f), $number kg|lb|bpm|mmol|mg/dl|mmhg, $number times a|per minute
+  count:
+    - $number $counted
   pair:
     - $number /|over $number (mmhg)
   stone:
@@ -11,27 +13,25 @@ quantity:
     - $number %, $number -|to $number %
   score:
     - $number /10, $number -|to|or $number /10, $number of $number pain
-    - pain (level|score|scale) (is|was|of|at) (now|about|at|around) (a|an) $number
-    - rate* (it|pain) (at|as) (a|an) $number, puts|gives|gave it (at) (a|an) $number, a|an $number
-    - a|an $number /10, a|an $number -|to|or $number (/10)
+    - pain (level|score|scale) (is|was|of) (now|about) (a|an) $number
+    - pain (level) is|was at|around (a|an) $number, rate* (it|pain) (at|as) (a|an) $number
+    - puts|gives|gave it (at) (a|an) $number, a|an $number, a|an $number -|to|or $number (/10)
   duration:
-    - $number minute|min|hour|hr, $number hour|hr (and) $number minute|min|m
-    - $number hour and a half, $number (good|solid|full|straight|whole|more) hour|minute
-    - a|an $number minute|min|hour|hr
+    - $number minute|min|hour, $number hour (and) $number minute|min|m, $number hour and a half
+    - $number (good|solid|full|straight|whole|more) hour|minute
   interval:
     - slept|napped|nap|asleep|through|well (from) (about) $number|$clock (am|pm) to|until|till|til|- (about) $number|$clock (am|pm)
   volume:
-    - $number ml|oz|liter|l, $number ($number) ml|oz $vessel|can, a liter
+    - $number ml|oz|liter|l, $number (x) ($number) ml|oz ($vessel|can), a liter
     - a liter|$vessel and a half
-    - half|½|quarter|¾ (of) (a|an|her|his|the) ($vessel_size) $vessel|can|liter|<shake>|cuppa
+    - $fraction (of) (a|an|her|his|the) ($vessel_size) $vessel|can|liter|<shake>|cuppa
     - half|½ (of) a|an|her|his|the $number ml|oz ($vessel|can)
     - $number ($vessel_size) $vessel|<shake>|cuppa, couple (of) ($vessel_size) $vessel|cuppa
     - a|an|another ($vessel_size) $vessel, $vessel of, small $vessel (of), a|$number can of
     - a|another|$number ($vessel_size) $vessel of, couple (of) ($vessel_size) $vessel of
-    - half|½|quarter|¾ (of) (a|an|her|his|the) ($vessel_size) $vessel|can of
+    - $fraction (of) (a|an|her|his|the) ($vessel_size) $vessel|can of
     - $number ($number) ml|oz $vessel|can of, $number ml|oz (of) <shake>, <shake>, cuppa
-    - a|$number|half|½ (a) $vessel|can of <shake>, a|an $number ml|oz ($vessel|can) (of)
-    - a|an $number ml|oz (of) <shake>
+    - a|$number|half|½ (a) $vessel|can of <shake>, whole|entire (water) $vessel
   nothing:
     - nothing, none, skip*, $refuse, missed, untouched, not (even) touch*
     - not (have|eat) a bite|thing, left (it) all, left the whole, pushed ... away, turned down
@@ -44,7 +44,7 @@ quantity:
   third:
     - a third, third of, ate third, left ⅔
   half:
-    - half, ½
+    - half, ½, finished (about|only) half
   two_thirds:
     - ⅔, left (about) a third (of)
   three_quarters:
@@ -54,11 +54,11 @@ quantity:
   all:
     - all, whole, entire, full, everything, finish, finished
     - cleaned|cleared|clean ($possessive|the) plate, every (last) bite|bit|crumb|scrap, polished
-    - devoured, demolished, wolfed, the lot, seconds, scoffed, gobbled, scarfed
+    - devoured, demolished, wolfed, the lot, seconds, scoffed, gobbled, scarfed, all gone
   ignored:
-    - $number $counted, a|an $number $counted|lb|kg|%|stone, $number -|to|or $number $counted
-    - $number / $number / $number, $month $number
-    - room|stage|type|day|age|aged|turned|turning|turns|number|grade|x|q|cycle|round|channel $number
+    - $number -|to|or $number $counted|$other_unit, $number $other_unit, $number / $number / $number
+    - $month $number
+    - room|stage|type|day|age|aged|turned|turning|turns|grade|x|q|cycle|round|channel $number
     - not $number (/|over) ($number) (%|kg|lb), instead of $number, not half|all
     - usually|normally|usual|baseline|normal (is|around|about) $number (/|over) ($number) (%|kg|lb)
     - up|down from $number (/|over) ($number) (%|kg|lb), $number of her|his|the|them|those|us
@@ -68,11 +68,15 @@ quantity:
     - all day|morning|afternoon|evening|night|over|right|by|on|week, all the time, at all
     - whole time|day|family, most of the day|morning|afternoon|evening|night|time
     - half asleep|past|way|awake, is|was|felt full, full assist|help|care|of
-    - all (of) ($possessive|the) $medication, finished (about|only) half
+    - all (of) ($possessive|the) $medication, finished $possessive $medication
     - $number % fio|venturi|venti|mask, fio $number ... $number %, map (of|is|was|at) $number (mmhg)
-    - $number hour|hr|minute|min ago|later|earlier|late|early|before|apart
-    - every|q|within $number hour|hr|minute|min, after $number hour|hr|minute|min
-    - $number pain|bp|heart|sleeping|extra (strength) $medication, $number $medication
+    - $number hour|minute|min ago|later|earlier|late|early|before|apart
+    - every|q|within $number hour|minute|min, after $number hour|minute|min
+    - $number pain|bp|heart|sleeping|extra (strength) $medication
+    - sip|sips|some|bit|little|part|none|drop|mouthful (of|from) (a|an|her|his|the) <shake>|$vessel|cuppa (of)
+    - few|several|many $vessel|cuppa (of), not want|manage|face much
+    - not $eat|$drink (a|her|his|the) <shake>
+    - sats|oxygen|sugar|glucose|weight (is|was|were) $number / $number
 
 # These grade the nearest problem.
 severity:
@@ -107,6 +111,7 @@ help:
     - independent, unaided, unassisted, $reflexive, on $possessive own, $possessive own, alone, solo
     - no|without (any) (my) help|assist|support, not need|needed|want|require (any) (my) help|assist
     - mod|modified i|independent, set up (only|help|assist), setup (only|help|assist)
+    - no|without (any) trouble|problem|problems|difficulty (with) getting|walking|dressing|showering|standing|transferring
   supervision:
     - supervision, supervise*, sba, standby (assist|help), stand|stood|standing by (assist), spv
     - sup, cue*, cueing, prompt*, remind*, reminder, reminders, watched|watching $object, eye on
@@ -114,11 +119,13 @@ help:
     - no hands on, stood|stayed|waited|standing nearby|close|outside|behind|there, hands off
     - encouragement, spotting, stayed|stood|waited|sat (just|right) outside|by|beside|near|nearby
     - within reach, just in case
+    - followed|following|walked|walking (along|close) behind|beside|alongside
   limited:
     - help*, assist*, min|minimal|minimum|limited|partial (a|assist|help) (of) (x1|x2), cga (x1|x2)
     - contact guard (assist), x1, a hand, steady*, guide*, hha, support*, aided
     - held|hold|holding|took|on (onto|on) my|her|his arm|elbow, hand held assist
     - just did|do|washed $possessive back|feet|hair|buttons|socks|shoes, need* a <shake>, my arm
+    - hold|held|holding on to $object, hold|held|holding onto $object, i did the rest
   extensive:
     - mod|moderate|max|maximum|maximal|extensive|heavy|substantial|major a|assist|help, max
     - extensive, lot|lots|loads|ton|tons|plenty|deal of help|assist|support, much|more help, x2

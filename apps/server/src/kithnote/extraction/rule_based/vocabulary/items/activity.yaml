@@ -11,7 +11,7 @@ topic:
     - transfer*, xfer*, txfr, pivot*, sit to stand, $get ($object) up, stand* up, stood up, to stand
     - out|off|into|from|onto (of) (the|$possessive) $seat, $seat to (the) $seat|commode, hoyer
     - hoist*, $get ($object) up out|off|from (of) (the|$possessive) $seat, oob, help* $object up
-    - $get $object into|in|out (of) the $seat
+    - $get $object into|in|out (of) the $seat, $get $object on|onto|off the $toilet
   eating:
     - feed*, fed, eat, eats, eating, ate, meals, cut* up $possessive food
   grooming:
@@ -22,6 +22,7 @@ topic:
   ambulation:
     - walk*, ambulate*, ambulation, ambulatory, amb, mobility, mobilize*, mobilise*
     - $get around|about, walk*|ambulate* ... to (the) $toilet, gait, moving around
+    - use* a|$possessive|the walker|cane|rollator|frame|stick
   bed_mobility:
     - bed mobility, reposition*
     - turn*|roll*|move*|scoot*|sit*|boosted ($object|$reflexive) (over|up) in bed
@@ -58,10 +59,11 @@ statement:
     - walked up and down the hall|hallway|corridor|drive, walk|walked with me|us to|around
   exercise:
     - exercise*, workout, work* out, stretches, stretching, yoga, tai chi, pilates, aerobics, swam
-    - gym, went swimming, a swim, stationary|exercise|recumbent bike, pedal*, range of motion, rom
-    - weights, leg lifts|raises, resistance band|bands, calisthenics, zumba, boxing, cycled
-    - silver sneakers, minute|min on the|$possessive bike|elliptical|rower|pedals
-    - rode $possessive|the bike, fitness|balance class, squats, dumbbells
+    - gym, went swimming, a swim, stationary|exercise|recumbent bike, pedaled, pedalled, pedaling
+    - pedalling, range of motion, rom, weights, leg lifts|raises, resistance band|bands
+    - calisthenics, zumba, boxing, cycled, silver sneakers
+    - minute|min on the|$possessive bike|elliptical|rower|pedals, rode $possessive|the bike
+    - fitness|balance class, squats, dumbbells
   therapy_session:
     - therapy, physio, physiotherapy, physiotherapist, therapist, rehab, slp, counseling
     - counselling, pt|ot session|came|visit|visited|appointment|today|eval|worked
@@ -141,21 +143,7 @@ statement:
     - slept right through, got|had (about|only|maybe|around) $number hour last night
     - got a solid|good|full $number hour, had a good|great|quiet|restful|peaceful|settled night
     - out like a light, slept in|late
-  medication_taken:
-    - $give|swallowed|received ... $medication, $take|had|use*|applied|did|needed|got ~ $medication
-    - medicated, $take ... with ~ $medication, $number $named_medication
-    - $medication ... given|taken|administered|done|helped|helping|worked|kicked|applied|helps
-    - $medication ($number) (mg|mcg|units|u|ml) (po|sq|sl|prn) at|around $number|$clock|noon|bedtime
-    - prn $named_medication, $number unit|units|u|puffs (of) $medication, $medication went down
-    - $named_medication $number mg|units|u po|sq|sl|prn|x1, $give|took|had ... $number units|u|mg
-    - $medication on time, $medication as ordered|prescribed|scheduled|usual, patch changed|applied
-    - $give|$take|had|got|needed ~ $purpose $medication, $medication ... with good|some effect
-    - $medication ✓|✔|✅|👍, put|stuck (on) ~ patch
-    - $named_medication for (the|her|his) pain|headache|fever|nausea|sleep|it
-    - put on a new ($named_medication) patch, $medication on board
-    - $medication (are|all) in|down .|$comma, took ... puffs
-    - after (the|her|his|a|some|taking) $named_medication|nebulizer|inhaler
-    - start*|took|used ~ rescue pack
+    - got (about|only|maybe|around) $number hour $sentence_end|$comma
   medical_appointment:
     - appointment, checkup, check up, follow up, telehealth, consultation, dialysis, bloodwork
     - labs drawn
@@ -183,4 +171,6 @@ ignored:
     - stool softener, i pray*, washed the|her dishes|sheets|clothes, washing machine, oxygen therapy
     - listened|listening to me|us|my|reason
     - listened|listening to ... chest|lungs|heart|news|audiobook, came over all
-    - went|drove (out) to (the) $toilet|bed|sleep|kitchen|hospital|bedroom
+    - went|drove (out) to (the) $toilet|bed|sleep|kitchen|hospital|bedroom, takes ~ $medication
+    - skip*|missed|$refuse|cancel*|instead ~ walk|nap|exercise|exercises|appointment|therapy|physio|church|bingo|dialysis|outing
+    - gait belt, leg|foot|heel|arm dressing, too tired|cold|wet|icy|hot for a|her|his walk

@@ -86,6 +86,8 @@ statement:
     - woke (up) wet|soaked, leak* when $pronoun, puddle ... chair|floor|under
     - not hold $possessive|it urine|bladder|pee|wee|in, wet|soaked|soaking (right) through
     - wet|soaked $underwear|bed, $number|no|any accidents, an accident overnight|in
+    - change* the sheets|bed|bedding $number|twice|again
+    - $pronoun was soaked|soaking|wet $sentence_end|$comma|this|when
   urinary_frequency:
     - $urinate ... lot|constantly|often|frequently|every|nonstop|loads, $urinate more, nocturia
     - polyuria, frequent|constantly|$keep (needing|having) (to) $urinate, urinary frequency|urgency

@@ -2,17 +2,18 @@ statement:
   fatigue:
     - tired, tiredness, tires, tiring easily, fatigue*, exhausted, exhaustion, weary, drained
     - sluggish, worn|wiped|tuckered|pooped|washed|tired|zonked out, shattered, knackered, bushed
-    - run down, no|low|little|zero|less energy, lack*|out (of|in) energy
-    - energy ... low|gone|down|poor|zero, not have|got (any|much|the) energy, out of steam|gas
-    - done in, no get up and go, listless, wiped, wore|wears $object out
-    - is|was|seems (totally|completely|just) beat|spent|dragging, no stamina, running on empty|fumes
-    - dead on $possessive feet, no|lost|lacks|little ($possessive) oomph|pep|zip|spark|vim, no go in
-    - zapped, sapped, flagging, frazzle, is|was|just|so|totally (just|so|totally) pooped
+    - run down, no|low|little|less energy, lack*|out (of|in) energy, energy ... low|gone|down|poor
+    - not have|got (any|much|the) energy, out of steam|gas, done in, no get up and go, listless
+    - wiped, wore|wears $object out, is|was|seems (totally|completely|just) beat|spent|dragging
+    - no stamina, running on empty|fumes, dead on $possessive feet
+    - no|lost|lacks|little ($possessive) oomph|pep|zip|spark|vim, no go in, zapped, sapped, flagging
+    - frazzle, is|was|just|so|totally (just|so|totally) pooped
     - just|really|been dragging (today|all), dragging $reflexive, done for by
     - nothing (left) in the tank, energy ... toilet|floor|nil|lacking|shot, stuffed|buggered after
     - like a (wet) rag|dishrag|noodle, hit a|the wall by|at|around, took (it) (all) out of $object
     - batteries ... flat, everything is (such) an effort, $hardly get off the couch|sofa
-    - bone|dog tired, tuckered
+    - bone|dog tired, tuckered, too tired for a|her|his walk, wearing $object out
+    - is|was (absolutely|totally) buggered|whacked
   weakness:
     - weak, weaker, weakness, feeble, frail, frailer, no|little|less strength, asthenia, floppy
     - lost|losing|lacks ($possessive) strength, not have|got (any|much|the) strength, deconditioned
@@ -105,7 +106,7 @@ statement:
     - up $number|several times|x (last) night|overnight, watching the clock, counting sheep
     - up (and) (about) in|during the night, slept very little, not settle ... night
     - never went|got back to sleep, up until|till $number am, waking (up) (too) early
-    - not sleep a wink, not think $pronoun slept
+    - not sleep a wink, not think $pronoun slept, dreadful|shocking|rotten|wakeful night
   nightmares:
     - nightmares, had|having|has|from|another (a) (bad|terrible) nightmare, night terror|terrors
     - bad|terrible|awful|horrible|scary|vivid|frightening|disturbing|nasty dream|dreams
@@ -118,63 +119,6 @@ statement:
     - kick*|jiggle*|thrash* $possessive legs, legs ... kicking|crawly|fidgety|jiggling|antsy
     - has|had to keep moving ... legs, legs ... not stay|keep|lie still
     - urge|need* to move $possessive legs, ants|bugs|crawling ... in $possessive legs
-
-  rash:
-    - rash, rashes, hives, welts, urticaria, eczema, dermatitis, blotchy, blotches, shingles
-    - psoriasis, red|pink (little|raised) bumps|spots|dots, broke|broken|breaking out in spots|bumps
-    - petechiae, spots|bumps (all) on|over|across ... $body|back|body|torso
-    - breaking|broke|broken out in, spotty
-  itching:
-    - itch*, itchy, itchiness, pruritus, pruritic, scratching, scratched $reflexive raw, clawing at
-    - skin ... crawling, scratches|scratched (at) $possessive ... all|constantly|raw|until
-    - not stop scratching
-  bruising:
-    - bruise*, black and blue, black eye, contusion, contusions, ecchymosis, hematoma, haematoma
-    - purple mark|marks|patch|patches|spot|spots|blotch|blotches, shiner
-    - $arm|$leg|$joint ... purple|purplish, discoloration|discolouration
-    - colors|colours of the rainbow, bruise|bruises ... turn*|going|gone blue|purple|yellow|green
-    - bruise|bruises ... blue|purple|bluish
-  bleeding:
-    - bleed, bleeds, bleeding, bled, nosebleed, nosebleeds, bloody nose, epistaxis, hemorrhage*
-    - haemorrhage*, blood everywhere|pouring|gushing|spurting|oozing|coming|soaking|dripping|running
-    - oozing|losing|lost|gushing|spurting|pouring ... blood, lot|lots|pool of blood, blood all over
-    - blood on $possessive|the pillow|sheets|bandage|dressing|gums, soaked|covered in|with blood
-  skin_redness:
-    - redness, reddened, erythema, erythematous, inflamed, excoriated, excoriation, chafe*, flushed
-    - $pressure_point|$leg|$foot|$arm|$joint|skin|groin|area|incision|site|folds + red|pink|redder
-    - red|pink area|areas|patch|patches|mark|marks|spot|streak|streaks, red and warm|hot|angry|raw
-    - groin|skin|$pressure_point|folds ... raw|angry, angry (looking) red (patch|area|mark|spot)
-    - nappy|diaper rash
-  pressure_sore:
-    - bedsore, bedsores, bed|pressure sore|sores|ulcer|ulcers|injury|wound, decubitus, decub, pu
-    - dti, stage $number|i|ii|iii|iv ... $pressure_point|ulcer|sore, skin (is) breakdown|breaking
-    - unstageable, a|open|new|the|small sore ... $pressure_point, ulcer + $pressure_point
-    - pressure area|spot, open|broken area|spot|skin + $pressure_point, $pressure_point wound
-    - sore on $possessive ($side) $pressure_point, skin ... broken|breaking|broke down
-    - $pressure_point ... opened|open
-  wound:
-    - wound, wounds, laceration, lacerations, lac, abrasion, abrasions, gash*, graze*, scrape*
-    - ulcer, skin tear|tears, blister*, scab, scabs
-    - a|small|deep|little|nasty|big|new|the|tiny|open cut|scratch
-    - cut|nicked|sliced|skinned|tore|split|scratched (open) $possessive ($side) $body
-    - cut $reflexive, cut|cuts|scratch|scratches on|to|above|over ... $body|eyebrow
-    - open sore|sores|area, incision, a|new|small sore on, sores on
-    - tore|broke|torn|broken (the) skin, puncture, ulcers, nicked|scratched|gashed $reflexive
-    - took|taken|tore|ripped|peeled (the|some) skin off, skin ... tore|torn|ripped|split
-    - barked $possessive shin, needed|got|has stitches, steri strips
-  dry_skin:
-    - skin|$leg|$foot|$arm|elbows|scalp + flaky|flaking|peeling|scaly|chapped, xerosis
-    - skin|heels|hands + cracked|cracking, dry (itchy) skin|patches|legs|hands|heels|feet|scalp
-    - skin|legs|hands|heels|feet|shins|elbows ... dry
-    - skin ... paper|parchment|sandpaper|leather|alligator|lizard, flaking, flaky
-  jaundice:
-    - jaundice, jaundiced, icteric, icterus, skin|eyes|whites|face|sclera + yellow*|yellowish
-    - $pronoun $link ($link) (a) ($degree) yellow|yellowish, yellow tinge|tint
-  hair_loss:
-    - hair loss, alopecia, hair ... falling|coming|fell|came|comes out, losing|lost ... hair
-    - clumps|handfuls of hair, hair + thinning|shedding, going bald, bald patch|patches|spot|spots
-    - clumps ... out|brush|hairbrush|pillow|comb|drain
-    - hair (all) over|on|in the|$possessive pillow|drain|brush|comb|shower
 
   # A health statement that has no item of its own.
   other:
@@ -202,3 +146,5 @@ ignored:
     - nearly|almost|about had|died a|of heart|stroke (attack), gave|give|giving me|us a heart attack
     - wound nurse|clinic, blister pack|packs, scratching $possessive|my head, flushed the|it|them
     - scraped $possessive|the plate|bowl, cabin|hay fever, catheter|line|tube|port flushed
+    - skin ... warm ($comma) (and) dry, dry and intact, pink ($comma) (and) warm
+    - skin ... clean and dry

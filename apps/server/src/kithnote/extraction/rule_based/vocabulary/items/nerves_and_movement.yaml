@@ -77,7 +77,7 @@ statement:
     - left|right side|arm|leg|hand ... not work|working|move|moving|lift
     - arm ... limp|floppy|dangling, not grip|squeeze|hold ... left|right hand
     - arm would|is|does not work|working|move|moving|lift
-    - $number arm ... weak|drifts|drops|dropping
+    - $number arm ... weak|drifts|drops|dropping, left|right side|sided ... weak|weakness
   drooling:
     - drool*, dribbling, slobber*, sialorrhea, saliva ... running|dripping|pooling, excess saliva
     - pillow|chin|shirt|bib ... wet|soaked with|from spit|saliva|drool

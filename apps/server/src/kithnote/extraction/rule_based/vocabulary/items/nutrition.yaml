@@ -1,4 +1,6 @@
 topic:
+  fluid_intake:
+    - drink, drinks, drinking, fluid, fluids, liquids, hydration
   breakfast:
     - breakfast, $breakfast_food, morning meal
   lunch:
@@ -13,16 +15,16 @@ topic:
 statement:
   breakfast:
     - $eat ~ breakfast|$breakfast_food, $food ... for|at breakfast
-    - $eat ~ $food ... for|at breakfast, breakfast (was|of) ... $food, breakfast eaten|done
+    - $eat ~ $food ... for|at breakfast, breakfast was|of|- ~ $food, breakfast eaten|done
     - good|big|light|small|hearty breakfast
     - bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl|slice ~ $breakfast_food
   lunch:
-    - $eat ~ lunch, $food ... for|at lunch, $eat ~ $food ... for|at lunch, lunch (was|of) ... $food
+    - $eat ~ lunch, $food ... for|at lunch, $eat ~ $food ... for|at lunch, lunch was|of|- ~ $food
     - ate|eat|eaten|polished|wolfed|picked ... lunch, $eat ... for lunch, lunch eaten|done
     - good|big|light|small|hearty lunch
   dinner:
     - $eat ~ dinner, $food ... for|at dinner|tea, $eat ~ $food ... for|at dinner|tea
-    - dinner (was|of) ... $food, dinner eaten|done, good|big|light|small|hearty dinner
+    - dinner was|of|- ~ $food, dinner eaten|done, good|big|light|small|hearty dinner
     - ate|eaten|eat (all|half|most) (of) $possessive tea
   snack:
     - snack*, ate|snacked ... $snack_food, $eat ~ $snack_food, $eat ~ snack
@@ -36,10 +38,12 @@ statement:
     - $vessel|can|ml|oz|liter|l ~ $beverage, had|having|finish*|managed|gave ~ $beverage
     - $beverage|intake|hydration (intake|total|today|in) (is|was|so) (far|about) $number ml|oz|liter|l
     - cuppa, $number|an|a|half (whole) <shake>, $number ml|oz po|in|total|intake
-    - $vessel|ml|oz to drink, a pot of tea|coffee, kept down ~ $beverage
+    - $vessel|ml|oz to drink, a pot of tea|coffee, kept down ~ $beverage, $number ml|oz so far
+    - $number ml|oz (of) oral|by intake|fluids|mouth, $number ml|oz orally
+    - $number ml|oz taken|consumed|drunk
 
   poor_appetite:
-    - no|poor|little|low|zero|less|decreased|reduced|small|bad|diminished appetite, anorexia
+    - no|poor|little|low|less|decreased|reduced|small|bad|diminished appetite, anorexia
     - appetite ... poor|down|gone|low|bad|off|terrible|decreased|reduced|worse|nonexistent|dropped
     - lost|losing|loss|lack (of|her|his) appetite, not (have|got|had) much|any|an (of) (an) appetite
     - not (feel|feeling|been|seem) (very|really|that|at) (all) hungry, off $possessive food
@@ -54,7 +58,7 @@ statement:
     - $trouble (to) get|getting $object to eat, picking at ($possessive) food
     - not face food|eating|anything, no desire ... eat|food, food ... not appeal|interest
     - not bothered about|with food, $refuse to eat .|$comma|and|or|anything|today, stopped eating
-    - eating next to nothing
+    - eating next to nothing, not (even) look at food
   swallowing_difficulty:
     - dysphagia, $trouble|not ... swallow|swallowing
     - swallow|swallowing ... $trouble|worse|effort|delayed
@@ -98,4 +102,4 @@ ignored:
   not_eaten:
     - made|make|making|cook*|fix*|prepare* ($object|his|some) breakfast|lunch|dinner
     - in ($possessive|some) applesauce|pudding|yogurt|oatmeal, goose egg, need* a <shake>
-    - a <shake> up|out|to|from|in|of, <shake> that|she|he
+    - a <shake> up|out|to|from|in|of, <shake> that|she|he, iv|intravenous fluid|fluids

@@ -4,7 +4,7 @@ statement:
     - throbbing, discomfort, agony, wince*, grimace*, moan*|groan* when|with|in, myalgia, myalgias
     - neuralgia, $arm|rib|ribs|side|jaw|eye|eyes|groin|muscles|everything|it hurt|tender
     - hurt all over, cried|cries|crying|yelled|screamed|yelps (out) in|with pain, said|says ow|ouch
-    - uncomfortable, $named_medication for (the|her|his) pain
+    - uncomfortable, $named_medication for (the|her|his) pain, flinch*
   headache:
     - headache, headaches, headachy, migraine, migraines, cephalgia, $head + $pain
     - head ... pounding|splitting|thumping|banging, pounding|splitting|thumping|bad head

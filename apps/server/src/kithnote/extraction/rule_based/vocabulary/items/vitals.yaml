@@ -4,19 +4,20 @@ topic:
   blood_pressure_systolic:
     - bp, pressure, systolic, sbp, top (number), cuff, upper number
   blood_pressure_diastolic:
-    - diastolic, dbp, bottom|lower number
+    - diastolic, dbp, bottom|lower number, bottom $number
   temperature:
     - temperature, t, thermometer, fever, fevers, febrile, pyrexia, feverish, burning up
-    - feels|felt ($degree) hot|warm
+    - feels|felt ($degree) hot|warm, running (a) $number
   oxygen_saturation:
     - sats, sat, oxygen, oximeter, ox, desat*, desaturate*, room air, ra
     - finger thing|thingy|clip|monitor|gadget|probe|reader
   respiratory_rate:
     - respirations, rr, resp, breaths, r $number, breathing (at|about) $number
+    - breathing (at|about) $number times a|per minute
   blood_glucose:
     - sugar, glucose, bg, bgl, bs, bsl, cbg, fsbs, fsbg, fbs, fbg, rbs, fs, gluc, glucometer, meter
     - fingerstick, finger stick|prick, accucheck, accu chek|check, dexcom, libre, cgm, fasting
-    - bm (is|was|of) $number, bloods, hypo
+    - bm (is|was|of) $number, bloods, hypo, $possessive levels
   weight:
     - weight, weigh*, wt, wgt, scale, scales
 
@@ -28,8 +29,8 @@ statement:
 
 ignored:
   not_a_reading:
-    - $number hr of|nap|walk, sat in|on|out|outside|down|up|with|by|for|there|at, sugar free, on top
-    - top of, t shirt, by heart, heart failure|doctor|attack, bear|bearing weight
+    - sat in|on|out|outside|down|up|with|by|for|there|at, sugar free, on top, top of, t shirt
+    - by heart, heart failure|doctor|attack, bear|bearing weight
     - arterial|venous|pulse|intracranial|eye|water|tire|airway pressure, fall|pain|coma|braden scale
     - room|house|water|bath|outside temperature, target|goal|dry|ideal weight, sliding scale
-    - $number hr $sentence_end|$comma|and|this|last|today|in|after|ago|later|total, for $number hr
+    - glucose|sugar tab|tabs|tablet|tablets|gel|cube|cubes|packet|packets|water|drink

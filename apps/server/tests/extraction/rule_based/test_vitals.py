@@ -1,0 +1,92 @@
+import pytest
+
+from tests.factories.extraction import METRIC_UNITS, extract_rows, extract_values
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("weight 71.4 kg", ["weight 71.4 kg"]),
+        ("she's 157 lbs", ["weight 157 lb"]),
+        ("150 on the scale", ["weight 150 lb"]),
+        ("ten stone eleven", ["weight 151 lb"]),
+        ("temp 37.2", ["temperature 37.2 °C"]),
+        ("temperature ninety eight six", ["temperature 98.6 °F"]),
+        ("T 100.8 P 104", ["temperature 100.8 °F", "heart_rate 104 bpm"]),
+        ("SpO2 93% on 2L NC", ["oxygen_saturation 93 %"]),
+        ("22 breaths a minute", ["respiratory_rate 22 breaths/min"]),
+        ("checked her sugar at 7, it was 140", ["blood_glucose 140 mg/dL"]),
+        ("T37.9 HR 102", ["temperature 37.9 °C", "heart_rate 102 bpm"]),
+        ("pulse 72 feet swollen", ["heart_rate 72 bpm", "leg_swelling"]),
+        ("sats 95. Ate lunch, about 75%", ["oxygen_saturation 95 %", "lunch 75 %"]),
+        ("her sugar was high, 320", ["blood_glucose 320 mg/dL"]),
+        ("sugars 110, 145", ["blood_glucose 110 mg/dL", "blood_glucose 145 mg/dL"]),
+        ("pulse was racing at 110", ["palpitations", "heart_rate 110 bpm"]),
+        ("weight up 3 lbs, now 168", ["weight_gain", "weight 168 lb"]),
+        ("sugar 140, cholesterol was 180", ["blood_glucose 140 mg/dL"]),
+    ],
+)
+async def test_reading_is_assigned_to_its_vital(text, expected):
+    assert await extract_values(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text", ["138/82", "BP 138 over 82", "bp 138 and 82", "one thirty eight over eighty two"]
+)
+async def test_blood_pressure_gives_two_rows(text):
+    assert await extract_values(text) == [
+        "blood_pressure_systolic 138 mmHg",
+        "blood_pressure_diastolic 82 mmHg",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("weight 71,4", "weight 71.4 kg"),
+        ("sugar 5,5", "blood_glucose 5.5 mmol/L"),
+        ("weight 134 lbs", "weight 134 lb"),
+    ],
+)
+async def test_authors_units_apply_unless_a_unit_is_stated(text, expected):
+    assert await extract_values(text, units=METRIC_UNITS) == [expected]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "he's 84",
+        "oxygen at 2 liters",
+        "tea with 2 sugars",
+        "pulse ox 94/78",
+        "it's 95 degrees outside",
+        "her birthday is 12/25",
+        "mean arterial pressure 70 mmHg",
+        "checked her blood pressure",
+    ],
+)
+async def test_no_reading_is_invented(text):
+    assert await extract_values(text, conditions=["diabetes"]) == []
+
+
+async def test_implausible_reading_is_kept_for_review():
+    assert await extract_values("pulse 720") == ["heart_rate 720 bpm"]
+
+
+@pytest.mark.parametrize(
+    ("conditions", "expected"),
+    [
+        (["heart_failure"], ["weight 198 lb"]),
+        (["diabetes"], ["blood_glucose 198 mg/dL"]),
+        (["heart_failure", "diabetes"], []),
+    ],
+)
+async def test_unnamed_reading_needs_one_daily_vital_that_fits(conditions, expected):
+    assert await extract_values("he was 198 this morning", conditions=conditions) == expected
+
+
+@pytest.mark.parametrize(("text", "expected"), [("meter says HI", "HI"), ("sugar reads LO", "LO")])
+async def test_meter_display_is_text_without_a_number(text, expected):
+    [row] = await extract_rows(text)
+
+    assert (row.item_code, row.value_text, row.value_number) == ("blood_glucose", expected, None)

@@ -1,0 +1,66 @@
+import pytest
+
+from kithnote.catalog.service import CONDITIONS_BY_CODE, ITEMS_BY_CODE
+from kithnote.extraction.emergency import EMERGENCY_TABLE
+from kithnote.extraction.rule_based.lexicon import load_patterns
+from kithnote.extraction.rule_based.lookup import find_mentioned_item_codes
+from kithnote.extraction.rule_based.signs import ANTICOAGULANT
+from tests.factories.extraction import extract_codes, extract_rows
+
+
+def test_vocabulary_has_exactly_the_catalog_items():
+    codes = {label for group, label, _ in load_patterns("items") if group != "ignored"}
+
+    assert codes == set(ITEMS_BY_CODE)
+
+
+def test_emergency_rules_use_only_known_signs():
+    prefixes = ["", "severe ", "sudden ", "author "]
+    known_signs = {prefix + code for prefix in prefixes for code in ITEMS_BY_CODE}
+    known_signs |= {label for _, label, _ in load_patterns("cues")}
+    known_signs |= {*EMERGENCY_TABLE.thresholds, *CONDITIONS_BY_CODE, ANTICOAGULANT}
+
+    for rule in EMERGENCY_TABLE.rules:
+        assert rule.main_signs | rule.supporting_signs | rule.excluding_signs <= known_signs
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("pain in her chest", ["chest_pain"]),
+        ("she almost fell", ["near_fall"]),
+        ("her knee is swollen and her back hurts", ["swelling", "back_pain"]),
+        ("pain in her neck and left hip", ["neck_pain", "joint_pain"]),
+        ("ankles are red and swollen", ["skin_redness", "leg_swelling"]),
+        ("took her pain pill", ["medication_taken"]),
+        ("tired, just exhausted", ["fatigue"]),
+        ("had eggs for dinner", ["dinner"]),
+    ],
+)
+async def test_each_word_gets_its_most_specific_reading(text, expected):
+    assert await extract_codes(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "she fell asleep",
+        "we move her this fall",
+        "he got choked up",
+        "the insurance is a pain in the neck",
+        "he's missing a sock",
+        "after lunch",
+    ],
+)
+async def test_idiom_gives_no_row(text):
+    assert await extract_codes(text) == []
+
+
+async def test_health_statement_without_an_item_keeps_its_words():
+    [row] = await extract_rows("Nice weather. She has a lump under her arm.")
+
+    assert (row.item_code, row.value_text) == ("other", "She has a lump under her arm")
+
+
+def test_lookup_finds_the_items_of_a_question():
+    assert find_mentioned_item_codes("when did she last throw up") == ["vomiting"]
