@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getInstant, getToday } from '@/localization';
+import { ApiError } from '@/services/api/errors';
+import * as endpoints from '@/services/api/endpoints/medications';
 
 import { sendMessage } from './support/flows';
 import { pressButton } from './support/interactions';
@@ -10,6 +12,8 @@ import { addMember, listSavedRows, saveRows, type Member } from './support/serve
 
 const GIVEN_BUTTON = /^Record Lasix .* as given$/;
 const MARIA_WARNING = 'Maria already recorded Lasix as given (8:05 AM).';
+
+afterEach(() => jest.spyOn(endpoints, 'getDoseSchedule').mockRestore());
 
 async function giveDoseAsMaria(owner: Member, medicationId: string) {
   const maria = await addMember(owner, 'Maria', 'contributor');
@@ -149,6 +153,20 @@ test('a dose given offline and on another phone is flagged after the sync', asyn
   expect(await screen.findByRole('button', { name: /You.*8:05 AM · Maria/ })).toHaveTextContent(
     /Repeated/
   );
+});
+
+test('a delivered dose stays in its slot when the schedule cannot be refetched', async () => {
+  const { owner } = await createCircleWithLasix();
+  const phone = await launchInCircle(owner);
+  await screen.findByRole('button', { name: GIVEN_BUTTON });
+  jest.spyOn(endpoints, 'getDoseSchedule').mockRejectedValue(new ApiError('network_error'));
+  await pressButton(GIVEN_BUTTON);
+  await screen.findByRole('heading', { name: 'Trends' });
+  phone.setAirplaneMode(true);
+
+  await restartApp(phone);
+
+  expect(await screen.findByRole('button', { name: /^8:00 AM/ })).toHaveTextContent(/Given/);
 });
 
 test('a viewer sees a slot but cannot record it', async () => {

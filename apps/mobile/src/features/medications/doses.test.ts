@@ -70,6 +70,7 @@ describe('findRepeatedDose', () => {
     ],
     ['taken as needed, hours earlier', asNeeded, buildRow('13:00', asNeeded)],
     ['that names no medication', unlisted, buildRow('08:30')],
+    ['that names no medication, near the time of the slot', unlisted, buildRow('13:00')],
     ['for a row that names no medication', {}, buildRow('08:30', unlisted)],
     ['given after the row', asNeeded, buildRow('07:30', asNeeded)],
   ])('finds a dose %s', (_, dose, row) => {

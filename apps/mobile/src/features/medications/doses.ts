@@ -136,26 +136,25 @@ export function findRepeatedDose(
   row: DoseFields & { id?: string }
 ): Dose | undefined {
   const slotTime = findSlotTime(schedule, row);
-  const windowHours =
-    row.medicationId && !slotTime ? AS_NEEDED_REPEAT_WINDOW_HOURS : REPEAT_WINDOW_HOURS;
-
-  function isGivenWithin(dose: Dose, hourCount: number): boolean {
-    return (
-      isGiven(dose) && Math.abs(moment(dose.observedAt).diff(row.observedAt, 'hours')) < hourCount
-    );
-  }
 
   function isRepeated(dose: Dose): boolean {
+    const isNearRow = isGivenNear(dose, row.observedAt, REPEAT_WINDOW_HOURS);
     if (!dose.medicationId || !row.medicationId) {
-      return isGivenWithin(dose, REPEAT_WINDOW_HOURS);
+      return isNearRow || (!!slotTime && isGivenNear(dose, slotTime, REPEAT_WINDOW_HOURS));
     }
-    const isSameSlot = slotTime !== undefined && isInSlot(dose, slotTime);
-    return (
-      dose.medicationId === row.medicationId && (isSameSlot || isGivenWithin(dose, windowHours))
-    );
+    if (dose.medicationId !== row.medicationId) {
+      return false;
+    }
+    return slotTime
+      ? isNearRow || isInSlot(dose, slotTime)
+      : isGivenNear(dose, row.observedAt, AS_NEEDED_REPEAT_WINDOW_HOURS);
   }
 
   return findDecisiveDose(
     schedule.doses.filter((dose) => dose.observationId !== row.id && isRepeated(dose))
   );
+}
+
+function isGivenNear(dose: Dose, instant: string, windowHours: number): boolean {
+  return isGiven(dose) && Math.abs(moment(dose.observedAt).diff(instant, 'hours')) < windowHours;
 }
