@@ -154,6 +154,26 @@ async def test_responses_and_exports_change_only_with_access(
 
 
 @with_and_without_access
+async def test_entry_marked_sensitive_later_stays_only_with_access(owner, reader, has_access):
+    entry = await create_entry(owner, text="Her pulse was 150 on the veranda")
+
+    await edit_observation(owner, entry.observation, valueText="on the veranda", sensitive=True)
+
+    contents = str(await read_everything(reader, entry))
+    traces = ["veranda", *get_entry_ids(entry).values()]
+    assert any(trace in contents for trace in traces) == has_access
+
+
+@with_and_without_access
+async def test_own_save_raises_a_hidden_concern_only_with_access(owner, reader, has_access):
+    await save_observation(owner, "fall", sensitive=True, observedAt=format_time_ago(days=1))
+
+    saved = await save_rows(reader, build_row("fall"))
+
+    assert ("repeated_falls" in [concern["rule"] for concern in saved["concerns"]]) == has_access
+
+
+@with_and_without_access
 async def test_assistant_replies_change_only_with_access(
     members, reader, add_sensitive_entries, has_access
 ):

@@ -1,9 +1,11 @@
 import pytest
+from sqlalchemy import delete
 
 from kithnote.circles.models import Role
+from kithnote.observations.models import Observation
 from tests.factories.members import build_circle
 from tests.factories.observations import save_observation
-from tests.factories.records import post_json
+from tests.factories.records import exchange_message, post_json
 
 
 @pytest.mark.usefixtures("used_circle")
@@ -43,6 +45,28 @@ async def test_no_table_keeps_an_earlier_name(contributor, find_tables):
     await contributor.delete("/me")
 
     assert await find_tables("Maria") == set()
+
+
+async def test_no_answer_keeps_the_author_of_a_purged_entry(
+    session_factory, owner, contributor, find_tables
+):
+    await save_observation(contributor, "fall")
+    await exchange_message(owner, "When did she last fall?")
+    async with session_factory.begin() as session:
+        await session.execute(delete(Observation))
+
+    await contributor.delete("/me")
+
+    assert await find_tables("Maria") == set()
+
+
+async def test_answers_about_entries_of_other_members_are_kept(owner, contributor):
+    await save_observation(owner, "fall")
+    exchange = await exchange_message(owner, "When did she last fall?")
+
+    await contributor.delete("/me")
+
+    assert await owner.get_json(f"messages/{exchange['message']['id']}") == exchange
 
 
 async def test_observations_stay_under_former_member(owner, contributor):

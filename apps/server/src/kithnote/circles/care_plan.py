@@ -2,15 +2,21 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import Self
+from typing import Annotated, Self
 
-from pydantic import Field, field_validator, model_validator
+from pydantic import Field, StringConstraints, field_validator, model_validator
 
 from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.service import ITEMS_BY_CODE
 from kithnote.catalog.units import convert_to_canonical, find_unit
 from kithnote.circles.models import Circle
 from kithnote.schemas import ApiModel, Name, Number
+
+# At least three digits with any usual separators, then optionally "ext. 12", "x12", "#12" or ",12".
+_PHONE_PATTERN = (
+    r"^\(?\+?[ ().-]*([0-9][ ()./-]*){3,}"
+    r"([, ]*([Ee][Xx][Tt](ension)?\.?|[Xx#,]) *[0-9]+\)?)?$"
+)
 
 
 class VitalRange(ApiModel):
@@ -49,7 +55,9 @@ class VitalRangesUpdate(ApiModel):
 class CareContact(ApiModel):
     name: Name
     relationship: Name | None = None
-    phone: str = Field(max_length=40, pattern=r"^\+?[ ().-]*([0-9][ ()./-]*){3,}$")
+    phone: Annotated[
+        str, StringConstraints(strip_whitespace=True, max_length=40, pattern=_PHONE_PATTERN)
+    ]
 
 
 class CareContactsUpdate(ApiModel):

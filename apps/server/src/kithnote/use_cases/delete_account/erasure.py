@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import any_, delete, select, update
+from sqlalchemy import any_, delete, func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.auth.models import VerificationCode
+from kithnote.circles.models import Membership
 from kithnote.concerns.service import erase_resolution_notes
 from kithnote.invites.models import Invite
 from kithnote.mail.models import OutgoingMail
@@ -35,16 +36,24 @@ async def _erase_message_quotes(session: AsyncSession, user_id: UUID) -> None:
 
 async def _erase_answers_naming_user(session: AsyncSession, user_id: UUID) -> None:
     """An answer with links names the authors of its entries, under the names that they had then."""
-    circle_ids = select(Observation.circle_id).where(Observation.author_id == user_id)
+    circle_ids = union(
+        select(Membership.circle_id).where(Membership.user_id == user_id),
+        select(Observation.circle_id).where(Observation.author_id == user_id),
+    )
+    # A purged entry's author is unknown, so only entries that are provably another's count.
+    other_authors_entry_count = select(func.count()).where(
+        Observation.id == any_(ChatMessage.cited_observation_ids),
+        Observation.author_id.is_distinct_from(user_id),
+    )
     await session.execute(
         update(ChatMessage)
         .where(
-            ChatMessage.circle_id.in_(circle_ids.correlate(None)),
+            ChatMessage.circle_id.in_(circle_ids),
             ChatMessage.links != [],
-            Observation.id == any_(ChatMessage.cited_observation_ids),
-            Observation.author_id == user_id,
+            func.cardinality(ChatMessage.cited_observation_ids)
+            > other_authors_entry_count.scalar_subquery(),
         )
-        .values(text=ERASED_ANSWER_TEXT)
+        .values(text=ERASED_ANSWER_TEXT, links=[])
     )
 
 

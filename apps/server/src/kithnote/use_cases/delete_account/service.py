@@ -13,14 +13,14 @@ from kithnote.users.models import User
 
 async def delete_account(session: AsyncSession, user: User) -> None:
     """Delete `user`. Foreign keys delete their messages and detach their observations."""
-    for circle in await _lock_user_and_circles(session, user):
+    circles = await _lock_user_and_circles(session, user)
+    await erase_personal_data(session, user)
+    for circle in circles:
         if await count_members(session, circle.id) == 1:
             await delete_circle(session, circle.id)
         else:
             # This refuses the owner, which rolls back the whole deletion.
             await remove_member(session, circle.id, user.id)
-
-    await erase_personal_data(session, user)
     await revoke_all_auth_sessions(session, user.id)
     await session.execute(delete(User).where(User.id == user.id))
 
