@@ -26,6 +26,15 @@ async def test_reply_notes_one_change(owner):
     assert reply_text == f"Thanks. Weight is 1.4 kg more than yesterday. {REVIEW_REMINDER_TEXT}"
 
 
+async def test_small_change_is_skipped_for_a_larger_one(owner):
+    await save_observation(owner, "weight", 70, observedAt=YESTERDAY)
+    await save_observation(owner, "heart_rate", 70, observedAt=YESTERDAY)
+
+    reply_text = await get_reply_text(owner, "pulse 95, weight 70.1 kg")
+
+    assert reply_text.startswith("Thanks. Heart rate is 25 bpm higher than yesterday.")
+
+
 async def test_change_is_in_the_units_of_the_author(owner):
     await owner.patch("/me", json={"unitSystem": "us"})
     await save_observation(owner, "temperature", 37, unit="°C", observedAt=YESTERDAY)
@@ -65,7 +74,7 @@ def test_advice_for_every_emergency_starts_with_the_call(kind):
 
 @pytest.mark.parametrize(
     ("text", "expected_reply"),
-    [("Thank you!", "You’re welcome."), ("The car needs new tires", NOTHING_FOUND_TEXT)],
+    [("Thank you!", "You’re welcome."), ("The mail has arrived", NOTHING_FOUND_TEXT)],
 )
 async def test_message_without_observations_gets_a_short_reply(owner, text, expected_reply):
     assert await get_reply_text(owner, text) == expected_reply

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.assistant.readings import load_readings
+from kithnote.assistant.readings import Reading, load_readings
 from kithnote.assistant.wording import Paragraph, Reader, describe_difference, format_day
 from kithnote.catalog.service import ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.catalog.units import convert_to_canonical
@@ -17,26 +17,51 @@ from kithnote.observations.schemas import ObservationCreate
 
 COMPARISON_WINDOW = timedelta(days=30)
 
-# Most relevant first.
-_COMPARED_VITAL_CODES = [
-    "weight",
-    "oxygen_saturation",
-    "temperature",
-    "blood_glucose",
-    SYSTOLIC_CODE,
-    "heart_rate",
-    "respiratory_rate",
-]
+# The smallest change that a reply mentions, in the canonical unit. Most relevant vital first.
+_MIN_CHANGES_BY_VITAL_CODE = {
+    "weight": Decimal("0.2"),
+    "oxygen_saturation": Decimal(2),
+    "temperature": Decimal("0.5"),
+    "blood_glucose": Decimal(20),
+    SYSTOLIC_CODE: Decimal(10),
+    "heart_rate": Decimal(10),
+    "respiratory_rate": Decimal(4),
+}
 
 
 async def find_change(
     session: AsyncSession, access: CircleAccess, rows: Sequence[ObservationCreate], reader: Reader
 ) -> Paragraph | None:
-    """Compare the most relevant vital among `rows` with the saved reading before it."""
-    compared_vital = _select_vital(rows)
-    if compared_vital is None:
+    """Describe the most relevant vital among `rows` that differs from the reading before it."""
+    latest_rows_by_code = {
+        row.item_code: row for row in sorted(rows, key=lambda row: row.observed_at)
+    }
+    for item_code in _MIN_CHANGES_BY_VITAL_CODE:
+        row = latest_rows_by_code.get(item_code)
+        if row and (change := await _compare_with_record(session, access, row, reader)):
+            return change
+    return None
+
+
+async def _compare_with_record(
+    session: AsyncSession, access: CircleAccess, row: ObservationCreate, reader: Reader
+) -> Paragraph | None:
+    value = _get_plausible_canonical_value(row)
+    previous = await _load_previous_reading(session, access, row)
+    if value is None or previous is None or previous.canonical_value is None:
         return None
-    row, canonical_value = compared_vital
+    if abs(value - previous.canonical_value) < _MIN_CHANGES_BY_VITAL_CODE[row.item_code]:
+        return None
+
+    difference = describe_difference(value, previous.canonical_value, previous.item, reader)
+    is_today = previous.local_date == reader.today
+    day = "earlier today" if is_today else format_day(previous.local_date, reader.today)
+    return Paragraph(f"{previous.item.label} is {difference} {day}.", [previous])
+
+
+async def _load_previous_reading(
+    session: AsyncSession, access: CircleAccess, row: ObservationCreate
+) -> Reading | None:
     readings = await load_readings(
         session,
         access,
@@ -44,25 +69,11 @@ async def find_change(
         Observation.observed_at.between(row.observed_at - COMPARISON_WINDOW, row.observed_at),
         limit=1,
     )
-    previous = next(iter(readings), None)
-    if previous is None or previous.canonical_value is None:
-        return None
-
-    item = previous.item
-    difference = describe_difference(canonical_value, previous.canonical_value, item, reader)
-    is_today = previous.local_date == reader.today
-    day = "earlier today" if is_today else format_day(previous.local_date, reader.today)
-    return Paragraph(f"{item.label} is {difference} {day}.", [previous])
+    return next(iter(readings), None)
 
 
-def _select_vital(rows: Sequence[ObservationCreate]) -> tuple[ObservationCreate, Decimal] | None:
-    """Return the most relevant row with a plausible number, and its canonical value."""
-    for item_code in _COMPARED_VITAL_CODES:
-        item_rows = [row for row in reversed(rows) if row.item_code == item_code]
-        row = max(item_rows, key=lambda row: row.observed_at, default=None)
-        if row is None or row.value_number is None:
-            continue
-        unit = find_entered_unit(row, ITEMS_BY_CODE[item_code])
-        if unit and unit.min <= row.value_number <= unit.max:
-            return row, convert_to_canonical(row.value_number, unit)
+def _get_plausible_canonical_value(row: ObservationCreate) -> Decimal | None:
+    unit = find_entered_unit(row, ITEMS_BY_CODE[row.item_code])
+    if unit and row.value_number is not None and unit.min <= row.value_number <= unit.max:
+        return convert_to_canonical(row.value_number, unit)
     return None
