@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListCard, SectionHeading } from '@/components/ui';
+import { Button, ListCard, SectionHeading, Text } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { ConcernRow } from '@/features/concerns';
 import { groupReadings, ReadingRow } from '@/features/observations';
@@ -10,15 +10,19 @@ import { joinDetails, useFormatters } from '@/localization';
 import type { RootNavigation } from '@/navigation/types';
 import type { ActivityResponse } from '@/services/api/types';
 
+import { useActivityDescription } from '../hooks/useActivityDescription';
+
 export function ActivityList({ activity }: { activity: ActivityResponse }): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatDay, formatTime } = useFormatters();
   const navigation = useNavigation<RootNavigation>();
   const { id: circleId, timeZone } = useCircle();
+  const description = useActivityDescription(activity.summary);
   const readings = groupReadings(activity.observations);
   const dates = [...new Set(readings.map((reading) => reading.localDate))];
   return (
     <>
+      <Text color="textSecondary">{description}</Text>
       {activity.concerns.length > 0 && (
         <>
           <SectionHeading title={t('activity.concernsHeading')} />

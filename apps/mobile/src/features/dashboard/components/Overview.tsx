@@ -7,22 +7,21 @@ import { OpenConcerns } from '@/features/concerns';
 import { useFormatters } from '@/localization';
 import type { DashboardResponse } from '@/services/api/types';
 
-import { useHasPassed } from '../hooks/useHasPassed';
 import { ActivitySummaryCard } from './ActivitySummaryCard';
 import { CategoryCounts } from './CategoryCounts';
 import { HeroCard } from './HeroCard';
 
 interface OverviewProps {
   dashboard: DashboardResponse;
+  hasDayEnded: boolean;
   updatedAt: Date;
 }
 
-export function Overview({ dashboard, updatedAt }: OverviewProps): ReactElement {
+export function Overview({ dashboard, hasDayEnded, updatedAt }: OverviewProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatDayAndTime } = useFormatters();
   const { timeZone } = useCircle();
   const { today, concernGroups, activitySummary } = dashboard;
-  const hasDayEnded = useHasPassed(today.endsAt);
   return (
     <>
       {hasDayEnded && (

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/localization';
 import type { ActivitySummary } from '@/services/api/types';
 
-/** Returns "6 entries from Maria and Daniel · 1 concern update", or "" if nothing is new. */
-export function useActivityDescription(summary: ActivitySummary | undefined): string {
+/** Returns "6 entries from Maria and Daniel · 1 concern update". */
+export function useActivityDescription(summary: ActivitySummary): string {
   const { t } = useTranslation('dashboard');
-  if (!summary) {
-    return '';
-  }
   const { authorNames, entryCount, concernCount } = summary;
   // Hermes has no Intl.ListFormat.
   const firstNames = authorNames.slice(0, -1).join(', ');

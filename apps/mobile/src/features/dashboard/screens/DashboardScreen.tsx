@@ -15,12 +15,14 @@ import { EmptyDashboard } from '../components/EmptyDashboard';
 import { Overview } from '../components/Overview';
 import { UnsavedMessagesReminder } from '../components/UnsavedMessagesReminder';
 import { useDashboard } from '../hooks/useDashboard';
+import { useHasPassed } from '../hooks/useHasPassed';
 
 export function DashboardScreen(): ReactElement {
   const colors = useColors();
   const circle = useCircle();
   const { queryClient } = useUserStores();
   const query = useDashboard();
+  const hasDayEnded = useHasPassed(query.data?.today.endsAt);
   const refresh = useMutation({ mutationFn: () => invalidateCircle(queryClient, circle.id) });
   return (
     <Screen
@@ -39,7 +41,11 @@ export function DashboardScreen(): ReactElement {
       <QueryState query={query}>
         {(dashboard) =>
           dashboard.hasEntries ? (
-            <Overview dashboard={dashboard} updatedAt={new Date(query.dataUpdatedAt)} />
+            <Overview
+              dashboard={dashboard}
+              hasDayEnded={hasDayEnded}
+              updatedAt={new Date(query.dataUpdatedAt)}
+            />
           ) : (
             <EmptyDashboard />
           )

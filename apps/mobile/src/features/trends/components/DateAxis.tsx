@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCircle } from '@/features/circles';
-import { getToday, useFormatters } from '@/localization';
+import { useFormatters } from '@/localization';
 import { useIsLargeText } from '@/theme';
 
 import { AxisLabel } from './AxisLabel';
 
-export function DateAxis({ dates }: { dates: string[] }): ReactElement {
+export function DateAxis({ dates, today }: { dates: string[]; today: string }): ReactElement {
   const { t } = useTranslation();
   const { formatMonthAndDay } = useFormatters();
-  const today = getToday(useCircle().timeZone);
   const lastIndex = dates.length - 1;
   const indexes = useIsLargeText() ? [0, lastIndex] : [0, Math.floor(lastIndex / 2), lastIndex];
   return (

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui';
 import type { TabScreenProps } from '@/navigation/types';
 import type { Trend } from '@/services/api/types';
+import { spacing } from '@/theme';
 
 import { SeriesLegend } from './SeriesLegend';
 import { TrendChart } from './TrendChart';
@@ -12,12 +13,14 @@ import { TrendHeader } from './TrendHeader';
 
 interface TrendCardProps {
   trend: Trend;
+  today: string;
   /** A day to mark although its readings are within range. */
   flaggedDate?: string;
 }
 
 export const TrendCard = memo(function TrendCard({
   trend,
+  today,
   flaggedDate,
 }: TrendCardProps): ReactElement {
   const navigation = useNavigation<TabScreenProps<'Dashboard'>['navigation']>();
@@ -25,9 +28,10 @@ export const TrendCard = memo(function TrendCard({
   const openRecords = (): void => navigation.navigate('Records', { category: trend.category });
   return (
     <Card style={styles.card}>
-      <TrendHeader trend={trend} selectedDate={selectedDate} onPress={openRecords} />
+      <TrendHeader trend={trend} today={today} selectedDate={selectedDate} onPress={openRecords} />
       <TrendChart
         trend={trend}
+        today={today}
         flaggedDate={flaggedDate}
         selectedDate={selectedDate}
         onSelectDate={setSelectedDate}
@@ -39,5 +43,5 @@ export const TrendCard = memo(function TrendCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { gap: spacing.xs },
 });

@@ -17,13 +17,19 @@ const LARGE_TEXT_PLOT_HEIGHT = 132;
 
 interface TrendChartProps {
   trend: Trend;
+  today: string;
   flaggedDate: string | undefined;
   selectedDate: string | undefined;
   onSelectDate: (date: string | undefined) => void;
   onPress: () => void;
 }
 
-export function TrendChart({ trend, flaggedDate, ...selection }: TrendChartProps): ReactElement {
+export function TrendChart({
+  trend,
+  today,
+  flaggedDate,
+  ...selection
+}: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const height = useIsLargeText() ? LARGE_TEXT_PLOT_HEIGHT : PLOT_HEIGHT;
   const dates = listDates(trend);
@@ -44,7 +50,7 @@ export function TrendChart({ trend, flaggedDate, ...selection }: TrendChartProps
             flaggedDate={flaggedDate}
           />
         </DaySelector>
-        <DateAxis dates={dates} />
+        <DateAxis dates={dates} today={today} />
       </View>
     </View>
   );

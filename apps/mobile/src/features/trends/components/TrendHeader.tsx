@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { useCircle } from '@/features/circles';
-import { getToday, useFormatters } from '@/localization';
+import { useFormatters } from '@/localization';
 import type { Trend } from '@/services/api/types';
 import { createThemedStyles, spacing } from '@/theme';
 
@@ -12,11 +12,17 @@ import { useTrendText } from '../hooks/useTrendText';
 
 interface TrendHeaderProps {
   trend: Trend;
+  today: string;
   selectedDate: string | undefined;
   onPress: () => void;
 }
 
-export function TrendHeader({ trend, selectedDate, onPress }: TrendHeaderProps): ReactElement {
+export function TrendHeader({
+  trend,
+  today,
+  selectedDate,
+  onPress,
+}: TrendHeaderProps): ReactElement {
   const { t } = useTranslation('trends');
   const styles = useStyles();
   const { timeZone } = useCircle();
@@ -28,7 +34,7 @@ export function TrendHeader({ trend, selectedDate, onPress }: TrendHeaderProps):
         <Text variant="bodyStrong" style={styles.title}>
           {trend.title}
         </Text>
-        {trend.latestDate !== getToday(timeZone) && (
+        {trend.latestDate !== today && (
           <Text variant="caption" color="textSecondary">
             {formatDay(trend.latestDate, timeZone)}
           </Text>

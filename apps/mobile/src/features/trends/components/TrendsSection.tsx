@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice, SectionHeading, SegmentedControl, Text } from '@/components/ui';
+import { useCircle } from '@/features/circles';
+import { getToday } from '@/localization';
 import type { DashboardResponse, TrendRangeDays } from '@/services/api/types';
 import { usePreference } from '@/store';
 import { spacing } from '@/theme';
@@ -18,6 +20,7 @@ interface TrendsSectionProps {
 
 export function TrendsSection({ dashboard, hasLoadError }: TrendsSectionProps): ReactElement {
   const { t } = useTranslation('trends');
+  const today = getToday(useCircle().timeZone);
   const [selectedDays, setSelectedDays] = usePreference('trendRangeDays');
   const { trends, concernGroups, rangeDays: loadedDays } = dashboard;
   const isOtherRange = loadedDays !== selectedDays;
@@ -55,6 +58,7 @@ export function TrendsSection({ dashboard, hasLoadError }: TrendsSectionProps): 
             <TrendCard
               key={trend.code}
               trend={trend}
+              today={today}
               flaggedDate={trend.code === weightGain?.itemCode ? weightGain.localDate : undefined}
             />
           ))}
