@@ -2,12 +2,14 @@
 
 import csv
 import re
+from codecs import BOM_UTF8
+from collections.abc import AsyncIterable, AsyncIterator, Iterable
 from decimal import Decimal
 from io import StringIO
 
 from kithnote.catalog.units import convert_from_canonical, get_preferred_unit
 from kithnote.circles.access import CircleAccess
-from kithnote.exports.record import CareRecord, Entry
+from kithnote.exports.record import Entry, ExportScope
 
 _HEADERS = [
     "Date",
@@ -33,14 +35,21 @@ _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}"
 _CONVERTIBLE_TEXT = re.compile(rf"true|false|(?=.*\d)(?:[\W\d]|{_MONTH}|[ap]m?|e)++", re.IGNORECASE)
 
 
-def render_csv(record: CareRecord) -> bytes:
-    output = StringIO()
-    writer = csv.writer(output)
-    # In a header cell, the notice survives sorting and filtering and adds no row to the table.
-    writer.writerow([*_HEADERS, f"Sensitive ({record.scope.sensitive_notice})"])
-    writer.writerows(_build_row(entry, record.scope.access) for entry in record.entries)
+async def render_csv(
+    scope: ExportScope, entry_batches: AsyncIterable[list[Entry]]
+) -> AsyncIterator[bytes]:
     # Excel reads a file without a byte order mark in the system's legacy encoding.
-    return output.getvalue().encode("utf-8-sig")
+    yield BOM_UTF8
+    # In a header cell, the notice survives sorting and filtering and adds no row to the table.
+    yield _encode_rows([[*_HEADERS, f"Sensitive ({scope.sensitive_notice})"]])
+    async for entries in entry_batches:
+        yield _encode_rows(_build_row(entry, scope.access) for entry in entries)
+
+
+def _encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
+    output = StringIO()
+    csv.writer(output).writerows(rows)
+    return output.getvalue().encode()
 
 
 def _build_row(entry: Entry, access: CircleAccess) -> list[object]:

@@ -1,5 +1,6 @@
 """The data that every export format starts from."""
 
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
@@ -11,16 +12,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.enums import AdlLevel, Category, ItemKind, Severity
 from kithnote.catalog.schemas import CatalogItem
-from kithnote.catalog.service import ITEMS_BY_CODE
+from kithnote.catalog.service import ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.circles.access import CircleAccess, ProtectedRecord
 from kithnote.local_time import DateRange
-from kithnote.medications.models import Allergy, Medication
-from kithnote.medications.service import list_allergies, list_medications
 from kithnote.observations.models import Observation
 from kithnote.observations.queries import is_observed_within, select_record
 
-# Other requests get the event loop between batches of a record that spans years.
-_BATCH_SIZE = 2000
+# A batch renders in a few milliseconds, after which other requests get the event loop.
+BATCH_SIZE = 100
 
 
 class Entry(NamedTuple):
@@ -75,29 +74,24 @@ class ExportScope:
         return true() if self.includes_sensitive else not_(model.sensitive)
 
 
-@dataclass(frozen=True)
-class CareRecord:
-    scope: ExportScope
-    entries: list[Entry]
-    """Oldest first."""
-    medications: list[Medication]
-    allergies: list[Allergy]
-
-
-async def load_care_record(
+async def stream_entries(
     session: AsyncSession, scope: ExportScope, date_range: DateRange | None
-) -> CareRecord:
-    """Load the entries within `date_range`, or all entries if it is None."""
+) -> AsyncIterator[list[Entry]]:
+    """Yield batches of the entries within `date_range`, or of all if it is None, oldest first.
+
+    The two halves of a blood pressure are always in one batch.
+    """
     statement = select_record(scope.access).where(scope.is_included(Observation))
     if date_range:
         statement = statement.where(is_observed_within(date_range))
     columns = statement.subquery().c
-    # Descending item codes put systolic before diastolic.
-    order = (columns.observed_at, columns.item_code.desc(), columns.id)
+    # Within one save, descending item codes put systolic directly before diastolic.
+    order = (columns.observed_at, columns.created_at, columns.item_code.desc(), columns.id)
     result = await session.stream(select(*columns[Entry._fields]).order_by(*order))
-    return CareRecord(
-        scope,
-        entries=[Entry(*row) async for batch in result.partitions(_BATCH_SIZE) for row in batch],
-        medications=await list_medications(session, scope.access.circle),
-        allergies=await list_allergies(session, scope.access.circle),
-    )
+    batch: list[Entry] = []
+    async for rows in result.yield_per(BATCH_SIZE).partitions():
+        batch += [Entry(*row) for row in rows]
+        if batch[-1].item_code != SYSTOLIC_CODE:
+            yield batch
+            batch = []
+    yield batch

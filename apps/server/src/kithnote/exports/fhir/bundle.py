@@ -1,5 +1,5 @@
+from collections.abc import AsyncIterable, AsyncIterator, Iterable
 from datetime import date
-from itertools import chain
 from uuid import UUID, uuid5
 
 from pydantic_core import to_json
@@ -15,7 +15,7 @@ from kithnote.exports.fhir.elements import (
     omit_empty,
 )
 from kithnote.exports.fhir.observations import build_observations
-from kithnote.exports.record import CareRecord, ExportScope
+from kithnote.exports.record import Entry, ExportScope
 from kithnote.exports.wording import describe_dosage
 from kithnote.local_time import get_today
 from kithnote.medications.models import Allergy, Medication
@@ -28,28 +28,36 @@ _STATEMENT_STATUSES = {
 }
 
 
-def render_bundle(record: CareRecord) -> bytes:
-    circle = record.scope.access.circle
+async def render_bundle(
+    scope: ExportScope,
+    entry_batches: AsyncIterable[list[Entry]],
+    medications: list[Medication],
+    allergies: list[Allergy],
+) -> AsyncIterator[bytes]:
+    circle = scope.access.circle
     today = get_today(circle.zone_info)
-    resources = [
-        _build_patient(circle),
-        _build_sensitive_notice(record.scope),
-        *[_build_condition(condition, circle.id) for condition in circle.conditions],
-        *[_build_allergy(allergy) for allergy in record.allergies],
-        *[_build_medication_statement(medication, today) for medication in record.medications],
-    ]
-    return to_json(
-        {
-            "resourceType": "Bundle",
-            "type": "collection",
-            "timestamp": get_current_time().isoformat(timespec="seconds"),
-            # A generator, so that only one Observation at a time is in memory.
-            "entry": (
-                {"fullUrl": f"urn:uuid:{resource['id']}", "resource": resource}
-                for resource in chain(resources, build_observations(record.entries, circle))
-            ),
-        }
+    timestamp = to_json(get_current_time().isoformat(timespec="seconds"))
+    yield b'{"resourceType":"Bundle","type":"collection","timestamp":%b,"entry":[' % timestamp
+    yield _encode_resource(_build_patient(circle))
+    yield _encode_following_resources(
+        [
+            _build_sensitive_notice(scope),
+            *[_build_condition(condition, circle.id) for condition in circle.conditions],
+            *[_build_allergy(allergy) for allergy in allergies],
+            *[_build_medication_statement(medication, today) for medication in medications],
+        ]
     )
+    async for entries in entry_batches:
+        yield _encode_following_resources(build_observations(entries, circle))
+    yield b"]}"
+
+
+def _encode_resource(resource: Element) -> bytes:
+    return to_json({"fullUrl": f"urn:uuid:{resource['id']}", "resource": resource})
+
+
+def _encode_following_resources(resources: Iterable[Element]) -> bytes:
+    return b"".join(b"," + _encode_resource(resource) for resource in resources)
 
 
 def _build_patient(circle: Circle) -> Element:

@@ -6,12 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kithnote.concerns.models import Concern
 from kithnote.concerns.reads import fetch_concerns, select_concerns
 from kithnote.concerns.schemas import ConcernResponse
-from kithnote.exports.record import CareRecord, ExportScope, load_care_record
+from kithnote.exports.record import ExportScope, stream_entries
 from kithnote.exports.summary import header, tables
 from kithnote.exports.summary.changes import build_changes
 from kithnote.exports.summary.measurements import build_captioned_chart
 from kithnote.exports.summary.types import Period, VisitSummary
 from kithnote.local_time import DateRange, get_range_ending_today
+from kithnote.medications.service import list_allergies, list_medications
 from kithnote.observations.models import Observation
 from kithnote.trends.aggregates import load_daily_aggregates
 from kithnote.trends.charts import ADL, SYMPTOMS
@@ -27,13 +28,12 @@ async def load_visit_summary(
     current_range = get_range_ending_today(range_days, circle.zone_info)
     combined_range = get_range_ending_today(2 * range_days, circle.zone_info)
     previous_range = replace(combined_range, last_date=current_range.first_date - timedelta(days=1))
-    record = await load_care_record(session, scope, combined_range)
-    previous = await _load_period(session, record, previous_range)
-    current = await _load_period(session, record, current_range)
+    previous = await _load_period(session, scope, previous_range)
+    current = await _load_period(session, scope, current_range)
     return VisitSummary(
         person_name=circle.person_name,
         profile=header.describe_person(circle, current_range.last_date.year),
-        allergies=header.describe_allergies(record.allergies),
+        allergies=header.describe_allergies(await list_allergies(session, circle)),
         coverage=header.describe_coverage(current),
         questions=[question for question in questions if question],
         changes=build_changes(previous, current),
@@ -44,22 +44,20 @@ async def load_visit_summary(
         ],
         symptoms=tables.build_symptom_table(current),
         adl_levels=tables.build_adl_table(current),
-        medications=tables.build_medication_table(record.medications, current),
+        medications=tables.build_medication_table(await list_medications(session, circle), current),
         baseline_notes=circle.baseline_notes,
         disclaimer=f"{_DISCLAIMER} {scope.sensitive_notice}",
     )
 
 
-async def _load_period(session: AsyncSession, record: CareRecord, date_range: DateRange) -> Period:
-    access = record.scope.access
-    is_included = record.scope.is_included(Observation)
+async def _load_period(session: AsyncSession, scope: ExportScope, date_range: DateRange) -> Period:
+    access = scope.access
+    is_included = scope.is_included(Observation)
     aggregates = await load_daily_aggregates(session, access, date_range, is_included)
     return Period(
         date_range,
         entries=[
-            entry
-            for entry in record.entries
-            if date_range.first_date <= entry.local_date <= date_range.last_date
+            entry async for batch in stream_entries(session, scope, date_range) for entry in batch
         ],
         measurements=[
             data
