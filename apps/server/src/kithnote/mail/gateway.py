@@ -28,7 +28,8 @@ class SmtpMailGateway:
         message = EmailMessage()
         message["From"] = settings.mail_sender
         message["To"] = recipient
-        message["Subject"] = subject
+        # `EmailMessage` decodes "=?…?=" in a name, which could inject a line break and a header.
+        message["Subject"] = subject.replace("=?", "= ?")
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(body)

@@ -7,7 +7,15 @@ from pydantic import AfterValidator, EmailStr
 from kithnote.catalog.enums import GlucoseUnit, UnitSystem
 from kithnote.schemas import ApiModel, Name
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # Mail software decodes "=?…?=" in a header, and would deliver to a different address.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class UserResponse(ApiModel):
