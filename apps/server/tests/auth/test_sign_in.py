@@ -3,6 +3,9 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from kithnote.auth import service
+from kithnote.auth.passwords import verify_password
+
 EMAIL = "anna@example.com"
 PASSWORD = "blue kettle on the stove"
 NEW_PASSWORD = "green teapot on the shelf"
@@ -116,3 +119,45 @@ async def test_common_password_is_refused(request_code, sign_in, password):
     response = await sign_in(password=password, verificationCode=await request_code())
 
     assert response.json()["code"] == "password_too_common"
+
+
+async def test_password_reset_is_reported_to_the_account(account, request_code, sign_in, gateways):
+    await sign_in(password=NEW_PASSWORD, verificationCode=await request_code())
+
+    mail = gateways.mail.mails[-1]
+    assert (mail.recipient, mail.subject) == (EMAIL, "Your Kithnote password was changed")
+
+
+async def test_new_account_gets_only_its_code(account, gateways):
+    assert [mail.subject for mail in gateways.mail.mails] == ["Your Kithnote code"]
+
+
+async def test_address_that_mail_software_would_decode_is_rejected(sign_in):
+    response = await sign_in(email="=?utf-8?q?anna?=@example.com")
+
+    assert response.json()["code"] == "invalid_request"
+
+
+async def test_no_connection_is_held_while_hashing(sign_in, session_factory, monkeypatch):
+    connection_counts = []
+
+    async def record_connection_count(*_arguments):
+        connection_counts.append(session_factory.kw["bind"].pool.checkedout())
+
+    monkeypatch.setattr(service, "verify_password", record_connection_count)
+
+    await sign_in()
+
+    assert connection_counts == [0]
+
+
+async def test_reset_during_a_sign_in_rejects_the_old_password(
+    account, request_code, sign_in, monkeypatch
+):
+    async def reset_and_verify(*arguments):
+        await sign_in(password=NEW_PASSWORD, verificationCode=await request_code())
+        return await verify_password(*arguments)
+
+    monkeypatch.setattr(service, "verify_password", reset_and_verify)
+
+    assert (await sign_in(password=PASSWORD)).status_code == 401

@@ -1,7 +1,8 @@
-"""Password hashing. Argon2 runs in a thread because it blocks for over 100 ms."""
+"""Password rules and hashing."""
 
 import asyncio
 import unicodedata
+from concurrent.futures import ThreadPoolExecutor
 
 from passlib.context import CryptContext
 from zxcvbn import zxcvbn
@@ -14,7 +15,12 @@ MIN_STRENGTH_SCORE = 2
 # The time of a strength estimate grows faster than the length.
 MAX_ESTIMATED_LENGTH = 32
 
-_CRYPT_CONTEXT = CryptContext(schemes=["argon2"])
+# OWASP's 19 MiB configuration of Argon2id, with twice its passes.
+_CRYPT_CONTEXT = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=4, argon2__parallelism=1
+)
+# One hash at a time bounds the memory and CPU that a burst of sign-ins can take.
+_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="passwords")
 
 
 def validate_new_password(password: str) -> None:
@@ -27,13 +33,15 @@ def validate_new_password(password: str) -> None:
 
 
 async def hash_password(password: str) -> str:
-    return await asyncio.to_thread(_CRYPT_CONTEXT.hash, _normalize_password(password))
+    return await asyncio.get_running_loop().run_in_executor(
+        _EXECUTOR, _CRYPT_CONTEXT.hash, _normalize_password(password)
+    )
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """Check `password`. A `password_hash` of None fails in the same time as a mismatch."""
-    return await asyncio.to_thread(
-        _CRYPT_CONTEXT.verify, _normalize_password(password), password_hash
+    return await asyncio.get_running_loop().run_in_executor(
+        _EXECUTOR, _CRYPT_CONTEXT.verify, _normalize_password(password), password_hash
     )
 
 

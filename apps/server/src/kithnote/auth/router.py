@@ -49,12 +49,16 @@ async def sign_in(
     settings: AppSettings,
     rate_limiter: AppRateLimiter,
     client_address: ClientAddress,
+    schedule_mail: MailScheduler,
 ) -> SessionResponse:
     await rate_limiter.enforce_limit(SIGN_INS_PER_ADDRESS, client_address)
     # Separate counters let a user who exhausted the password attempts reset the password.
     email_limit = SIGN_INS_PER_EMAIL if body.verification_code is None else CODE_ATTEMPTS_PER_EMAIL
     await rate_limiter.enforce_limit(email_limit, body.email)
-    return await service.sign_in(session, body, settings.secret_key)
+    response, mail_id = await service.sign_in(session, body, settings.secret_key)
+    if mail_id:
+        schedule_mail(mail_id)
+    return response
 
 
 @router.post("/auth/refresh")
