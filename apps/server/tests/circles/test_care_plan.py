@@ -31,11 +31,30 @@ def test_personal_range_replaces_the_catalog_range_in_canonical_units():
     assert get_normal_ranges(circle)["temperature"] == NormalRange(Decimal(35), Decimal(40))
 
 
-@pytest.mark.parametrize(
-    ("phone", "expected_status"),
-    [("(312) 555-0142", 200), ("+44 20 7946 0000", 200), ("111", 200), ("call me", 422)],
-)
-async def test_care_contact_needs_a_dialable_number(owner, phone, expected_status):
+async def put_contact(owner, phone):
     body = {"careContacts": [{"name": "Nurse line", "phone": phone}]}
+    return await owner.put("care-contacts", json=body)
 
-    assert (await owner.put("care-contacts", json=body)).status_code == expected_status
+
+@pytest.mark.parametrize(
+    "phone",
+    [
+        "111",
+        "(312) 555-0142",
+        "(+44) 20 7946 0000",
+        "555-0142 ext. 12",
+        "555-0142, Ext 12",
+        "555-0142 (x12)",
+        "5550142#12",
+        "5550142,12",
+    ],
+)
+async def test_phone_number_is_kept_as_typed(owner, phone):
+    response = await put_contact(owner, phone)
+
+    assert response.json()["careContacts"][0]["phone"] == phone
+
+
+@pytest.mark.parametrize("phone", ["call me", "ext. 123", "555-0142 ext."])
+async def test_phone_number_must_be_dialable(owner, phone):
+    assert (await put_contact(owner, phone)).status_code == 422

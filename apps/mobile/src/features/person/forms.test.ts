@@ -41,7 +41,14 @@ describe('contact', () => {
     expect(schema.parse({ ...fields, phone }).phone).toBe('+1 (312) 555-0142');
   });
 
-  test('rejects a number that cannot be dialed', () => {
-    expect(schema.safeParse({ ...fields, phone: 'ask Anna' }).success).toBe(false);
+  test.each(['555-0142 ext. 12', '555-0142, Ext 12', '555-0142 (x12)', '5550142#12', '5550142,12'])(
+    'accepts the extension in "%s"',
+    (phone) => {
+      expect(schema.safeParse({ ...fields, phone }).success).toBe(true);
+    }
+  );
+
+  test.each(['ask Anna', '555-0142 ext.'])('rejects "%s", which cannot be dialed', (phone) => {
+    expect(schema.safeParse({ ...fields, phone }).success).toBe(false);
   });
 });

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { parseNumber } from '@/localization';
 import type { CareContactOutput, Unit } from '@/services/api/types';
 
-const PHONE_PATTERN = /^\+?[ ().-]*(\d[ ()./-]*){3,}$/;
+// At least three digits with any usual separators, then optionally "ext. 12", "x12", "#12" or ",12".
+const PHONE_PATTERN = /^\(?\+?[ ().-]*(\d[ ()./-]*){3,}([, ]*(ext(ension)?\.?|[x#,]) *\d+\)?)?$/;
 
 export function createRangeSchema(
   t: TFunction<'person'>,
@@ -37,6 +38,7 @@ export function createContactSchema(
 function normalizePhone(text: string): string {
   return text
     .normalize('NFKC')
+    .toLowerCase()
     .replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u2010-\u2015]/g, '-')
     .trim();
