@@ -7,8 +7,9 @@ import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from kithnote import errors
@@ -56,6 +57,8 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(AppError)(_handle_app_error)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
     app.exception_handler(HTTPException)(_handle_http_error)
+    app.exception_handler(IntegrityError)(_handle_write_conflict)
+    app.exception_handler(StaleDataError)(_handle_write_conflict)
     app.exception_handler(OperationalError)(_handle_database_error)
     app.exception_handler(PoolTimeoutError)(_handle_database_error)
     app.exception_handler(Exception)(_handle_unexpected_error)
@@ -91,6 +94,15 @@ def _build_field_error(details: ErrorDetails) -> FieldError:
 async def _handle_http_error(_request: Request, error: HTTPException) -> Response:
     status = HTTPStatus(error.status_code)
     return build_problem_response(status, f"http_{status}", error.detail, headers=error.headers)
+
+
+async def _handle_write_conflict(_request: Request, error: Exception) -> Response:
+    logger.warning("write_conflict", error_type=type(error.__cause__ or error).__name__)
+    return build_problem_response(
+        HTTPStatus.CONFLICT,
+        "write_conflict",
+        "A concurrent request took an id or deleted a record that this request uses.",
+    )
 
 
 async def _handle_database_error(_request: Request, error: Exception) -> Response:
