@@ -16,14 +16,14 @@ from kithnote.extraction.rule_based.context.subjects import (
     resolve_subjects,
 )
 from kithnote.extraction.rule_based.findings import Finding
-from kithnote.extraction.rule_based.parsing.parser import parse_message
+from kithnote.extraction.rule_based.parsing.parser import normalize_medication_name, parse_message
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 from kithnote.extraction.rule_based.pipeline import extract_findings
-from kithnote.extraction.rule_based.values.doses import normalize_medication_name
 from kithnote.extraction.types import ExtractionInput
 from kithnote.local_time import get_local_date
 
 ANTICOAGULANT = "anticoagulant"
+MIN_OVERDOSE_PILL_COUNT = 7
 
 
 class Threshold(BaseModel, extra="forbid"):
@@ -97,7 +97,12 @@ def _list_cue_signs(message: Message) -> Iterator[str]:
     for clause in message.clauses:
         cues = [cue for cue in clause.get_cues("sign") if is_about_person(message, cue, subjects)]
         cues += clause.get_cues("circumstance")
-        yield from (cue.label for cue in cues if _is_asserted(message, cue))
+        for cue in cues:
+            is_usual_dose = (
+                cue.label == "pill_count" and message.get_numbers(cue)[0] < MIN_OVERDOSE_PILL_COUNT
+            )
+            if _is_asserted(message, cue) and not is_usual_dose:
+                yield cue.label
         if subjects[clause.index] == Subject.AUTHOR:
             mentions = [mention for mention in clause.mentions if _is_asserted(message, mention)]
             yield from (f"author {mention.label}" for mention in mentions)

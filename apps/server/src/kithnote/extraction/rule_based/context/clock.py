@@ -11,6 +11,7 @@ from kithnote.extraction.rule_based.parsing.types import (
     Match,
     Message,
 )
+from kithnote.extraction.rule_based.proximity import find_topic_clause
 
 _HOUR_AND_MINUTE = re.compile(r"([01]?[0-9]|2[0-3])(?:[:.]?([0-5][0-9]))?")
 
@@ -60,6 +61,6 @@ def _is_vital_value(message: Message, cue: Match, index: int) -> bool:
     clause, token = message.get_clause(cue), message.tokens[index]
     return (
         len(token.text) == len("130")
-        and any(is_vital(mention.label) for mention in clause.mentions)
+        and any(is_vital(mention.label) for mention in find_topic_clause(message, clause).mentions)
         and message.words[clause.start : clause.end].count(NUMBER_WORD) == 1
     )

@@ -5,6 +5,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from kithnote.extraction.rule_based.findings import Finding
+from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 from kithnote.extraction.rule_based.values.doses import DOSE_CODES
 
@@ -45,7 +46,8 @@ def _renames_item(message: Message, finding: Finding, previous: Finding) -> bool
     is_same_kind = (
         finding.item.kind == previous.item.kind and finding.item.units == previous.item.units
     )
-    return follows_cue and is_same_kind and not finding.is_complete
+    stands_alone = message.get_word(finding.mention.end) in WORD_CLASSES["separator"]
+    return follows_cue and stands_alone and is_same_kind and not finding.is_complete
 
 
 def _contradicts(finding: Finding, earlier: Finding) -> bool:

@@ -49,7 +49,7 @@ def is_about_person(message: Message, mention: Match, subjects: Sequence[Subject
     # Nobody reports how much help they themselves needed: "I did the whole shower".
     if mention.group == TOPIC and ITEMS_BY_CODE[mention.label].kind == ItemKind.ADL:
         return True
-    words = message.words[clause.start : max(mention.end, min(mention.end + 1, clause.end))]
+    words = message.words[clause.start : min(mention.end + 1, clause.end)]
     if subject == Subject.AUTHOR and not WORD_CLASSES["person_reference"].isdisjoint(words):
         return True
     is_authors_own = "my" in message.words[max(mention.start - 1, 0) : mention.end]

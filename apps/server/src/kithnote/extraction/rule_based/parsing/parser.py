@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from functools import lru_cache
 
 from kithnote.extraction.rule_based.lexicon import CUE_MATCHER, ITEM_MATCHER
 from kithnote.extraction.rule_based.parsing.clauses import split_clauses
@@ -13,7 +14,18 @@ from kithnote.extraction.rule_based.parsing.types import Message
 
 
 def parse_message(text: str, medication_names: Sequence[str] = ()) -> Message:
-    tokens = tokenize_text(text, _find_unknown_first_words(medication_names))
+    return _parse_text(text, _find_unknown_first_words(medication_names))
+
+
+def normalize_medication_name(name: str) -> set[str]:
+    """Return the words of `name`, with a brand replaced by its class and generic name."""
+    return {token.text for token in tokenize_text(name, _find_unknown_first_words([name]))}
+
+
+# Emergency detection, extraction and the reply each parse the same message.
+@lru_cache(maxsize=8)
+def _parse_text(text: str, medication_words: frozenset[str]) -> Message:
+    tokens = tokenize_text(text, medication_words)
     words = [token.word for token in tokens]
 
     cues = select_cues(CUE_MATCHER.find_matches(words, find_gap_limits(words)))
@@ -30,6 +42,6 @@ def parse_message(text: str, medication_names: Sequence[str] = ()) -> Message:
     return Message(text, tokens, words, clauses, clauses_by_token_index)
 
 
-def _find_unknown_first_words(medication_names: Sequence[str]) -> set[str]:
+def _find_unknown_first_words(medication_names: Sequence[str]) -> frozenset[str]:
     first_words = [re.search(r"[^\W\d_]{3,}", name.lower()) for name in medication_names]
-    return {word[0] for word in first_words if word and not is_vocabulary_word(word[0])}
+    return frozenset(word[0] for word in first_words if word and not is_vocabulary_word(word[0]))

@@ -18,6 +18,7 @@ from kithnote.extraction.rule_based.proximity import (
 from kithnote.extraction.rule_based.values.quantities import convert_for_item, read_quantity
 from kithnote.extraction.rule_based.values.readings import is_unnamed, list_readings
 
+MAIN_MEAL_CODES = ("breakfast", "lunch", "dinner")
 MAX_QUANTITY_DISTANCE = 12
 MAX_LEVEL_DISTANCE = 10
 MAX_SEVERITY_DISTANCE = 6
@@ -43,7 +44,11 @@ def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding
             _attach_severity(message, cue, candidates)
         for cue in clause.get_cues("help"):
             _attach_level(message, cue, candidates)
-    _share_levels(message, [finding for finding in findings if finding.item.kind == ItemKind.ADL])
+    activities = [finding for finding in findings if finding.item.kind == ItemKind.ADL]
+    _share_list_values(message, activities)
+    for clause_findings in findings_by_clause_index.values():
+        meals = [finding for finding in clause_findings if finding.item.code in MAIN_MEAL_CODES]
+        _share_list_values(message, meals)
     return sorted([*findings, *added_findings], key=lambda finding: finding.mention.start)
 
 
@@ -116,12 +121,15 @@ def _find_nearest_findings(
     return [finding for finding, distance in distances.items() if distance == min_distance]
 
 
-def _share_levels(message: Message, activities: Sequence[Finding]) -> None:
-    """One level covers a whole list: "max assist with bathing, dressing and toileting"."""
+def _share_list_values(message: Message, findings: Sequence[Finding]) -> None:
+    """One value covers a list: "max assist with bathing and dressing", "all lunch and dinner"."""
     pairs = [
         (first, second)
-        for first, second in pairwise(activities)
-        if is_list_separator(message.words[first.mention.end : second.mention.start])
+        for first, second in pairwise(findings)
+        if is_list_separator(message.words[first.mention.end : second.mention.end - 1])
+        or is_list_separator(message.words[first.mention.end : second.mention.start])
     ]
     for source, target in [*pairs, *((second, first) for first, second in reversed(pairs))]:
-        target.adl_level = target.adl_level or source.adl_level
+        if not target.adl_level and not target.quantity and source.is_absent == target.is_absent:
+            target.adl_level, target.quantity = source.adl_level, source.quantity
+            target.evidence = [*source.evidence, *target.evidence]

@@ -6,7 +6,7 @@ from itertools import groupby, takewhile
 
 from kithnote.extraction.rule_based.findings import Finding
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
-from kithnote.extraction.rule_based.parsing.parser import parse_message
+from kithnote.extraction.rule_based.parsing.parser import normalize_medication_name
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 
 DOSE_CODES = ("medication_taken", "medication_missed", "medication_refused")
@@ -26,11 +26,6 @@ def name_doses(
         doses = [_name_dose(message, finding, drug, words_by_name) for drug in drugs]
         named_findings += doses or [finding]
     return named_findings
-
-
-def normalize_medication_name(name: str) -> set[str]:
-    """Return the words of `name`, with a brand replaced by its class and generic name."""
-    return {token.text for token in parse_message(name, [name]).tokens}
 
 
 def _find_drugs(message: Message, mention: Match) -> list[Match]:

@@ -9,6 +9,7 @@ from kithnote.extraction.rule_based.findings import TOPIC, Finding, Quantity, is
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.values.readings import (
+    MAX_TYPICAL_COUNT,
     Reading,
     is_plausible,
     is_portion_or_score,
@@ -21,7 +22,6 @@ from kithnote.extraction.rule_based.values.readings import (
 from kithnote.extraction.types import ExtractionInput
 
 MAX_LABEL_DISTANCE = 14
-MAX_TRAILING_LABEL_DISTANCE = 2
 
 
 class VitalReader:
@@ -76,22 +76,26 @@ class VitalReader:
         labels = self._list_preceding_labels(reading)
         if labels and self._is_directly_after(labels[0], reading):
             return labels[0]
-        is_small_count = reading.value in range(10)  # As in "tea with 2 sugars".
-        trailing_labels = [
-            label
-            for label in self._open_labels
-            if not is_small_count
-            and 0 <= label.start - reading.cue.end <= MAX_TRAILING_LABEL_DISTANCE
-            and WORD_CLASSES["before_trailing_label"].issuperset(
-                self._message.words[reading.cue.end : label.start]
-            )
-            and self._message.get_word(label.end) not in WORD_CLASSES["starts_own_reading"]
+        candidates = [
+            *(label for label in self._open_labels if self._is_directly_before(label, reading)),
+            *(label for label in labels if self._is_within_reach(label, reading)),
         ]
-        reachable_labels = [label for label in labels if self._is_within_reach(label, reading)]
-        for label in [*trailing_labels, *reachable_labels]:
-            if is_plausible(reading, label.label, self._input.units):
-                return label
-        return None
+        return next((label for label in candidates if self._is_typical(reading, label.label)), None)
+
+    def _is_directly_before(self, label: Match, reading: Reading) -> bool:
+        """This holds for "150 on the scale", but not for "2 sugars" or "then 72 weight 150"."""
+        words_between = self._message.words[reading.cue.end : label.start]
+        has_own_reading = self._message.get_word(label.end) in WORD_CLASSES["starts_own_reading"]
+        # The decimal tells "98.9 temp 76 pulse" from the time in "530 sugar 140".
+        opens_list = (
+            reading.value % 1 > 0 and reading.cue.start == self._message.get_clause(label).start
+        )
+        return (
+            reading.cue.end <= label.start
+            and reading.value not in range(10)
+            and WORD_CLASSES["before_trailing_label"].issuperset(words_between)
+            and (not has_own_reading or opens_list)
+        )
 
     def _is_directly_after(self, label: Match, reading: Reading) -> bool:
         words_between = self._message.words[label.end : reading.cue.start]
@@ -146,15 +150,22 @@ class VitalReader:
             for condition in self._input.conditions
             if condition in CONDITIONS_BY_CODE
             for code in CONDITIONS_BY_CODE[condition].daily_item_codes
-            if is_vital(code) and self._is_typical(reading, code)
         }
-        return list(codes) if len(codes) == 1 else []
+        if reading.value % 1:
+            codes.add("temperature")
+        fitting_codes = [
+            code for code in codes if is_vital(code) and self._is_typical(reading, code)
+        ]
+        return fitting_codes if len(fitting_codes) == 1 else []
 
     def _is_typical(self, reading: Reading, code: str) -> bool:
         item, preferences = ITEMS_BY_CODE[code], self._input.units
         unit = select_unit(reading, item, preferences)
-        has_usual_unit = code == "temperature" or unit == get_preferred_unit(item, preferences)
-        return has_usual_unit and is_plausible(reading, code, preferences)
+        # For an author who uses mg/dL, a stray 6 is a count, and only 6.2 can be in mmol/L.
+        is_stray_count = reading.value in range(MAX_TYPICAL_COUNT) and not reading.unit_word
+        if is_stray_count and unit != get_preferred_unit(item, preferences):
+            return False
+        return is_plausible(reading, code, preferences)
 
     def _build_findings(
         self, reading: Reading, code: str, evidence: list[Match]

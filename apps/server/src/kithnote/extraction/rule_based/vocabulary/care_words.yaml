@@ -119,9 +119,9 @@ modifier: $determiner, $object, $degree, $number, $clock, $day_part, $vessel, $v
 after_missing: $sentence_end, $comma, $pronoun, and, again, since, for, from, i, we, please, help,
   what
 poison: bleach, detergent, poison, antifreeze, cleaner, cleaning, disinfectant, sanitizer, ammonia,
-  pesticide, weedkiller, chemical, chemicals, battery, batteries, polish, pod, pods, gasoline,
-  petrol, kerosene, turpentine, drano, lysol, windex, peroxide, rubbing, soap, shampoo, lotion,
-  perfume, mouthwash, paint, thinner, fertilizer, denture, laundry, washing, remover, acetone,
-  mothballs, toxic, poisonous, clorox, dettol
+  pesticide, weedkiller, chemical, chemicals, battery, batteries, polish, tide, dishwasher,
+  gasoline, petrol, kerosene, turpentine, drano, lysol, windex, peroxide, rubbing, soap, shampoo,
+  lotion, perfume, mouthwash, paint, thinner, fertilizer, denture, laundry, washing, remover,
+  acetone, mothballs, toxic, poisonous, clorox, dettol
 strained: exhausted, overwhelmed, drained, tired, stressed, struggling, drowning, shattered, alone,
   knackered, depressed, hopeless, helpless, lonely, frazzled, defeated, spent

@@ -43,25 +43,28 @@ rules:
     any: [airway_swelling]
   - kind: anaphylaxis
     any: [allergic_reaction, hives, face_swelling]
+    with: [throat_change, hoarseness, dizziness]
+  - kind: anaphylaxis
+    any: [allergic_reaction, hives, face_swelling]
     with: [shortness_of_breath, wheezing, swallowing_difficulty, severe allergic_reaction]
   - kind: anaphylaxis
     any: [face_swelling]
     with: [allergic_reaction, hives, allergen, sudden swelling]
   - kind: overdose
-    any: [overdose, poison]
+    any: [overdose, pill_count, poison]
   - kind: overdose
-    any: [medication_error]
+    any: [medication_error, missing_pills]
     with: [drowsiness, unresponsive, hard_to_wake, slow_breathing, low_glucose, slow_pulse]
   - kind: severe_hypoglycemia
-    any: [low_glucose]
+    any: [low_glucose, reported_low_glucose]
     with: [unresponsive, hard_to_wake, seizure, swallowing_difficulty, not_improving]
   - kind: severe_hypoglycemia
-    any: [low_glucose]
-    with: [critical_glucose, drowsiness, confusion, slurred_speech]
+    any: [low_glucose, reported_low_glucose]
+    with: [critical_glucose, drowsiness, confusion, aggression, slurred_speech]
     unless: [recovered]
   - kind: severe_hypoglycemia
     any: [very_low_glucose]
-    with: [treated]
+    with: [treated, speech_change, speech_loss, alarm, plea]
   - kind: stroke
     any: [facial_droop, one_sided_weakness, slurred_speech, suspected_stroke]
   - kind: stroke
@@ -69,8 +72,14 @@ rules:
   - kind: stroke
     any: [sudden numbness, one_sided_numbness, author facial_droop, author one_sided_weakness]
   - kind: stroke
-    any: [word_finding_difficulty, speech_loss]
-    with: [limb_deficit, numbness, vision_change]
+    any: [word_finding_difficulty, speech_loss, speech_change]
+    with: [face_change, limb_deficit, numbness, vision_change]
+  - kind: stroke
+    any: [face_change]
+    with: [limb_deficit, numbness, drooling]
+  - kind: stroke
+    any: [face_change, speech_change, speech_loss, limb_deficit, vision_change]
+    with: [sudden_onset, alarm, plea]
   - kind: stroke
     any: [sudden headache]
     with: [severe headache]
@@ -93,11 +102,11 @@ rules:
     any: [pink_froth, abnormal_breathing, severe wheezing]
   - kind: breathing
     any: [shortness_of_breath, wheezing]
-    with: [at_rest, not_improving, speech_loss, plea]
+    with: [at_rest, failed_inhaler, speech_loss, alarm, plea]
     unless: [recovered]
   - kind: breathing
     any: [choking, swallowing_difficulty]
-    with: [blocked_airway, plea]
+    with: [blocked_airway, alarm, plea]
   - kind: seizure
     any: [seizure]
     with: [first_time, prolonged, head_injury, injury, unresponsive, diabetes, heart_failure]
@@ -109,6 +118,13 @@ rules:
     with: [anticoagulant, drowsiness, confusion, vomiting, weakness, syncope, severe headache]
   - kind: consciousness
     any: [unresponsive, syncope, hard_to_wake, sudden confusion]
+  - kind: consciousness
+    any: [drowsiness, confusion, pallor]
+    with: [alarm, fumes]
+    unless: [recovered]
+  - kind: consciousness
+    any: [fall]
+    with: [speech_loss]
   - kind: bleeding
     any: [hemoptysis, hematemesis, severe bleeding, severe blood_in_stool, heavy_bleeding]
   - kind: bleeding
@@ -116,7 +132,7 @@ rules:
     with: [dizziness, pallor, weakness, low_pressure]
   - kind: bleeding
     any: [bleeding]
-    with: [not_improving, plea, dizziness, pallor]
+    with: [not_improving, alarm, plea]
   - kind: missing_person
     any: [elopement]
     unless: [found]

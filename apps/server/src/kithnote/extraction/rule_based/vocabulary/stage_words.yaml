@@ -24,7 +24,8 @@ negation_filler: $be, $have, $get, $seem, $determiner, $side, $comma, ., /, or, 
   complain*, complaint, complaints, report*, episode, episodes, obvious, noticeable, visible, acute,
   apparent, significant, notice*, see, seen, noted, show*, shown, to, even, ever, experience*,
   today, particularly, longer, trouble, problems, issues, recent, known, actually, $number, single,
-  face, manage, want, wanted, look, any
+  face, manage, want, wanted, look, any, last, night, yesterday, repeat, return, recurrence,
+  mention
 negation_end: and, just, only, still, except, from, due, for, after, before, since, despite, with,
   without, instead, besides, -, help*, like, why, how, about, in, stop, quit, rid
 before_resolution: $be, $have, $seem, all, completely, totally, finally, now, today, to, pretty,
@@ -51,17 +52,20 @@ starts_own_reading: $number, $be, of
 reading_link: $be, $have, $say, $go, $day_word, $day_part, to, at, about, around, read*, show*, got,
   only, still, just, again, this, last, hit, like, up, down, back, came, come, drop*, rose, risen,
   fell, in, climb*, dip*, jump*, spike*, improve*, recover*, out, as, over, under, a, of, already,
-  should, all, the, way
+  should, all, the, way, settle*, slow*, ease*, steady*, crept, shot, increase*, decrease*, return*,
+  measure*, reach*, peak*, stay*, holding, stuck, higher, lower, better, rising, falling, finally,
+  barely
 before_reading: $sentence_end, $comma, $pronoun, $person, $number, $clock, and, then, but, so, -,
   try, time, recheck*, retest*, repeat*, check*, retook, redid, mean, meant, actually, sorry, wait,
   typo, wrong, correction, oops, that, it, they, yes, yeah, no, ok, breakfast, lunch, dinner,
   bedtime, noon, bed, i, we, hers, his, minute, min, hour, sitting, standing, lying, resting, rest,
-  after, before, number, second, first, $medication, juice, lunchtime, tea, teatime
+  after, before, number, second, first, $medication, juice, lunchtime, tea, teatime, level, result,
+  attempt
 after_reading: $sentence_end, $comma, $preposition, $subordinator, $pronoun, $possessive, $day_word,
   $be, $past_verb, and, so, this, last, i, we, it, the, that, again, still, not, no, -, fasting,
   pre, post, sitting, standing, lying, resting, regular, irregular, first, up, down, as, sorry,
   actually, oral, orally, axillary, tympanic, ac, pc, hs, ra, right, just, already, without, off,
-  $number, $clock, once, upon, all, both, or, under
+  $number, $clock, once, upon, all, both, or, under, $day_part, ish, exactly, even, steady, fasted
 
 # Quotes
 quote_opener: $seem, $side, can, could, did, does, do, would, will

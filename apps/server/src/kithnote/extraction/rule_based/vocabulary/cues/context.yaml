@@ -10,7 +10,8 @@ boundary:
     - $person $past_verb|$present_verb
     - her|his ($side) $body|$vital|back|speech|breathing|appetite|mood|urine is|was|are|were|has
     - her|his ($side) $body|back hurts|hurt|aches|looks|look|feels|feel, and no|denies
-    - presents|presenting|presented, and still, comes|brought in with|for, now with|has
+    - presents|presenting|presented, and still, comes|brought in with|for, now with|has, hers
+    - his is|was
   ignored:
     - all|nothing|everything but, now and then, like|than she|he, $say i
     - in|on|of|to her|his ($side) $body|$vital|back is|was|are|were|has|looks|look|feels|hurts
@@ -24,7 +25,7 @@ predicate:
 
 subject:
   person:
-    - $person, my|our (poor|elderly|dear|old) $person, we, my $number year|years old $person
+    - $person, my|our (poor|elderly|dear|old) $person, we, my $number year|years old $person, hers
   spouse:
     - $spouse, my $spouse
   pronoun:
@@ -74,7 +75,9 @@ negation:
     - not (really) $eat|$drink|have (very|too|that) much, no sooner, not long after|before|ago
     - not dress|wash|feed|bathe|shower|shave|toilet|turn|walk|get|stand|transfer|do ... $reflexive
     - not do any of, not help but, $meal|$food (is|was) all gone
-    - no|without (any) trouble|problem|problems|difficulty (with) getting|walking|dressing|showering|eating|standing|transferring
+    - no|without (any) trouble|problem|problems|difficulty (with)
+      getting|walking|dressing|showering|eating|standing|transferring
+    - can|could not ... without, can|could not ... than ... without
 
 modality:
   # These reach to the end of the clause.
@@ -82,11 +85,11 @@ modality:
     - if, unless, whether, in case ($pronoun|of), suppose ($pronoun), what about|if, in the event
     - do|does|did|should|could|can|would|will|shall $pronoun|i|we|you|anyone|$person
     - how much|many|often|long, how|when|what is|was|has|are|were|should|do|does|can|causes
-    - watch|watching|look|looking (out) for, monitor* for, eye on|out, risk of|for, at risk
-    - prevent*, avoid*, so (that) $pronoun does|would|did not, make sure ($pronoun)
-    - hope* ($pronoun), can|could|may|might cause|make|lead, side effect|effects of|include
-    - warned ... about|of, afraid|scared|fear|terrified|frightened|fearful of
-    - read|reading|article|leaflet|video about
+    - watch|watching (out) for, look|looking out for, look for, monitor* for, eye on|out
+    - risk of|for, at risk, prevent*, avoid*, so (that) $pronoun does|would|did not
+    - make sure ($pronoun), hope* ($pronoun), can|could|may|might cause|make|lead
+    - side effect|effects of|include, warned ... about|of
+    - afraid|scared|fear|terrified|frightened|fearful of, read|reading|article|leaflet|video about
     - worried|worry|worries|nervous|anxious about (her|him) falling|choking|getting|having|another
     - dreamt|dreamed ($pronoun|i), pretend*, signs of ... are, as needed for, show|remind me
     - show|movie|episode|documentary|class|course|training about|where|on, tell me, hopefully
@@ -99,14 +102,15 @@ modality:
   plan:
     - will, shall, going to, plan* to|on|for, plan|planning (is|a), need|needs to, should
     - might|may|could get|need|try|start|fall|go|take|give|move|end, want* to|a, wants
-    - would like|love, supposed|meant|about|hoping|due|scheduled|booked to, due|scheduled|booked for
+    - would like|love, supposed|meant|about|hoping|scheduled|booked to, due|scheduled|booked for
     - remind ... to, thinking about|of, considering, let us, lets, remember to, not forget
     - have|has to, please, has|have (a|an|her|his) ($clinician|eye) appointment, offer*, suggest*
     - recommend*, next, is|are coming over|to|by|at|for|later|today|this|round, time for, ready for
     - waiting for, encourage*, goal, target, aim, keep it|her under, try to, sees, bought, buy
-    - order*, refill*, pick* up, limit* (is|of|to), restricted|restriction, usually, normally
-    - typically, $possessive normal|usual|baseline|average|typical $vital
-    - made|booked|make an|her|his appointment
+    - order*, refill*, pick* up, usually, normally, typically
+    - $possessive normal|usual|baseline|average|typical $vital
+    - made|booked|make an|her|his appointment, is|are due to have|see|go|start
+    - fluid limit|restriction, limited|restricted to $number
   # These open a question or an instruction, and count only at the start of a clause.
   opening:
     - has|have|had|is|was|are|were (not) $pronoun|$person|we|there|anyone|anybody|someone, any
@@ -132,6 +136,8 @@ modality:
     - limited assist, like she|he is|was going to, have to say, next $number
     - day|week|hour|month|months history of, no known, never known, as usually
     - than usually|normally, breathing|eating|walking|acting normally, $pronoun is|was ok to
+    - $get ($object) ready for, as ordered, said|says to me|us, out of order
+    - have|has to stop|rest|prop|shout
 
 correction:
   marker:

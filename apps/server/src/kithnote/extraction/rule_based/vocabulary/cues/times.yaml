@@ -37,7 +37,8 @@ time:
     - than (it|she|he|they) was|were|did yesterday, the last week|month|year|night
     - since|started|began|from (about) $number|a day|week|month|months ago, in the past $number|few
     - in the past hour|day|week, is|was|get|got|getting used to, started last week|month
-    - pain|is|was|are|were|stable|steady|holding|hovering|peaked|high|low|elevated at|around (about) $number
+    - pain|is|was|are|were|stable|steady|holding|hovering|peaked|high|low|elevated at|around (about)
+      $number
     - up|down by $number, in the fall
     - stroke|attack|surgery|fall|seizure|fell|hip in $number hour|minute|min|day|week|night|places
 

@@ -20,7 +20,8 @@ quantity:
     - $number minute|min|hour, $number hour (and) $number minute|min|m, $number hour and a half
     - $number (good|solid|full|straight|whole|more) hour|minute
   interval:
-    - slept|napped|nap|asleep|through|well (from) (about) $number|$clock (am|pm) to|until|till|til|- (about) $number|$clock (am|pm)
+    - slept|napped|nap|asleep|through|well (from) (about) $number|$clock (am|pm) to|until|till|til|-
+      (about) $number|$clock (am|pm)
   volume:
     - $number ml|oz|liter|l, $number (x) ($number) ml|oz ($vessel|can), a liter
     - a liter|$vessel and a half
@@ -73,7 +74,8 @@ quantity:
     - $number hour|minute|min ago|later|earlier|late|early|before|apart
     - every|q|within $number hour|minute|min, after $number hour|minute|min
     - $number pain|bp|heart|sleeping|extra (strength) $medication
-    - sip|sips|some|bit|little|part|none|drop|mouthful (of|from) (a|an|her|his|the) <shake>|$vessel|cuppa (of)
+    - sip|sips|some|bit|little|part|none|drop|mouthful (of|from) (a|an|her|his|the)
+      <shake>|$vessel|cuppa (of)
     - few|several|many $vessel|cuppa (of), not want|manage|face much
     - not $eat|$drink (a|her|his|the) <shake>
     - sats|oxygen|sugar|glucose|weight (is|was|were) $number / $number
@@ -111,7 +113,8 @@ help:
     - independent, unaided, unassisted, $reflexive, on $possessive own, $possessive own, alone, solo
     - no|without (any) (my) help|assist|support, not need|needed|want|require (any) (my) help|assist
     - mod|modified i|independent, set up (only|help|assist), setup (only|help|assist)
-    - no|without (any) trouble|problem|problems|difficulty (with) getting|walking|dressing|showering|standing|transferring
+    - no|without (any) trouble|problem|problems|difficulty (with)
+      getting|walking|dressing|showering|standing|transferring
   supervision:
     - supervision, supervise*, sba, standby (assist|help), stand|stood|standing by (assist), spv
     - sup, cue*, cueing, prompt*, remind*, reminder, reminders, watched|watching $object, eye on
@@ -126,6 +129,7 @@ help:
     - held|hold|holding|took|on (onto|on) my|her|his arm|elbow, hand held assist
     - just did|do|washed $possessive back|feet|hair|buttons|socks|shoes, need* a <shake>, my arm
     - hold|held|holding on to $object, hold|held|holding onto $object, i did the rest
+    - can|could not ... without (any|my) help|assist|support
   extensive:
     - mod|moderate|max|maximum|maximal|extensive|heavy|substantial|major a|assist|help, max
     - extensive, lot|lots|loads|ton|tons|plenty|deal of help|assist|support, much|more help, x2

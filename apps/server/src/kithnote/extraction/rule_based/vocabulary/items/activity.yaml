@@ -34,7 +34,8 @@ topic:
   time_outdoors:
     - outside, outdoors, garden, yard, backyard, porch, patio, deck, balcony
   sleep:
-    - sleep*, slept, asleep, shut eye
+    - sleep*, slept, asleep, shut eye, slept ($degree) $poorly|fitfully, $hardly slept
+    - $poorly|broken|restless sleep|night, not sleep well|much
   nap:
     - rest*, lay|lie|laid down, fell asleep, dropped|nodded|drifted off
   hobby:
@@ -51,7 +52,8 @@ statement:
     - shower|bath done|given|completed
   walking_exercise:
     - a|her|his|our|daily (short|long|little|nice|good|slow|quick|brisk|$day_part|usual) walk|stroll
-    - walked ... block|park|mailbox|garden|neighborhood|street|mall|dog|mile|miles|laps|corner|driveway
+    - walked ...
+      block|park|mailbox|garden|neighborhood|street|mall|dog|mile|miles|laps|corner|driveway
     - walked ... blocks|shop|shops|river|lake|beach|outside|yard|road|km, strolled, went walking
     - hike*, $number minute|min|hour|mile walk|stroll, $number walks|laps, treadmill, we walked
     - got $possessive steps in, took|had a turn|wander|potter|lap around|round
@@ -71,12 +73,14 @@ statement:
     - therapy|physio appointment|visit|exercises, lsvt
     - therapist|physio|pt|ot came|stopped by|over|round
     - pt|ot this|at|yesterday|went|said $day_part|$number|well|.|$comma, speech (and) language
+    - pt|ot had $object
   social_visit:
     - visited, visitors, a visitor, had company, a (nice|lovely|good|long|short) visit
     - visit from|with, $relative|$acquaintance|pastor ... came|visiting|visit|called|phoned|rang
     - facetime*, skype*, zoomed, came|stopped|dropped|popped|come|swung by|over
     - dropped|popped round, came|come to visit|see, video|zoom|phone call
-    - talked|chatted|spoke|chat|time|coffee|lunch with|to ... $relative|friend|friends|neighbor|neighbors
+    - talked|chatted|spoke|chat|time|coffee|lunch with|to ...
+      $relative|friend|friends|neighbor|neighbors
     - on the phone with|to ... $relative|friend|friends, $relative|friend|friends was|were here|over
     - had ... $relative|friend|friends over|round, socialize*, socialise*
     - went|been|was to|at ... party, coffee morning
@@ -89,9 +93,12 @@ statement:
   outing:
     - outing, excursion, day|road|field trip, went|go|out|took|been ... shopping
     - a (nice|long) drive|ride
-    - went|took|drove|trip|been|out ... store|shops|mall|market|supermarket|restaurant|cafe|library|park
-    - went|took|drove|trip|been|out ... museum|movies|cinema|beach|salon|hairdresser|barber|pub|diner|zoo
-    - went|took|drove|trip|been|attended|at ... senior|day|garden|community center|centre|program|club
+    - went|took|drove|trip|been|out ...
+      store|shops|mall|market|supermarket|restaurant|cafe|library|park
+    - went|took|drove|trip|been|out ...
+      museum|movies|cinema|beach|salon|hairdresser|barber|pub|diner|zoo
+    - went|took|drove|trip|been|attended|at ... senior|day|garden|community
+      center|centre|program|club
     - went|took|been ($object|$person) out to|for $meal|coffee|icecream|tea, ran errands, ate out
     - went|took|drove|trip ... costco|walmart|target|tesco|town|theater|theatre
     - out of the house for, we went out, went|took ($object|$person) out to|for, we went|drove to
@@ -99,8 +106,10 @@ statement:
     - got|had $possessive hair|nails done|cut|set, picnic
   time_outdoors:
     - sat|sit|sitting|time|spent|was|were|got|went|took|minute|hour ... outside|outdoors, fresh air
-    - sat|sit|sitting|time|spent|out|minute|hour ... in|on the (back|front) garden|yard|porch|patio|deck
-    - sat|sit|sitting|time|out|minute|hour ... in|on the sun|sunshine|balcony|backyard|veranda|terrace
+    - sat|sit|sitting|time|spent|out|minute|hour ... in|on the (back|front)
+      garden|yard|porch|patio|deck
+    - sat|sit|sitting|time|out|minute|hour ... in|on the
+      sun|sunshine|balcony|backyard|veranda|terrace
     - some sun|sunshine
     - wheeled|pushed|took $object (out) around|round|into|to the yard|garden|block|grounds
     - out back|front for
@@ -138,7 +147,8 @@ statement:
     - slept|asleep ... in|on the|$possessive chair|recliner|couch|sofa for
     - had a (little|short|wee) sleep|rest, nodded|dropped off for
   sleep:
-    - slept|sleeping|sleeps ($degree) well|great|fine|ok|soundly|good|better|through|straight|peacefully
+    - slept|sleeping|sleeps ($degree)
+      well|great|fine|ok|soundly|good|better|through|straight|peacefully
     - slept like, slept all|the (whole) night, good|great|decent|solid|restful (night) (of) sleep
     - slept right through, got|had (about|only|maybe|around) $number hour last night
     - got a solid|good|full $number hour, had a good|great|quiet|restful|peaceful|settled night
@@ -148,7 +158,8 @@ statement:
     - appointment, checkup, check up, follow up, telehealth, consultation, dialysis, bloodwork
     - labs drawn
     - saw|seen|see|seeing|visited (by) (the|her|his|a) (new|eye|heart|foot|kidney|family) $clinician
-    - went|took|been|drove|back ... to|from|at (the|her|his) (eye|heart|foot|memory) $clinician|clinic|lab
+    - went|took|been|drove|back ... to|from|at (the|her|his) (eye|heart|foot|memory)
+      $clinician|clinic|lab
     - $clinician came|visited|visit|stopped|dropped|popped|examined (by|in|over|round)
     - blood test|draw|work, $clinician was here|in
     - had|for (a|an|her|his) chemo|radiation|infusion|scan|mri|ct|ultrasound|echo, blood drawn|taken
@@ -172,5 +183,6 @@ ignored:
     - listened|listening to me|us|my|reason
     - listened|listening to ... chest|lungs|heart|news|audiobook, came over all
     - went|drove (out) to (the) $toilet|bed|sleep|kitchen|hospital|bedroom, takes ~ $medication
-    - skip*|missed|$refuse|cancel*|instead ~ walk|nap|exercise|exercises|appointment|therapy|physio|church|bingo|dialysis|outing
+    - skip*|missed|$refuse|cancel*|instead ~
+      walk|nap|exercise|exercises|appointment|therapy|physio|church|bingo|dialysis|outing
     - gait belt, leg|foot|heel|arm dressing, too tired|cold|wet|icy|hot for a|her|his walk

@@ -12,8 +12,10 @@ statement:
   aggression:
     - aggressive, aggression, combative, is|was|got|became|getting|turned violent, lash* out
     - belligerent
-    - hit|hits|hitting|slap*|punch*|kick*|bit|shove*|pushed|pinch*|scratched|smacked|struck (at) me|us|staff
-    - hit|hitting|slap*|punch*|kick*|bit|shove*|pushed|pinch*|struck|grabbed the|her|his|a $staff|neighbor
+    - hit|hits|hitting|slap*|punch*|kick*|bit|shove*|pushed|pinch*|scratched|smacked|struck (at)
+      me|us|staff
+    - hit|hitting|slap*|punch*|kick*|bit|shove*|pushed|pinch*|struck|grabbed the|her|his|a
+      $staff|neighbor
     - took a swing, swung|swinging|swore|swearing|cursed|cursing|cussed|spat|spit|lunged ... at
     - abusive, yell*|scream*|shout* (and) (swearing|cursing) at, threw|throwing ... at|across
     - throwing things, threaten* me|us|the|staff, threaten*|try* to hit|bite|kick|punch|slap
@@ -39,10 +41,13 @@ statement:
     - found $object in the garage|yard|garden|driveway|hall|hallway at, up and about at $number am
     - prowling, walking around (the) (house) all night, room to room, into other ... rooms
   care_refusal:
-    - $refuse|resist*|fought|fighting ... shower*|bath|bathe*|wash*|care|help|dress*|change*|shave*|teeth
-    - would not (take|have|get) (in) (a|the|her|his) shower|bath|bathe|wash|dressed|changed|shave|washed
+    - $refuse|resist*|fought|fighting ...
+      shower*|bath|bathe*|wash*|care|help|dress*|change*|shave*|teeth
+    - would not (take|have|get) (in) (a|the|her|his)
+      shower|bath|bathe|wash|dressed|changed|shave|washed
     - not let|allow me|us|anyone|anybody|staff|them, not let|allow the|her|his $staff, uncooperative
-    - $refuse ... walker|cane|oxygen|cpap|therapy|physio|exercises|vitals|weighed|appointment|stockings
+    - $refuse ...
+      walker|cane|oxygen|cpap|therapy|physio|exercises|vitals|weighed|appointment|stockings
     - would not use|wear|do $possessive|the walker|cane|oxygen|cpap|exercises|hearing|stockings
     - resistive, shower|bath|care $refuse, noncompliant, non compliant, not cooperate*
     - resistant to care, would not let ... near|touch|help|wash|change
@@ -51,11 +56,13 @@ statement:
     - would not (go|get) near the shower|bath|tub, would not be washed|changed|helped|moved
     - not (want|having) (a|her|his|to) shower|bath|bathe|wash
     - battle|fight ... shower|bath|wash|dressed, would not brush|change
+    - $keep taking|pulling $possessive oxygen|mask|cannula off
   disinhibition:
     - inappropriate, inappropriately, disinhibited, disinhibition, lewd, groped, groping, no filter
     - naked, expose* $reflexive, flashed the|a|her, strip* off|down|naked, masturbate*, made a pass
     - propositioned
-    - rude|sexual|crude|vulgar|racist|dirty|offensive remark|remarks|comment|comments|jokes|things|advances
+    - rude|sexual|crude|vulgar|racist|dirty|offensive
+      remark|remarks|comment|comments|jokes|things|advances
     - dropped|pulled (down) $possessive trousers|pants, undress* in public|front|the
     - took|taking (off) (all) $possessive $clothes|top (off) in front|public|the
     - said|saying ... rude|crude|filthy|vulgar|sexual
@@ -65,9 +72,13 @@ statement:
   hoarding:
     - hoard*, stash*, squirrel* ... away, stockpile*, rummage*
     - hiding|hid|hides ... things|$food|money|mail
-    - hiding|hid|hides|stuffing|collecting ... tissues|napkins|spoons|cutlery|purse|keys|packets|rolls
-    - hidden|stuffed|tucked in|under|inside $possessive|the drawer|drawers|pillow|mattress|closet|purse|bed
-    - found ... napkins|tissues|packets|food|rolls|spoons|cutlery|sandwiches in|under $possessive purse|drawer|drawers|bed|pillow|handbag|pockets
-    - stuffing|tucking|hiding|putting ... in|under|into $possessive drawer|drawers|pockets|mattress|pillow|handbag|purse|bra
+    - hiding|hid|hides|stuffing|collecting ...
+      tissues|napkins|spoons|cutlery|purse|keys|packets|rolls
+    - hidden|stuffed|tucked in|under|inside $possessive|the
+      drawer|drawers|pillow|mattress|closet|purse|bed
+    - found ... napkins|tissues|packets|food|rolls|spoons|cutlery|sandwiches in|under $possessive
+      purse|drawer|drawers|bed|pillow|handbag|pockets
+    - stuffing|tucking|hiding|putting ... in|under|into $possessive
+      drawer|drawers|pockets|mattress|pillow|handbag|purse|bra
     - not throw (anything|them|it) away|out, not let me throw, piles of ... newspapers|mail|junk
     - pack rat, saving every

@@ -63,12 +63,16 @@ statement:
   cyanosis:
     - cyanosis, cyanotic, cyanosed, dusky, turn*|going|gone|went|looks (a) ($degree) blue|bluish
     - $pronoun|face|and (is) turning|going|went purple
-    - lip|lips|fingertips|fingernails|nails|nailbeds|nail|face|tongue + blue|bluish|blueish
+    - lip|lips|fingertips|fingernails|nails|nailbeds|tongue + blue|bluish|blueish
+    - face|nail ... blue|bluish, blue in the face
     - lips|fingertips|nails|nailbeds + purple|purplish|gray, fingers|toes|skin ... blue|bluish
     - blue|bluish ... around|round the|$possessive mouth, lips ... gray|ashen
+    - gone|going|turned|turning|went|is|looks a ... blue|bluish color|tinge
+    - $pronoun|face turned|gone purple
   palpitations:
     - palpitation, palpitations, arrhythmia, in|into afib, in|into a fib, irregular heartbeat|pulse
-    - heart|heartbeat + race*|pounding|flutter*|fluttery|thumping|skip*|hammering|jumping|flip|galloping
+    - heart|heartbeat +
+      race*|pounding|flutter*|fluttery|thumping|skip*|hammering|jumping|flip|galloping
     - heart|heartbeat|pulse ... irregular|erratic|racing
     - heart ... beating|going ($degree) fast|funny, flutter*|fluttery + chest
     - skipping|skipped (a) beat|bpm, heart ... mile a minute
@@ -87,7 +91,8 @@ statement:
     - ankles|ankle ... disappeared|vanished|spilling|bulging|doubled|twice
     - not see $possessive ankles|ankle, leaves|left|leave a dent|pit|dimple|indent|thumbprint
     - legs|ankles|feet ... fluid|waterlogged
-    - legs|ankles|feet ... like|size ... puddings|footballs|grapefruit|grapefruits|melons|logs|elephant|elephants|loaves
+    - legs|ankles|feet ... like|size ...
+      puddings|footballs|grapefruit|grapefruits|melons|logs|elephant|elephants|loaves
   swelling:
     - swollen, swelling, swelled, swells, puffy, puffier, puffiness, edema, edematous, lymphedema
     - puffed|blown|blew up, retaining fluid|water, fluid|water retention, ring|rings ... tight

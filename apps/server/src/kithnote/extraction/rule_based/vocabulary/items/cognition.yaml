@@ -13,7 +13,8 @@ statement:
     - call* me (by) ... wrong|sister|mom name, mixing up, day and night mixed, doolally
     - put ... in the fridge|freezer|oven|dishwasher|microwave instead, not figure|work out how
     - not know how to use
-    - put $possessive|the kettle|keys|shoes|purse|remote|phone|glass|slippers|wallet in the fridge|freezer|oven
+    - put $possessive|the kettle|keys|shoes|purse|remote|phone|glass|slippers|wallet in the
+      fridge|freezer|oven
     - dressed|ready|leaving|late|go for|to work|school at|again
     - ask*|look*|call* for $possessive (dead|late) mom|dad|parents, lost in $possessive own
     - not find $possessive (own) bedroom|room|way, not find the bathroom|toilet|kitchen
@@ -25,6 +26,9 @@ statement:
     - lost the plot, $think (that) $pronoun is|was $number
     - oriented (only) to self|person|name (and) (place) ($comma) but|and not, oriented only to
     - mental change|changes, altered mentation|mentality
+    - got lost ... $toilet|bedroom|kitchen|house|hall|hallway
+    - clothes|shirt|cardigan|pants|trousers|sweater on backwards, on back to front
+    - not figure|work out what|where|who
   memory_lapse:
     - forgetful, forgetfulness, forgot, forget, forgets, forgetting, forgotten, amnesia
     - slipped ... mind, not remember|recall|remembering, no memory|recollection, misplace*
@@ -58,7 +62,8 @@ statement:
     - not|$trouble (to) (seem) (to) concentrate*|focus*
     - concentration|attention + poor|short|no|shot|bad, distracted, distractible, unfocused
     - inattentive, scattered, zoning|spacing|zoned|spaced out
-    - not|$trouble (to) follow* ... conversation|show|plot|program|story|instructions|directions|tv|recipe
+    - not|$trouble (to) follow* ...
+      conversation|show|plot|program|story|instructions|directions|tv|recipe
     - not $keep $possessive mind|attention on, lose|loses|losing|lost ... train|thread
     - mind ... wander*, not pay|paying attention, not stay on task, attention span
     - lose*|lost track of the, same page|line|paragraph, mind ... drift*|elsewhere, not settle to
@@ -66,29 +71,39 @@ statement:
     - not keep up with the
   hallucinations:
     - hallucinate*, hallucination, hallucinations, seeing|sees|hearing|hears things|voices|people
-    - seeing|sees|saw ... children|bugs|spiders|animals|cats|snakes|ghosts|shadows|insects|rats|strangers
-    - seeing|sees (a|little) man|men|woman|kids|girl|boy|cat|dog|dogs|figure|figures|someone|mice|ants
+    - seeing|sees|saw ...
+      children|bugs|spiders|animals|cats|snakes|ghosts|shadows|insects|rats|strangers
+    - seeing|sees (a|little)
+      man|men|woman|kids|girl|boy|cat|dog|dogs|figure|figures|someone|mice|ants
     - who|that|which is|are|was|were not (really|actually) there, nobody|nothing (is|was) there
     - talk*|chat*|see*|saw ... dead|late|invisible|imaginary, picking at the air, talk* to ... empty
-    - $say|$think there is|are|was|were ... man|people|children|bugs|spiders|someone|woman|kids in|on|under
+    - $say|$think there is|are|was|were ... man|people|children|bugs|spiders|someone|woman|kids
+      in|on|under
     - hearing|hears|heard ... that is|are|was|were not
     - seeing|sees|saw ... that|who is|are|was|were not
     - talk*|wave*|chat* to|at (the) nobody|wall|air, picking|plucking|grabbing ... out of the air
     - sees|seeing ... in the corner, $say|$think ... bugs|ants|spiders|snakes|worms ... crawling
     - hears|hearing ... knocking|singing|whispering|children
-    - people|man|children|kids|woman|strangers in $possessive|the room|closet|bedroom|wardrobe|walls again
-    - snakes|spiders|bugs|rats|insects|worms in|on|under the|$possessive bed|walls|wall|ceiling|blanket
+    - people|man|children|kids|woman|strangers in $possessive|the room|closet|bedroom|wardrobe|walls
+      again
+    - snakes|spiders|bugs|rats|insects|worms in|on|under the|$possessive
+      bed|walls|wall|ceiling|blanket
   delusions:
     - delusion, delusions, delusional, paranoid, paranoia, suspicious, accuse*, accusations
     - impostor
-    - $think|$say ... stealing|stole|stolen|spying|poisoning|poisoned|plotting|cheating|affair|robbed
-    - $think|$say (that) i|we|they ... steal*|stole|stolen|spying|poison*|plotting|cheating|affair|kill
+    - $think|$say ...
+      stealing|stole|stolen|spying|poisoning|poisoned|plotting|cheating|affair|robbed
+    - $think|$say (that) i|we|they ...
+      steal*|stole|stolen|spying|poison*|plotting|cheating|affair|kill
     - $think ... broke|breaking|broken in|into, out to get $object
     - being watched|followed|poisoned|held, $think ... watching|following|after $object
     - $think (i|we|they) ... took|taking|taken ... money|purse
-    - $think the|her|his $staff|$acquaintance|$relative took|takes|taking|hid|is|are (stealing|spying)
+    - $think the|her|his $staff|$acquaintance|$relative took|takes|taking|hid|is|are
+      (stealing|spying)
     - $think ... not $possessive (real) house|home|husband|wife
     - $say|$think (that) people|someone|somebody|they ... coming|breaking|getting|sneaking in
     - $think ... bugged|tapped|cameras|fbi|government
     - $think|$say (i|we|they) ... trying to kill|poison|hurt|rob|steal, called me a thief
     - conspiracy, $think ... kidnapped|prisoner
+    - $think someone|somebody ... been in the|$possessive house|room
+    - $think ... moving|hiding|taking $possessive things

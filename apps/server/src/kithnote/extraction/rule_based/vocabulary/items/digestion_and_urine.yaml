@@ -16,12 +16,13 @@ statement:
     - lost $possessive breakfast|lunch|dinner, brought up $possessive $meal, regurgitate*, sicked up
     - tossed $possessive cookies, chundered, came (right|straight) back up
     - nothing ... stay*|staying down, not stay down, was|got sick all over, sick x1|x2|x3, vomitus
+    - sick as a dog|parrot
   diarrhea:
     - diarrhea, the runs|trots|squirts|squits, $stool + loose|watery|runny|liquid|explosive
     - going|went|goes|running straight|right through $object, runny $belly
     - $stool ... like water|soup|gravy, loose bowel movement|movements
     - bowel movement|movements ... loose|watery|runny, upset bowels, $stool ... pouring|mushy
-    - the shits, gippy tummy
+    - the shits, gippy tummy, the skitters|scoots
   constipation:
     - constipated, constipation, bunged|backed|blocked|bound|plugged|stopped up, impacted, impaction
     - no|not|without ... $stool ... day|week, no|not ... $stool (movement|movements) since
@@ -42,6 +43,7 @@ statement:
   hematemesis:
     - hematemesis, haematemesis, $vomit + blood|bloody, coffee ground|grounds, $vomit ... bright red
     - $vomit + coffee ground|grounds, brought|bringing up blood, been|being|was sick ... blood
+    - brought|bringing up ... of blood, $vomit ... black, $vomit ... like coffee
   blood_in_stool:
     - $stool|diarrhea + blood|bloody|black|tarry|tar|maroon, melena, melaena, hematochezia, brbpr
     - bowel movement + blood|bloody|black|tarry, rectal|rectum|gi + bleed*|blood
@@ -85,7 +87,7 @@ statement:
     - lost control of $possessive bladder, peed|urinated|weed on|in the floor|carpet|hallway|closet
     - woke (up) wet|soaked, leak* when $pronoun, puddle ... chair|floor|under
     - not hold $possessive|it urine|bladder|pee|wee|in, wet|soaked|soaking (right) through
-    - wet|soaked $underwear|bed, $number|no|any accidents, an accident overnight|in
+    - wet|soaked $underwear|bed, accidents, an accident overnight|in
     - change* the sheets|bed|bedding $number|twice|again
     - $pronoun was soaked|soaking|wet $sentence_end|$comma|this|when
   urinary_frequency:
@@ -94,7 +96,8 @@ statement:
     - urgency, $urinate all the|night|day (time), $toilet every|constantly, frequency
     - $keep (needing|having|wanting) (to) going|running|go (to) the $toilet
     - $keep needing the $toilet
-    - $number|several|many times|x|trips (in|last) (the) (night) to|for (a|the|use) (the) $urinate|$toilet
+    - $number|several|many times|x|trips (in|last) (the) (night) to|for (a|the|use) (the)
+      $urinate|$toilet
     - $toilet|pee|wee (about|like) $number times, back and forth to the $toilet
     - in and out of the $toilet
     - running|trips|going|goes|up ... $toilet ... all|lot|constantly|often
@@ -121,10 +124,12 @@ statement:
     - not (been) passing much, few drops of $urine, $urinate ... less|hardly|barely
     - not $urinate much, dry $underwear all|since, not been for a wee|pee
   urine_change:
-    - $urine + dark|darker|cloudy|smelly|smell*|strong|foul|odor|stink*|concentrated|murky|brown|amber
+    - $urine +
+      dark|darker|cloudy|smelly|smell*|strong|foul|odor|stink*|concentrated|murky|brown|amber
     - $urine + sediment|orange|malodorous|fishy|ammonia|cola
     - it is|was|looks ($degree) cloudy with|and
-    - $urine ... tea|cider|coke|foamy|frothy|milky|thick|reeks|pungent|funny|turbid|odorous|stank|whiffy
+    - $urine ...
+      tea|cider|coke|foamy|frothy|milky|thick|reeks|pungent|funny|turbid|odorous|stank|whiffy
 
 ignored:
   figures_of_speech:

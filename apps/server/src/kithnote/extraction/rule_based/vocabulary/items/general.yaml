@@ -55,7 +55,8 @@ statement:
   malaise:
     - unwell, malaise, under the weather, out of sorts, off color, peaky, is|bit|very|been poorly
     - not (been) $feel|look|looking (very|too|so|that|at) (all) well|good|great|right|hot, flu like
-    - $feel|seems|seemed (a) ($degree) off|ill|rough|lousy|rotten|crummy|crappy|awful|terrible|poorly
+    - $feel|seems|seemed (a) ($degree)
+      off|ill|rough|lousy|rotten|crummy|crappy|awful|terrible|poorly
     - $feel (a) ($degree) blah|yucky|grotty|crook|rubbish|bad|horrible|dreadful|funny|icky, sickly
     - $feel like crap|death|garbage|rubbish
     - not (been|feeling|seem|quite|really) (like) herself|himself, coming down with something
@@ -107,6 +108,7 @@ statement:
     - up (and) (about) in|during the night, slept very little, not settle ... night
     - never went|got back to sleep, up until|till $number am, waking (up) (too) early
     - not sleep a wink, not think $pronoun slept, dreadful|shocking|rotten|wakeful night
+    - not sleep well|much
   nightmares:
     - nightmares, had|having|has|from|another (a) (bad|terrible) nightmare, night terror|terrors
     - bad|terrible|awful|horrible|scary|vivid|frightening|disturbing|nasty dream|dreams

@@ -14,9 +14,12 @@ statement:
     - legs|knee|knees|leg gave|buckled (out|way) and down $pronoun went, hit the deck
     - missed the|a step|chair|seat, found $object|$person down|lying|sprawled
     - pick*|get|got|lift* $object (up) off the $floor, went splat|sprawling
-    - went right|straight down, went down on $possessive
+    - went right|straight down, went down on $possessive, been on the $floor
+    - lying|laying in the hall|hallway|driveway|yard|garden|bathroom|kitchen
+    - crumpled|lying|laying|sprawled|found ... bottom|foot of the stairs|steps
   near_fall:
-    - nearly|almost|near (had|took) (a|another) fell|fall|falls|fallen|tumble|toppled|tripped|slipped
+    - nearly|almost|near (had|took) (a|another)
+      fell|fall|falls|fallen|tumble|toppled|tripped|slipped
     - nearly|almost went down|over|flying, stumble*, lost $possessive balance|footing, near miss
     - tripped, caught|steadied|grabbed $reflexive, caught|grabbed $object before|just|in
     - i|we caught $object, caught|grabbed $object before $pronoun fell|hit|went
@@ -37,9 +40,12 @@ statement:
   injury:
     - injury, injuries, injured, sprain*, fracture*, dislocate*, hurt $reflexive, stubbed
     - pulled a muscle
-    - broke|broken|cracked|twisted|jammed|wrenched|rolled ($determiner) ($side) $joint|$arm|$leg|$foot
-    - broke|broken|cracked ($determiner|$number) rib|ribs|bone|bones|nose|pelvis|collarbone|femur|tooth
-    - banged|bumped|knocked|whacked|shut|caught|trapped|slammed|hit $possessive ($side) $joint|$arm|$leg|$foot
+    - broke|broken|cracked|twisted|jammed|wrenched|rolled ($determiner) ($side)
+      $joint|$arm|$leg|$foot
+    - broke|broken|cracked ($determiner|$number)
+      rib|ribs|bone|bones|nose|pelvis|collarbone|femur|tooth
+    - banged|bumped|knocked|whacked|shut|caught|trapped|slammed|hit $possessive ($side)
+      $joint|$arm|$leg|$foot
     - $joint|$arm|$leg ($link|might) (be) broken
     - hurt $possessive ($side) $joint|$arm|$leg|$foot|ribs, dropped ... on $possessive $foot
     - walked into the|a door|wall|table
@@ -55,26 +61,32 @@ statement:
   syncope:
     - fainted, fainting, faints, a faint, syncope, syncopal
     - passed|passing|passes|blacked|blacking out, blackout, blackouts
-    - lost|loss|lose|losing (of) consciousness, loc, collapse*, out cold, vasovagal
-    - knocked out|unconscious, knocked $reflexive out
-    - was out for (about) a|$number (few) minute|seconds|second|min, went limp ... came to|round
-    - flaked out
+    - lost|loss|lose|losing (of) consciousness, loc, out cold, vasovagal, knocked out|unconscious
+    - knocked $reflexive out, was out for (about) a|$number (few) minute|seconds|second|min
+    - went limp ... came to|round, flaked out, a|sudden collapse, collapsed
   seizure:
     - seizure, seizures, seizing, convulse*, convulsion, convulsions
     - is|been|started|was|still fitting, had|having|has a|another (small|big|short) fit
     - epileptic fit, tonic clonic, grand|petit mal, sz, postictal, post ictal
     - jerking|shaking all over and, eyes rolled back, whole body ... jerking
+    - twitching|jerking|thrashing all over, foaming|frothing at the mouth
+    - went (all) stiff|rigid and ... shaking|jerking
+    - shaking|jerking and foaming|frothing|unconscious|unresponsive, arms and legs ... jerking
+    - shaking violently|uncontrollably and
   allergic_reaction:
     - allergic reaction|response, anaphylaxis, anaphylactic, a|bad|drug reaction to
     - reacting|reacted to the, having|had a (bad) reaction, allergy attack, allergies ... $nagging
     - angioedema, allergic to the new, be|is|was an allergy
     - broke|came out|up in hives|welts after|from, hives after|from
+    - allergic to ... and (just|accidentally) ate|had|took|got
   elopement:
     - $pronoun|$person|$spouse (is|has|was) (still|been) missing $after_missing, went|gone missing
     - elope*, elopement, not find him
     - not find her|$person anywhere|$sentence_end|$comma|and|i|$pronoun|$possessive|the
-    - wandered|walked|ran|took|drove off|away
-    - got|slipped|snuck|sneaked|walked|wandered out (of) the (front|back) house|door|building|gate|facility
+    - wandered|ran off|away, walked|drove|took off $after_missing|in|down|alone
+    - slipped|snuck|sneaked|wandered out (of) the (front|back) house|door|building|gate|facility
+    - got|walked out (of) the (front|back) door|gate
+    - got|walked out of the house|building and|again|at|last|without|alone
     - $pronoun|$person (has|is) (just) disappeared|vanished|escaped, nowhere to be found|seen
     - got lost
     - police|neighbor|neighbors|stranger found|brought $object ... street|road|home|away|blocks|back
@@ -91,6 +103,13 @@ statement:
     - gave me|us|them the slip, made it (out) to the street|road
     - walked|went|left|drove (out|off) ... ago ... not back|home
     - i|we (have) lost $person|$object at|in the
+    - went|left|gone ... ago and never|not came|come|returned, never came back|home
+    - slipped|snuck|sneaked out while|when|and, not see $object|$person anywhere
+    - not in $possessive bed|room and ... door|nowhere|anywhere
+    - $pronoun|$person has been gone (for|since) (over|about) $number|this|noon
+    - reported $object missing, searching|looking for $object for, $pronoun|$person is gone and
+    - not anywhere in the house, nobody knows where $pronoun is|went, not in the house or
+    - have|has not found $object|$person $after_missing|yet, got out during|in the night
   emergency_visit:
     - to|in|at|from|into (the) er|ed|emergency, er|ed visit|trip, urgent care, walk in clinic
     - minor injuries, ambulance|paramedics|ems|emts|medics (just) came|took|arrived|checked|were|was
@@ -124,8 +143,10 @@ statement:
     - pot|pan|kettle ... burning|burnt|smoking|scorched, smoking in bed, mold|mould on|in
     - left ... door (wide) open
   equipment_failure:
-    - $equipment ... broke|broken|died|dead|failed|malfunction*|leaking|cracked|snapped|jammed|faulty|quit
-    - $equipment ... not work|working|charge|charging|turn|lock|locking|inflate|inflating|draining|start
+    - $equipment ...
+      broke|broken|died|dead|failed|malfunction*|leaking|cracked|snapped|jammed|faulty|quit
+    - $equipment ... not
+      work|working|charge|charging|turn|lock|locking|inflate|inflating|draining|start
     - $equipment ... stopped|stuck|errors (working), broken|faulty|dead $equipment
     - $equipment ... packed|conked|gave up|out, wheel ... came|fell|coming off|loose
     - tank|cylinder|oxygen ... empty, oxygen ran out, out of oxygen
@@ -157,7 +178,9 @@ severe:
     - chest is not moving|rising, not tell if $pronoun is breathing
   choking:
     - $pronoun|$person (is) (still) choking, choking (right) now
-    - stuck|lodged in $possessive airway|windpipe
+    - stuck|lodged in $possessive airway|windpipe, $pronoun|$person started choking and
+    - choking and (can) not|turning|going
+    - has|got ... piece|chunk|lump|bone|something ... stuck|lodged in $possessive throat
 
 ignored:
   other_meanings:
@@ -165,7 +188,8 @@ ignored:
     - fell|fall|falls|falling|fallen apart|behind|through|for|silent|short|ill|quiet
     - fell|falling in love, fall|falls|falling|fallen (back) asleep, fell back asleep
     - fell|falling out with, falls clinic|team
-    - $vital|snow|rain|night|prices|it|picture|phone|cup|glass|tree (has|is) fell|falling|fallen|falls
+    - $vital|snow|rain|night|prices|it|picture|phone|cup|glass|tree (has|is)
+      fell|falling|fallen|falls
     - choked up, choked|choking back, choking hazard|risk, hit the nail
     - head out|home|off|over|to|back, passed|passing out candy|the|cards|cookies
     - passed out on the couch|sofa, collapsed into|onto $seat, admitted that|she|he|it
@@ -181,4 +205,9 @@ ignored:
     - passed|passing out flyers|food|gifts|presents|treats, not respond|responding well
     - not wake $object|$person for, fall decorations|season|festival|foliage|semester
     - close call with, fall score|scale|assessment|protocol, seizure precautions|pads|disorder
-    - aspiration precautions
+    - aspiration precautions, wandered|ran|walked off to bed|the|her|his
+    - got lost in $possessive|a|the book|thoughts|music|story|show
+    - not respond|responding to ... text|call|message|messages|letter, not breathing through
+    - not wake (up) for, overdose* on chocolate|sugar|candy|cake|cookies|tv|coffee
+    - $equipment|$seat|ceiling|shelf|roof|table|fence|lung|vein|plan|plans (has|just) collapsed
+    - got lost ... $toilet|bedroom|kitchen|house|hall|hallway|conversation

@@ -55,11 +55,14 @@ statement:
     - $give|$take ~ $medication again ... forgot|forgetting|realizing, $medication mix up
     - second dose by mistake, $give|$take $number mg|units|ml instead of
   medication_change:
-    - increase*|decrease*|upped|lower*|raise*|reduce*|doubled|halved|adjust*|taper*|switch* ... $medication
+    - increase*|decrease*|upped|lower*|raise*|reduce*|doubled|halved|adjust*|taper*|switch* ...
+      $medication
     - changed|changing|stopped|stopping|discontinue*|started|starting|added|cut|bumped ~ $medication
     - started|starting|cut|cutting ($object|$person) (back|down) on|taking ~ $medication
-    - $medication ... increased|decreased|upped|lowered|raised|reduced|doubled|halved|adjusted|switched
-    - $medication ($link) (been) changed|stopped|discontinued|started|added|change|changes|increase|cut
+    - $medication ...
+      increased|decreased|upped|lowered|raised|reduced|doubled|halved|adjusted|switched
+    - $medication ($link) (been)
+      changed|stopped|discontinued|started|added|change|changes|increase|cut
     - start*|on|gave|got|has|trying (a|the) new $medication, prescribed
     - put $object|$person on ... $medication, put ... $medication up|down
     - took|taken|taking|weaning|came|coming ($object|$person) off ... $medication

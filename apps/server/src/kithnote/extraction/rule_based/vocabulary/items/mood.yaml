@@ -18,7 +18,7 @@ statement:
     - $pronoun is|was|has (been) (a) ($degree) low .|$comma|today|all|and|since|lately
     - in a funk|slump, not $possessive (usual) cheerful|happy|sunny|bubbly self, fed up
     - black cloud|dog, in the dumps|doldrums, dejected, welled|welling|teared|tearing up, broke down
-    - bawling, had a weep, discouraged, $feel useless|empty, despair*
+    - bawling, had a weep, discouraged, $feel useless|empty, despair*, $say there is no point
   irritability:
     - irritable, irritability, irritated, grumpy, cranky, grouchy, crabby, snappy, snippy, testy
     - tetchy, snap* at, short tempered|fuse|with, bit|biting my|our head|heads off, angry
@@ -41,9 +41,10 @@ statement:
     - $hardly says|saying|speaks|talks (a) (word), checked out
     - gave|given up on ($possessive) (puzzles|knitting|reading|crossword|everything)
     - not (even) want to go out|anywhere, nothing interests, no enthusiasm|initiative
-    - not leave $possessive room, not come out of $possessive room, $link ($degree) quiet today|and
-    - would not do anything, staring blankly, blank stare, turned ... face to the wall
-    - not bother* with anything
+    - not leave $possessive room, not come out of $possessive room
+    - $pronoun|$person $link ($link) (a) ($degree) quiet today|and, would not do anything
+    - staring blankly, blank stare, turned ... face to the wall, not bother* with anything
+    - not been|got|gotten out of bed all
   loneliness:
     - lonely, lonelier, loneliness, lonesome, $feel (so|all|very) alone|isolated|abandoned|forgotten
     - nobody (ever) visits|comes|calls|cares (round|over|by), $feel all on $possessive own, misses
@@ -59,7 +60,8 @@ statement:
     - $number minute|moment|second ($comma) ... the next, jekyll
     - mood|moods ... changing|flip*|swinging|switch*|rollercoaster, from laughing|happy|sweet to
     - laughing|happy|fine|sweet|calm $number minute|moment|second ($comma) ... the next
-    - laughing|happy|fine|sweet|calm $number minute|moment ($comma) ... tears|crying|angry|furious|sobbing the next
+    - laughing|happy|fine|sweet|calm $number minute|moment ($comma) ...
+      tears|crying|angry|furious|sobbing the next
     - yo yo, emotional ups, ups and downs, blowing hot and cold, like flipping|flicking a switch
     - tears to laughter
   suicidal_thoughts:
@@ -74,7 +76,7 @@ statement:
     - rather be dead, rather die, talk* about|of dying|suicide
     - talk* about|of ending it|things (all), wish* (that) it was (all) over, no will to live
     - want* to go to sleep and not|never wake, wish* i was|were dead, let $object|me die
-    - lost the will to live
+    - lost the will to live, not want to wake up
   good_mood:
     - happy, happier, cheerful, cheery, chipper, upbeat, content, contented, calm, calmer, relaxed
     - jolly
@@ -109,6 +111,10 @@ severe:
     - thinking about|of ending it|things, goodbye note|letter|letters
     - drive*|jump*|throw* ... off a|the bridge|cliff|balcony|roof
     - walk*|step*|jump* in|into (front) (of) traffic
+    - will|to jump|throw ($reflexive) out|off|from|under (of) the|a
+      window|roof|balcony|bridge|train|bus
+    - do $reflexive in, do away with $reflexive|myself, finish $reflexive off, put a bullet
+    - blow $possessive|my brains, threaten*|plan*|contemplate* suicide, actively suicidal
 
 ignored:
   other_meanings:

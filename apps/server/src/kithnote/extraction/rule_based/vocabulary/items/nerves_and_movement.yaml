@@ -18,7 +18,7 @@ statement:
   gait_freezing:
     - froze (up), freezes, freezing (up) episode|episodes|spell|spells|in|at|of|when|more|again|a
     - feet|foot ... stuck|glued|stick|sticking|frozen|rooted to, feet ... stuck|glued|froze
-    - fog episode*|x1|x2|x3|x|noted, $keep|gait|some|more|no|of freezing
+    - fog episode*|x1|x2|x3|x|noted, $keep|gait|some|more|of freezing
     - $get stuck in|at ... doorway|doorways|door|hall, a freeze, feet would not move|go
     - not get $possessive feet (to) moving|move|going, frozen in|on|to, freezing a lot, freezing up
     - freezing of gait, feet ... nailed|cemented|magnets|cement|concrete, rooted to the spot
@@ -55,21 +55,26 @@ statement:
     - speech|words|talking|speaking + mushy|jumbled|thick|unclear|unintelligible|scrambled|mangled
     - speech ... funny|weird|strange|off|odd|wrong|muddled
     - words ... coming|came|come out ... wrong|funny, words ... not (coming|come) out right|properly
-    - suddenly ... not speak|talk, not speak|talk properly
+    - suddenly ... not speak|talk, not speak|talk properly, slurry
+    - tongue ... thick ... speech|talk|words, not speak|talk|speaking|talking right|clearly|normally
   soft_speech:
     - voice|speech + soft|softer|quiet|quieter|faint|weak|weaker|low|fading, hypophonia, hypophonic
     - whisper*, speak*|talk*|spoke ($degree) softly|quietly, $hardly hear $object, mumble*
     - lean* in to hear, not hear $object speak|talk|when, $hardly audible
     - voice ... tiny|small|mouse|trails
   facial_droop:
-    - face|facial|mouth|smile|lip|cheek|eyelid + droop*|droopy|sag*|lopsided|crooked|uneven|wonky|twisted
+    - face|facial|mouth|smile|lip|cheek|eyelid +
+      droop*|droopy|sag*|lopsided|crooked|uneven|wonky|twisted
     - face|mouth|smile ... dropped|fallen|slack|melting|melted|slid|slipped, facial asymmetry|palsy
     - side|half|corner|unilateral of $possessive face|mouth ... down|hanging|dropping|lower|frozen
     - side|half|corner|unilateral of $possessive face|mouth ... not move|moving|working
+    - mouth|lip|smile ... pulled|pulling|turned|hanging down
+    - face ... paralyzed|paralysed|asymmetric|asymmetrical, facial weakness
   one_sided_weakness:
     - hemiparesis, hemiplegia, unilateral + weak|weakness|limp|paralyzed|paralysed|dead
     - arm|pronator drift
-    - left|right|l|r side|sided|arm|leg|hand|grip + weak|weaker|weakness|limp|floppy|useless|paralysis
+    - left|right|l|r side|sided|arm|leg|hand|grip +
+      weak|weaker|weakness|limp|floppy|useless|paralysis
     - left|right side|arm|leg|hand ... dead|paralyzed|paralysed|hanging|dragging|drifts|drops|heavy
     - not|$hardly lift|raise|move|use|moving|using $possessive|the left|right|unilateral
     - lue|rue weakness, not|$hardly lift|raise|move $possessive|$number arm
@@ -78,6 +83,12 @@ statement:
     - arm ... limp|floppy|dangling, not grip|squeeze|hold ... left|right hand
     - arm would|is|does not work|working|move|moving|lift
     - $number arm ... weak|drifts|drops|dropping, left|right side|sided ... weak|weakness
+    - left|right arm ... drifting|dropping|falling
+    - no strength|grip|power|movement in|on $possessive|the left|right
+    - lost (the) use of $possessive ($side) arm|leg|hand|side
+    - paralyzed|paralysed on|down $possessive|the|unilateral, flaccid
+    - left|right side|arm|leg|hand ... stopped|quit working|moving
+    - left|right side|arm|leg|hand ... gave|given out|up
   drooling:
     - drool*, dribbling, slobber*, sialorrhea, saliva ... running|dripping|pooling, excess saliva
     - pillow|chin|shirt|bib ... wet|soaked with|from spit|saliva|drool
@@ -85,7 +96,8 @@ statement:
   vision_change:
     - blurry, blurred, blurriness, double vision, seeing|sees double|spots|floaters|halos|flashes
     - diplopia
-    - vision|eyesight|sight + worse|fuzzy|cloudy|dim|hazy|loss|lost|change*|poor|gone|funny|dark|problems
+    - vision|eyesight|sight +
+      worse|fuzzy|cloudy|dim|hazy|loss|lost|change*|poor|gone|funny|dark|problems
     - can|could not|$hardly see well|properly|clearly|out|anything|straight, $trouble seeing
     - floaters, went|gone|going blind, visual change|changes|disturbance, flashing lights
     - curtain ... eye, everything|things|tv|print|words|faces ... fuzzy|hazy|blur|cloudy|wavy|dim

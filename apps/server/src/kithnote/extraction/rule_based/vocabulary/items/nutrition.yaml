@@ -32,11 +32,13 @@ statement:
   unspecified_meal:
     - ate, eaten, ate ... $main_food, $eat ~ $main_food, cleaned|cleared $possessive|the plate
     - eating well, bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl ~ $main_food
+    - $hardly touched anything|food
   fluid_intake:
     - drank, sipped, sipping, sips, has|only drunk, is drunk ~ $beverage|$vessel
     - $drink ... $beverage, got ~ $beverage into|down|in $object, drinking well|plenty
     - $vessel|can|ml|oz|liter|l ~ $beverage, had|having|finish*|managed|gave ~ $beverage
-    - $beverage|intake|hydration (intake|total|today|in) (is|was|so) (far|about) $number ml|oz|liter|l
+    - $beverage|intake|hydration (intake|total|today|in) (is|was|so) (far|about) $number
+      ml|oz|liter|l
     - cuppa, $number|an|a|half (whole) <shake>, $number ml|oz po|in|total|intake
     - $vessel|ml|oz to drink, a pot of tea|coffee, kept down ~ $beverage, $number ml|oz so far
     - $number ml|oz (of) oral|by intake|fluids|mouth, $number ml|oz orally
@@ -64,7 +66,8 @@ statement:
     - swallow|swallowing ... $trouble|worse|effort|delayed
     - food|pill|pills|tablets|things|bread|meat ... stick|sticks|sticking|stuck|catching
     - pocket* food
-    - cough*|splutter*|gag* on|with|after|when|while ($pronoun|thin|her|his) $beverage|$drink|swallow*
+    - cough*|splutter*|gag* on|with|after|when|while ($pronoun|thin|her|his)
+      $beverage|$drink|swallow*
     - cough* every time $pronoun $drink|eats|swallows, pocketing, aspirate*, holding food in
     - $trouble (to) get|getting ~ food|$medication|it|them|anything down
     - food|pills|it ... not go down, sputter*|splutter*|gag* on|with, hard time swallowing
@@ -82,7 +85,8 @@ statement:
     - drinking like a fish|camel, constantly|always asking for water|drinks|a, not stop drinking
     - glass after glass, not quench, gulping (down) water, chugging water
   taste_change:
-    - taste* ... metal|metallic|funny|off|weird|strange|wrong|different|bland|bitter|cardboard|odd|tin
+    - taste* ...
+      metal|metallic|funny|off|weird|strange|wrong|different|bland|bitter|cardboard|odd|tin
     - metallic|metal|funny|bad|bitter|strange|weird|no taste, not taste, dysgeusia, taste change*
     - lost|loss|losing ... taste, nothing tastes, everything|food tastes
     - taste*|sucking|mouth ... pennies|coins|copper|chemicals|sawdust, no flavor|flavour, flavorless
@@ -93,10 +97,12 @@ statement:
     - not (had|drunk|drank|drink) much|enough|anything to drink
     - not drink|drunk much|enough|anything, skin stays|stayed (up|pinched|tented), sunken
     - dry as a bone|chip, $hardly drunk|drank (anything|any)
+    - would not drink $sentence_end|$comma|anything|much|and|or, not get $object to drink
 
 ignored:
   times_of_day:
-    - after|before|since|until|till|pre|post|ac|pc|by|around ($possessive) breakfast|lunch|dinner|tea
+    - after|before|since|until|till|pre|post|ac|pc|by|around ($possessive)
+      breakfast|lunch|dinner|tea
     - after|before|since (a|her|his) meal|meals|eating|food|snack, breakfast|lunch|dinner time|table
     - with|during|over ($possessive) breakfast|lunch|dinner|food|meals, after|before $pronoun ate
   not_eaten:

@@ -7,16 +7,19 @@ statement:
     - uncomfortable, $named_medication for (the|her|his) pain, flinch*
   headache:
     - headache, headaches, headachy, migraine, migraines, cephalgia, $head + $pain
-    - head ... pounding|splitting|thumping|banging, pounding|splitting|thumping|bad head
-    - of|denies ha, vise|vice|band|jackhammer|hammer|pressure|drum ... $head
+    - head ... pounding|splitting|thumping|banging, pounding|splitting|thumping|bad head, of ha
+    - vise|vice|band|jackhammer|hammer|pressure|drum ... $head
     - pressure|pain behind $possessive eyes, head ... explode*|burst*|split, $head ... $nagging
     - head ... in a vise|vice, $named_medication for (the|her|his) headache
   chest_pain:
     - $chest + $pain, angina, cp, heart hurts|pain|pains
-    - clutch*|grab*|holding (at) $possessive chest
-    - $chest + pressure|tight|tightness|tightening|heavy|heaviness|squeezing|crushing|vise|vice
-    - weight|band|brick ... on|around|across $possessive|the|my chest, burning ... $chest
-    - $chest ... constricted|gripping|$nagging, fist ... chest
+    - clutch*|grab*|holding (at) $possessive chest|heart
+    - $chest +
+      pressure|tight|tightness|tightening|heaviness|squeeze*|crush*|vise|vice|clench*|constrict*
+    - $chest ... heavy, heavy chest, heavy feeling|sensation ... $chest
+    - weight|band|brick|bricks|belt|ton|rock|strap|knife ... on|around|across $possessive|the|my
+      chest
+    - burning ... $chest, $chest ... constricted|gripping|$nagging, fist ... chest
   back_pain:
     - backache, backaches, lumbago, sciatica, lbp, back|spine|lumbar|tailbone|flank $pain|$nagging
     - $possessive|lower|upper|low|my|$person back ... $pain|$nagging, back $link ... $pain|$nagging

@@ -17,8 +17,9 @@ statement:
   bleeding:
     - bleed, bleeds, bleeding, bled, nosebleed, nosebleeds, bloody nose, epistaxis, hemorrhage*
     - haemorrhage*, blood everywhere|pouring|gushing|spurting|oozing|coming|soaking|dripping|running
-    - oozing|losing|lost|gushing|spurting|pouring ... blood, lot|lots|pool of blood, blood all over
+    - oozing|losing|lost|gushing|spurting|pouring ... blood, blood all over
     - blood on $possessive|the pillow|sheets|bandage|dressing|gums, soaked|covered in|with blood
+    - pool of blood, is|was (a) lot|lots of blood
   skin_redness:
     - redness, reddened, erythema, erythematous, inflamed, excoriated, excoriation, chafe*, flushed
     - $pressure_point|$leg|$foot|$arm|$joint|skin|groin|area|incision|site|folds + red|pink|redder

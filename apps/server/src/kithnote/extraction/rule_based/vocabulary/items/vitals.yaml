@@ -17,9 +17,9 @@ topic:
   blood_glucose:
     - sugar, glucose, bg, bgl, bs, bsl, cbg, fsbs, fsbg, fbs, fbg, rbs, fs, gluc, glucometer, meter
     - fingerstick, finger stick|prick, accucheck, accu chek|check, dexcom, libre, cgm, fasting
-    - bm (is|was|of) $number, bloods, hypo, $possessive levels
+    - bm (is|was|of) $number, bloods, hypo, $possessive levels|level
   weight:
-    - weight, weigh*, wt, wgt, scale, scales
+    - weight, weigh*, wt, wgt, scale, scales, gain*|lost|up|down (about|another|by) $number|a lb|kg
 
 statement:
   blood_glucose:
