@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 
 import { saveObservations } from '@/services/api/endpoints/observations';
@@ -24,6 +24,16 @@ test('a report gives an unsaved card with a chip for each observation', async ()
   for (const text of ['Not saved yet', 'Breakfast 50%', 'Confusion', '71.4 kg']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('the card says when its observations are saved', async () => {
+  await launchInCircle(await createOwner(), 'Chat');
+  await sendMessage('weight 71.4 kg');
+  await pressButton('Review and save');
+
+  await pressButton('Save all');
+
+  expect(await screen.findByText('Saved in Ruth’s record')).toBeOnTheScreen();
 });
 
 test('a screen reader announces the reply', async () => {
@@ -96,6 +106,22 @@ test('a message that another member shares appears under their name', async () =
 
   expect(await screen.findByText('weight 71.4 kg')).toBeOnTheScreen();
   expect(screen.getByText(/^Maria · /)).toBeOnTheScreen();
+});
+
+test('the thread pages back beyond the messages that the phone keeps', async () => {
+  const owner = await createOwner();
+  await postMessage(owner, 'Good morning');
+  await Promise.all(Array.from({ length: 30 }, () => postMessage(owner, 'Thanks')));
+  await launchInCircle(owner, 'Chat');
+
+  await pressButton('Show earlier messages');
+
+  // The list ignores scrolling while it restores its position after a new page.
+  await waitFor(() => {
+    const nativeEvent = { contentOffset: { x: 0, y: 0 }, contentSize: {}, layoutMeasurement: {} };
+    fireEvent.scroll(screen.getAllByText('Thanks')[0]!, { nativeEvent });
+    expect(screen.getByText('Good morning')).toBeOnTheScreen();
+  });
 });
 
 test('a viewer has no control that adds to the record', async () => {

@@ -83,7 +83,7 @@ test('a message over the length limit cannot be sent and says why', async () => 
 
   await enterText('Message', 'a'.repeat(8001));
 
-  expect(screen.getByText(/up to 8,000 characters/)).toBeOnTheScreen();
+  expect(screen.getByText(/over 8,000 characters/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconButton, Notice, TextField, useAnnouncement } from '@/components/ui';
 import { useCircle } from '@/features/circles';
@@ -31,6 +31,17 @@ export function Composer(): ReactElement {
   const lengthError = t('tooLong', { limit: formatNumber(MAX_MESSAGE_LENGTH) });
   useAnnouncement(isTooLong ? lengthError : undefined);
 
+  function handleSend(): void {
+    // The keyboard would cover the reply.
+    Keyboard.dismiss();
+    void sendMessage();
+  }
+
+  // It never takes the position of the microphone, which must not move while it is held.
+  const sendButton = characterCount > 0 && (
+    <SendButton isDisabled={isTooLong} onPress={handleSend} />
+  );
+
   return (
     <>
       <DictationNotice dictation={dictation} />
@@ -52,15 +63,14 @@ export function Composer(): ReactElement {
           placeholder={isLargeText ? t('message') : t('placeholder', { name: personName })}
           value={text}
           onChangeText={changeText}
-          trailing={
-            characterCount > 0 && (
-              <SendButton isDisabled={isTooLong} onPress={() => void sendMessage()} />
-            )
-          }
+          trailing={!isLargeText && <View style={styles.trailing}>{sendButton}</View>}
           style={styles.field}
           inputStyle={styles.input}
         />
-        <MicButton dictation={dictation} />
+        <View>
+          {isLargeText && sendButton}
+          <MicButton dictation={dictation} />
+        </View>
       </View>
     </>
   );
@@ -69,6 +79,7 @@ export function Composer(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   manualEntry: { alignSelf: 'center', marginStart: -spacing.md, marginEnd: -spacing.sm },
+  trailing: { alignSelf: 'flex-end', marginHorizontal: -spacing.sm },
   field: { flex: 1 },
   input: { maxHeight: MAX_INPUT_HEIGHT },
 });

@@ -36,7 +36,9 @@ export function ExchangeRow({ exchange }: { exchange: Exchange }): ReactElement 
           <View style={{ marginStart: indent }}>
             <OwnMessage text={request.text} isRejected={status.name === 'rejected'} />
           </View>
-          <View style={[styles.response, { marginEnd: indent }]}>
+          <View
+            style={[styles.response, reply?.isEmergency && styles.emergency, { marginEnd: indent }]}
+          >
             {reply && <Reply reply={reply} />}
             <ExchangeOutcome exchange={exchange} />
           </View>
@@ -50,4 +52,6 @@ const styles = StyleSheet.create({
   row: { gap: spacing.md, paddingBottom: spacing.md },
   day: { marginTop: spacing.sm, textAlign: 'center' },
   response: { gap: spacing.md },
+  // The list shows its end, so a card below the advice could push the call button off the screen.
+  emergency: { flexDirection: 'column-reverse' },
 });

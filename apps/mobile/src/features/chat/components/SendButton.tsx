@@ -10,7 +10,6 @@ interface SendButtonProps {
   onPress: () => void;
 }
 
-/** Sits inside the message box, so that the microphone never moves while it is held. */
 export function SendButton({ isDisabled, onPress }: SendButtonProps): ReactElement {
   const { t } = useTranslation('chat');
   const colors = useColors();
@@ -25,11 +24,8 @@ export function SendButton({ isDisabled, onPress }: SendButtonProps): ReactEleme
 
 const styles = StyleSheet.create({
   target: {
-    alignSelf: 'flex-end',
     alignItems: 'center',
     justifyContent: 'center',
-    marginEnd: -spacing.sm,
-    marginStart: -spacing.xs,
     paddingVertical: spacing.xs,
   },
   circle: { padding: spacing.sm, borderRadius: radius.pill },

@@ -10,10 +10,10 @@ export function useReplyAnnouncements(exchanges: Exchange[]): void {
   const previousExchangesRef = useRef(new Map<string, Exchange>());
 
   useEffect(() => {
-    for (const { request, reply, storedMessage } of exchanges) {
+    for (const { request, reply, status, storedMessage } of exchanges) {
       const previous = previousExchangesRef.current.get(request.id);
       if (reply && previous && previous.reply?.text !== reply.text) {
-        const count = storedMessage?.review?.capturedCount ?? 0;
+        const count = status.name === 'unsaved' ? (storedMessage?.review?.capturedCount ?? 0) : 0;
         AccessibilityInfo.announceForAccessibility(t('announcement', { count, text: reply.text }));
       }
     }
