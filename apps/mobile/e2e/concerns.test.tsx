@@ -114,6 +114,28 @@ test('concerns of one rule and item share a card and resolve together', async ()
   expect(await screen.findByText('No open concerns')).toBeVisible();
 });
 
+test('a repeat of an acknowledged concern is shown as unattended', async () => {
+  const owner = await createOwner();
+  const { concerns } = await saveRows(owner, { ...HIGH_HEART_RATE, valueNumber: 140 });
+  await acknowledgeConcerns(owner.client, owner.circleId, [concerns[0]!.id]);
+  await saveRows(owner, HIGH_HEART_RATE);
+
+  await launchInCircle(owner);
+
+  expect(await screen.findByText('1 more that nobody is on')).toBeVisible();
+});
+
+test('a red-flag symptom offers the emergency call', async () => {
+  const owner = await createOwner();
+  await saveRows(owner, { itemCode: 'chest_pain' });
+  await launchInCircle(owner);
+
+  await pressButton('Chest pain');
+  await pressButton('Call 911');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:911');
+});
+
 test('a viewer reads a concern without its actions', async () => {
   const owner = await createOwner();
   await saveWeightGain(owner);

@@ -30,6 +30,23 @@ async def test_first_member_to_acknowledge_keeps_the_concern(owner, contributor,
     assert response.json()["items"][0]["acknowledgedByName"] == "Maria"
 
 
+async def test_concern_reopens_when_its_acknowledger_leaves(owner, contributor, concern):
+    await acknowledge_concerns(contributor, concern)
+
+    await contributor.delete("membership")
+
+    assert (await reload_concern(owner, concern))["status"] == "open"
+
+
+async def test_concern_reopens_when_its_acknowledger_becomes_a_viewer(owner, contributor, concern):
+    await acknowledge_concerns(contributor, concern)
+
+    body = {"role": "viewer", "sensitiveAccess": False}
+    await owner.patch(f"members/{contributor.user_id}", json=body)
+
+    assert (await reload_concern(owner, concern))["status"] == "open"
+
+
 async def test_acknowledging_does_not_reopen_a_resolved_concern(owner, concern):
     await resolve_concerns(owner, concern)
 

@@ -30,6 +30,7 @@ from tests.factories.observations import build_blood_pressure_rows, build_row, s
         ([build_row("blood_glucose", 50)], "Low blood sugar", "50 mg/dL (lower limit 70)"),
         ([build_row("blood_glucose", valueText="HI")], "High blood sugar", "The meter showed HI"),
         ([build_row("temperature", 100.1, unit="°F")], "High temperature", "37.8 °C"),
+        ([build_row("chest_pain")], "Chest pain", "Matters even when mild"),
         ([build_row("back_pain", 8)], "Back pain", "Rated 8/10"),
         ([build_row("fall", valueText="in the\nhall")], "Fall", "in the hall"),
         ([build_row("fall", valueText="転" * 200)], "Fall", "転" * 140 + "…"),

@@ -87,7 +87,8 @@ def _describe_incident(item: CatalogItem, evidence: Evidence) -> Description:
 
 def _describe_symptom(item: CatalogItem, evidence: Evidence) -> Description:
     title = "Severe symptom" if item.code == OTHER_CODE else item.label
-    summary = f"Logged as {evidence.reported_severity}"
+    is_mild = evidence.reported_severity == Severity.MILD
+    summary = "Matters even when mild" if is_mild else f"Logged as {evidence.reported_severity}"
     if evidence.values:
         summary = f"Rated {format_quantity(evidence.values[0], item.units[0])}"
     quote = _format_quote(evidence)

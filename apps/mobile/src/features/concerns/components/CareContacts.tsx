@@ -49,7 +49,7 @@ export function CareContacts({ concerns, onNavigate }: CareContactsProps): React
               key={index}
               title={t('call', { name })}
               subtitle={joinDetails(relationship, phone)}
-              trailing={<IconTile icon="phone" tone="primary" />}
+              leading={<IconTile icon="phone" tone="primary" />}
               onPress={() => callNumber(phone)}
             />
           ))}

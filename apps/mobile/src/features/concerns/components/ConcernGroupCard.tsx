@@ -20,6 +20,10 @@ export function ConcernGroupCard({ group }: { group: ConcernGroup }): ReactEleme
   const { circleId, observationId } = concern;
   const isOpen = group.openCount > 0;
   const isAcknowledgedByUser = concern.acknowledgedById === useCurrentUser().id;
+  const othersLabel =
+    isOpen && concern.status === 'acknowledged'
+      ? t('moreUnacknowledged', { count: group.openCount })
+      : t('moreLikeThis', { count: concernIds.length - 1 });
   const openObservation = (): void =>
     navigation.navigate('ObservationDetail', { circleId, observationId });
 
@@ -36,7 +40,7 @@ export function ConcernGroupCard({ group }: { group: ConcernGroup }): ReactEleme
       {concernIds.length > 1 && (
         <Button
           variant="link"
-          label={t('moreLikeThis', { count: concernIds.length - 1 })}
+          label={othersLabel}
           onPress={() => navigation.navigate('Concerns', { circleId })}
           style={styles.link}
         />

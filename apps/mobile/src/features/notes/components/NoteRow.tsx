@@ -9,7 +9,7 @@ import { joinDetails, useFormatters } from '@/localization';
 import { deleteNote } from '@/services/api/endpoints/notes';
 import type { NoteResponse } from '@/services/api/types';
 import { useCurrentUser } from '@/store';
-import { spacing } from '@/theme';
+import { size, spacing } from '@/theme';
 
 export function NoteRow({ note }: { note: NoteResponse }): ReactElement {
   const { t } = useTranslation('notes');
@@ -21,20 +21,20 @@ export function NoteRow({ note }: { note: NoteResponse }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <View style={styles.row}>
-      <View accessible style={styles.text}>
-        <Text variant="detail" color="textSecondary">
+    <View style={styles.note}>
+      <View style={styles.header}>
+        <Text variant="detail" color="textSecondary" style={styles.byline}>
           {joinDetails(authorName, formatDayAndTime(note.createdAt, timeZone))}
         </Text>
-        <Text selectable>{note.text}</Text>
+        {canDelete && (
+          <IconButton
+            icon="trash-can-outline"
+            accessibilityLabel={t('deleteLabel', { authorName })}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       </View>
-      {canDelete && (
-        <IconButton
-          icon="trash-can-outline"
-          accessibilityLabel={t('deleteLabel', { authorName })}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
+      <Text selectable>{note.text}</Text>
       {isConfirming && (
         <ConfirmSheet
           title={t('deleteTitle')}
@@ -50,6 +50,7 @@ export function NoteRow({ note }: { note: NoteResponse }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.md },
-  text: { flex: 1, gap: spacing.xs },
+  note: { paddingBottom: spacing.md },
+  header: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  byline: { flex: 1 },
 });
