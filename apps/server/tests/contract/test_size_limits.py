@@ -5,6 +5,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.authorization.route_requests import send_request
+from tests.authorization.routes import CIRCLE
+from tests.contract.routes import build_route
 from tests.factories.members import build_circle
 from tests.factories.observations import build_row, post_rows, save_observation
 from tests.factories.records import build_message
@@ -66,3 +69,20 @@ async def request_summary_days(owner, day_count):
 async def test_size_is_limited_at_its_maximum(owner, send_input, maximum, expected_status):
     assert (await send_input(owner, maximum)).is_success
     assert (await send_input(owner, maximum + 1)).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("route_name", "remaining_count", "expected_code"),
+    [
+        ("POST /circles", 49, "too_many_circles"),
+        (f"POST {CIRCLE}/allergies", 50, "too_many_allergies"),
+    ],
+)
+async def test_count_is_limited_at_its_maximum(owner, route_name, remaining_count, expected_code):
+    route = build_route(route_name)
+    for _ in range(remaining_count):
+        (await send_request(owner, route, owner.circle_id, {})).raise_for_status()
+
+    response = await send_request(owner, route, owner.circle_id, {})
+
+    assert response.json()["code"] == expected_code

@@ -6,8 +6,8 @@ from sqlalchemy import update
 
 from kithnote.main import create_app
 from kithnote.rate_limits.models import RateLimitCounter
-from tests.authorization.route_requests import send_request
-from tests.authorization.routes import CIRCLE
+from tests.authorization.route_requests import create_records, send_request
+from tests.authorization.routes import CIRCLE, OBSERVATION
 from tests.contract.routes import build_route
 
 NEW_EMAIL = {"email": "{new_id}@example.com"}
@@ -23,6 +23,8 @@ LIMITS = {
     "invite mails": (build_route(f"POST {CIRCLE}/invites", NEW_EMAIL), 20),
     "support requests": (build_route("POST /support"), 5),
     "messages": (build_route(f"POST {CIRCLE}/extract"), 60),
+    "notes": (build_route(f"POST {CIRCLE}/notes"), 120),
+    "uploads": (build_route(f"POST {OBSERVATION}/attachments"), 200),
     "exports": (build_route(f"GET {CIRCLE}/export"), 20),
     "visit summaries": (build_route(f"POST {CIRCLE}/visit-summary"), 20),
 }
@@ -34,11 +36,12 @@ async def set_request_counts(session_factory, request_count):
 
 
 @pytest.mark.parametrize(("route", "maximum"), LIMITS.values(), ids=LIMITS)
-async def test_rate_is_limited_at_its_maximum(route, maximum, owner, session_factory):
-    await send_request(owner, route, owner.circle_id, {})
+async def test_rate_is_limited_at_its_maximum(route, maximum, members, owner, session_factory):
+    ids = await create_records(route, members, owner, owner)
+    await send_request(owner, route, owner.circle_id, ids)
     await set_request_counts(session_factory, maximum - 1)
 
-    responses = [await send_request(owner, route, owner.circle_id, {}) for _ in range(2)]
+    responses = [await send_request(owner, route, owner.circle_id, ids) for _ in range(2)]
 
     assert [response.status_code == 429 for response in responses] == [False, True]
 

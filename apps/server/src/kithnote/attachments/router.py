@@ -1,3 +1,4 @@
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -15,6 +16,10 @@ from kithnote.observations.models import Observation
 from kithnote.observations.reads import get_observation
 from kithnote.observations.writes import get_own_observation
 from kithnote.pagination import Page
+from kithnote.rate_limits.dependencies import AppRateLimiter
+from kithnote.rate_limits.service import RateLimit
+
+UPLOADS_PER_USER = RateLimit("uploads_per_user", 200, timedelta(days=1))
 
 router = APIRouter(
     prefix="/circles/{circle_id}/observations/{observation_id}/attachments", tags=["attachments"]
@@ -41,8 +46,10 @@ async def upload_attachment(
     access: ContributorAccess,
     session: DatabaseSession,
     settings: AppSettings,
+    rate_limiter: AppRateLimiter,
 ) -> AttachmentResponse:
     """Add a photo to one of the user's own saved observations."""
+    await rate_limiter.enforce_limit(UPLOADS_PER_USER, access.user.id)
     await get_own_observation(session, access, observation_id)
     # Returns the connection to the pool while a slow upload arrives.
     await session.commit()

@@ -8,9 +8,11 @@ from kithnote.circles.access import CircleAccess, get_circle_access
 from kithnote.circles.care_plan import CareContactsUpdate, VitalRangesUpdate
 from kithnote.circles.models import Circle, Membership, Role
 from kithnote.circles.schemas import CircleCreate, CircleFields
-from kithnote.errors import NotFoundError
+from kithnote.errors import ConflictError, NotFoundError
 from kithnote.events import Event, EventName, publish_event
 from kithnote.users.models import User
+
+MAX_OWNED_CIRCLE_COUNT = 50
 
 
 async def create_circle(session: AsyncSession, owner: User, fields: CircleCreate) -> CircleAccess:
@@ -21,12 +23,23 @@ async def create_circle(session: AsyncSession, owner: User, fields: CircleCreate
         .returning(Circle.id)
     )
     if inserted_id:
+        await _check_circle_limit(session, owner)
         session.add(
             Membership(
                 circle_id=fields.id, user_id=owner.id, role=Role.OWNER, sensitive_access=True
             )
         )
     return await get_circle_access(session, owner, fields.id)
+
+
+async def _check_circle_limit(session: AsyncSession, owner: User) -> None:
+    result = await session.execute(
+        select(func.count()).where(Membership.user_id == owner.id, Membership.role == Role.OWNER)
+    )
+    if result.scalar_one() >= MAX_OWNED_CIRCLE_COUNT:
+        raise ConflictError(
+            "too_many_circles", f"The user already owns {MAX_OWNED_CIRCLE_COUNT} circles."
+        )
 
 
 async def update_circle(

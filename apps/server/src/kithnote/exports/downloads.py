@@ -29,7 +29,8 @@ _FILE_NAMES = {
 _CHUNK_BYTES = 64 * 1024
 
 # Rendering is CPU-bound, so concurrent exports would only add memory and delay other requests.
-_RENDERING_LOCK = Lock()
+# Each format has its own lock, so that a visit summary never waits for a record of several years.
+_RENDERING_LOCKS = {export_format: Lock() for export_format in ExportFormat}
 
 
 async def open_temporary_file() -> AsyncIterator[AsyncBufferedReader]:
@@ -49,7 +50,7 @@ async def prepare_download(
 ) -> StreamingResponse:
     # Returns the connection to the pool while another export renders.
     await session.commit()
-    async with _RENDERING_LOCK:
+    async with _RENDERING_LOCKS[export_format]:
         async for chunk in chunks:
             await file.write(chunk)
     headers = {"Content-Disposition": f'attachment; filename="{_FILE_NAMES[export_format]}"'}

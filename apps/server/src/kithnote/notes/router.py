@@ -1,3 +1,4 @@
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -10,6 +11,10 @@ from kithnote.notes import reads, service
 from kithnote.notes.schemas import NoteCreate, NoteQuery, NoteResponse
 from kithnote.notifications.dependencies import DeliveryScheduler
 from kithnote.pagination import Page
+from kithnote.rate_limits.dependencies import AppRateLimiter
+from kithnote.rate_limits.service import RateLimit
+
+NOTES_PER_USER = RateLimit("notes_per_user", 120, timedelta(hours=1))
 
 router = APIRouter(prefix="/circles/{circle_id}/notes", tags=["notes"])
 
@@ -27,8 +32,10 @@ async def create_note(
     body: NoteCreate,
     access: MemberAccess,
     session: DatabaseSession,
+    rate_limiter: AppRateLimiter,
     schedule_deliveries: DeliveryScheduler,
 ) -> NoteResponse:
+    await rate_limiter.enforce_limit(NOTES_PER_USER, access.user.id)
     note, deliveries = await service.create_note(session, access, body)
     schedule_deliveries(deliveries)
     return note
