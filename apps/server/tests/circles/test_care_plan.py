@@ -15,7 +15,14 @@ async def test_members_read_the_saved_vital_ranges(owner, viewer):
 
 
 @pytest.mark.parametrize(
-    "changes", [{"min": 95}, {"max": 101}, {"unit": "kg"}, {"itemCode": "lunch"}]
+    "changes",
+    [
+        {"min": 95},
+        {"max": "88.00000000000000000001"},
+        {"max": 101},
+        {"unit": "kg"},
+        {"itemCode": "lunch"},
+    ],
 )
 async def test_invalid_vital_range_is_rejected(owner, changes):
     response = await owner.put("vital-ranges", json={"vitalRanges": [OXYGEN_RANGE | changes]})

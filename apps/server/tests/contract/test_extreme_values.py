@@ -5,6 +5,7 @@ import pytest
 
 from tests.contract.extreme_requests import generate_extreme_requests
 from tests.contract.routes import list_routes_with_input
+from tests.factories.sockets import serve_sockets
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 READ_PATHS = [
@@ -49,6 +50,19 @@ async def test_lone_surrogate_in_a_key_is_rejected(owner):
     body = r'{"checksums": {"\ud800": ""}}'
 
     assert (await owner.post("observations/sync", JSON_HEADERS, content=body)).status_code == 422
+
+
+async def test_validation_stops_at_the_first_invalid_key(owner):
+    response = await owner.post("observations/sync", json={"checksums": {"a": "", "b": ""}})
+
+    assert len(response.json()["errors"]) == 1
+
+
+async def test_lone_surrogate_in_a_socket_token_is_rejected(app):
+    async with serve_sockets(app) as sockets:
+        socket = await sockets.send_handshake({"token": "\ud800"})
+
+        assert await socket.receive_event() == ("connect_error", {"message": "invalid_request"})
 
 
 @pytest.mark.parametrize("path", ["observations", "messages", "concerns", "/notifications"])

@@ -26,7 +26,7 @@ async def sign_in(
         user = await _verify_credentials(session, request.email, request.password)
         return await start_auth_session(session, user, secret_key), None
 
-    validate_new_password(request.password)
+    await validate_new_password(request.password)
     password_hash = await hash_password(request.password)
     await consume_verification_code(session, request.email, request.verification_code, secret_key)
     user, mail_id = await _set_password(session, request.email, password_hash)

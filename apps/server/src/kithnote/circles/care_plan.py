@@ -35,7 +35,8 @@ class VitalRange(ApiModel):
         unit = find_unit(item, self.unit)
         if unit is None:
             raise ValueError(f"unit is not a unit of {item.code}")
-        if not unit.min <= self.min < self.max <= unit.max:
+        # The range is stored as floats, in which two distinct decimals can be equal.
+        if float(self.min) >= float(self.max) or self.min < unit.min or self.max > unit.max:
             raise ValueError(f"min must be below max, both from {unit.min} to {unit.max}")
         self.unit = unit.symbol
         return self

@@ -90,7 +90,7 @@ class ObservationQuery(PageQuery):
 
 class SyncRequest(ApiModel):
     checksums: dict[CalendarDate, str] = Field(
-        max_length=400, description="The checksum of each day that the phone holds."
+        max_length=400, fail_fast=True, description="The checksum of each day that the phone holds."
     )
 
 

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from kithnote.schemas import ApiModel
+from kithnote.schemas import ApiModel, Text
 
 
 class Handshake(ApiModel):
-    token: str
+    token: Text
 
 
 class JoinRequest(ApiModel):
