@@ -44,10 +44,14 @@ export function OpenConcerns({ groups }: { groups: ConcernGroup[] }): ReactEleme
         }
       />
       {groups.map((group) => (
-        <ConcernGroupCard key={`${group.concern.rule}:${group.concern.itemCode}`} group={group} />
+        <ConcernGroupCard key={getGroupKey(group)} group={group} />
       ))}
     </>
   );
+}
+
+function getGroupKey({ concern }: ConcernGroup): string {
+  return [concern.rule, concern.itemCode, concern.title].join(':');
 }
 
 const styles = StyleSheet.create({
