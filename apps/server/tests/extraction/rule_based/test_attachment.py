@@ -22,6 +22,12 @@ from tests.factories.extraction import extract_rows, extract_severities, extract
         ("slept from 10pm to 6:30", ["sleep 8.5 h"]),
         ("her back hurts, pain 7/10", ["back_pain 7 /10"]),
         ("headache is a six, down to 2 now", ["headache 6 /10", "headache 2 /10"]),
+        ("gave her a glass of milk and she drank half", ["fluid_intake 120 ml"]),
+        ("half a bottle of Ensure", ["fluid_intake 119 ml"]),
+        ("pain 7 on a scale of 0 to 10", ["pain 7 /10"]),
+        ("pain 8/10, gave Tylenol, now 3/10", ["pain 8 /10", "pain 3 /10", "medication_taken"]),
+        ("intake 960 ml, output 400 ml", ["fluid_intake 960 ml"]),
+        ("had no breakfast a little lunch", ["breakfast 0 %", "lunch"]),
     ],
 )
 async def test_amount_goes_to_the_item_that_it_describes(text, expected):
@@ -38,6 +44,9 @@ async def test_amount_goes_to_the_item_that_it_describes(text, expected):
         ("back pain 3 days", "back_pain"),
         ("a few sips of her Ensure", "fluid_intake"),
         ("went for a walk an hour ago", "walking_exercise"),
+        ("She had a nap. I was on hold for 45 minutes", "nap"),
+        ("Ate lunch. Laundry is half done", "lunch"),
+        ("ate less than half of breakfast", "breakfast"),
     ],
 )
 async def test_unstated_amount_stays_empty(text, expected):
@@ -73,6 +82,8 @@ async def test_severity_follows_the_words_or_the_score(text, expected):
         ("toileting SBA dressing CGA", {"toileting": "supervision", "dressing": "limited"}),
         ("max assist with bathing and dressing", {"bathing": "extensive", "dressing": "extensive"}),
         ("she had a shower", {"bathing": None}),
+        ("ambulated x2 independently", {"ambulation": "independent"}),
+        ("transfers with assist x2", {"transferring": "extensive"}),
     ],
 )
 async def test_help_level_goes_to_its_activity(text, expected):

@@ -20,6 +20,19 @@ from tests.factories.extraction import extract_codes, extract_severities, extrac
         ("can't stop coughing", {"cough": "mild"}),
         ("the rash is almost gone", {"rash": "mild"}),
         ("no appetite and dizzy", {"poor_appetite": "mild", "dizziness": "mild"}),
+        ("denies pain and nausea", {"pain": "none", "nausea": "none"}),
+        ("denies pain, confused at times", {"pain": "none", "confusion": "mild"}),
+        ("abdomen non-tender", {"abdominal_pain": "none"}),
+        ("non-productive cough", {"cough": "mild"}),
+        ("emesis x0", {"vomiting": "none"}),
+        ("+cough -fever", {"cough": "mild", "fever": "none"}),
+        ("-cough\n-fever", {"cough": "mild", "fever": "mild"}),
+        ("fever? nope.", {"fever": "none"}),
+        ("no more nausea thank God", {"nausea": "none"}),
+        ("headache and nausea have resolved", {"headache": "none", "nausea": "none"}),
+        ("cough and the fever is gone", {"cough": "mild", "fever": "none"}),
+        ("nothing makes the pain better", {"pain": "mild"}),
+        ("he can't hardly catch his breath", {"shortness_of_breath": "mild"}),
     ],
 )
 async def test_negation_covers_only_what_is_denied(text, expected):
@@ -45,6 +58,11 @@ async def test_denied_event_gives_no_row(text):
         ("I'm worried about her cough", ["cough"]),
         ("I noticed a rash", ["rash"]),
         ("the nurse said she is wheezing", ["wheezing"]),
+        ("she says her neighbor has been dizzy", []),
+        ("I forgot her glasses", []),
+        ("the table is wobbly", []),
+        ("the coffee made her nauseous", ["nausea"]),
+        ("she held the baby, who has a runny nose", []),
     ],
 )
 async def test_only_the_person_gets_rows(text, expected):
@@ -66,6 +84,11 @@ async def test_only_the_person_gets_rows(text, expected):
         "3 years ago she broke her hip",
         "she fell three weeks ago",
         "I thought she had fallen but it was the door",
+        "call if her weight goes over 160 or she gets short of breath",
+        "they want her BP under 140/90",
+        "the new pill is for nausea",
+        "I left her two bottles of water",
+        "she fell on December 2nd",
     ],
 )
 async def test_question_plan_or_old_history_gives_no_row(text):

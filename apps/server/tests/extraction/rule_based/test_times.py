@@ -26,6 +26,12 @@ async def extract_times(text, **overrides):
         ("she fell the day before yesterday", "Wed 20:30"),
         ("She fell. Sorry, that was yesterday", "Thu 20:30"),
         ("dizzy since yesterday", "Fri 20:30"),
+        ("she fell on January 5th", "Tue 20:30"),
+        ("she fell on the 3rd", "Sun 20:30"),
+        ("she fell on 1/4", "Mon 20:30"),
+        ("she fell on 4/1", "Mon 20:30"),
+        ("she fell over the weekend", "Sun 20:30"),
+        ("dizzier than she was on Sunday", "Fri 20:30"),
     ],
 )
 async def test_time_is_relative_to_the_time_of_sending(text, expected):
@@ -39,6 +45,11 @@ async def test_time_is_relative_to_the_time_of_sending(text, expected):
         ("she fell yesterday, hit her head", ["Thu", "Thu"]),
         ("dizzy yesterday, pulse was 80", ["Thu", "Fri"]),
         ("157 lbs yesterday and 159 today", ["Thu", "Fri"]),
+        ("weight yesterday 157 today 159", ["Thu", "Fri"]),
+        ("weight 157 yesterday 159 today", ["Thu", "Fri"]),
+        ("a headache on Saturday and again on Sunday", ["Sat", "Sun"]),
+        ("Monday: weight 171. Tired. Tuesday: weight 173", ["Mon", "Mon", "Tue"]),
+        ("Weight 160, up from 158 yesterday. Pulse 80", ["Fri", "Fri"]),
     ],
 )
 async def test_day_reaches_only_as_far_as_the_narrative(text, expected):

@@ -72,3 +72,17 @@ def test_typing_mistake_is_corrected(word, expected):
 @pytest.mark.parametrize("word", ["cooking", "couch", "fewer", "paint", "blending", "fizzy"])
 def test_real_word_is_never_corrected(word):
     assert correct_spelling(word) == word
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("very week this week", "very weak this week ."),
+        ("her wait is 150, no wait", "her weight is <number> , no wait ."),
+        ("B 75%, vitamin B", "breakfast <number> % , vitamin b ."),
+        ("sat down on Sat", "sat down on saturday ."),
+        ("0 falls, pain down to 0", "no falls , pain down to <number> ."),
+    ],
+)
+def test_ambiguous_word_is_replaced_only_in_its_context(text, expected):
+    assert [token.word for token in tokenize_text(text)] == expected.split()

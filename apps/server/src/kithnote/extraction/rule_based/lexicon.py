@@ -8,7 +8,7 @@ from typing import TypeVar
 import yaml
 from pydantic import TypeAdapter
 
-from kithnote.extraction.rule_based.parsing.patterns import PatternMatcher, expand_term
+from kithnote.extraction.rule_based.parsing.patterns import ADVERB_GAP, PatternMatcher, expand_term
 
 ContentT = TypeVar("ContentT")
 LinesByKey = dict[str, list[str]]
@@ -47,8 +47,8 @@ def _load_word_classes() -> dict[str, frozenset[str]]:
     return word_classes
 
 
-def _build_matcher(directory_name: str) -> PatternMatcher:
-    matcher = PatternMatcher(WORD_CLASSES)
+def _build_matcher(directory_name: str, default_gap: str | None = None) -> PatternMatcher:
+    matcher = PatternMatcher(WORD_CLASSES, default_gap)
     for group, label, source in load_patterns(directory_name):
         matcher.add_pattern(group, label, source)
     return matcher
@@ -59,5 +59,6 @@ _NAMES_BY_DRUG = _load_table("drugs.yaml")
 VARIANTS_BY_NORMAL_FORM = _load_table("variants.yaml") | _NAMES_BY_DRUG
 SPECIFIC_CODES_BY_GENERAL_CODE = _load_table("general_items.yaml")
 WORD_CLASSES = _load_word_classes()
-ITEM_MATCHER = _build_matcher("items")
+ITEM_MATCHER = _build_matcher("items", ADVERB_GAP)
 CUE_MATCHER = _build_matcher("cues")
+AMBIGUITY_MATCHER = _build_matcher("ambiguities")

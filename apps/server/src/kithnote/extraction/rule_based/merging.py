@@ -3,10 +3,12 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
+from math import isclose
 from zoneinfo import ZoneInfo
 
 from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.service import OTHER_CODE
+from kithnote.catalog.units import convert_to_canonical, find_unit
 from kithnote.extraction.rule_based.findings import STATEMENT, TOPIC, Finding
 from kithnote.extraction.rule_based.lexicon import SPECIFIC_CODES_BY_GENERAL_CODE
 from kithnote.extraction.rule_based.parsing.types import Message
@@ -15,6 +17,7 @@ from kithnote.local_time import get_local_date
 
 NEIGHBOR_COUNT = 4
 MAX_GENERAL_DISTANCE = 14
+CONVERSION_TOLERANCE = 0.005
 
 
 def merge_general_findings(message: Message, findings: Sequence[Finding]) -> list[Finding]:
@@ -66,6 +69,8 @@ def _is_more_specific(message: Message, neighbor: Finding, finding: Finding) -> 
 
 
 def _is_repeat(finding: Finding, original: Finding) -> bool:
+    if _is_conversion(finding, original):
+        return True
     # Two equal glasses of water are two drinks, and two equal readings may be half of two pairs.
     is_countable = finding.item.code == "fluid_intake" or finding.item.kind == ItemKind.VITAL
     both_have_clock_times = finding.has_clock_time and original.has_clock_time
@@ -74,6 +79,21 @@ def _is_repeat(finding: Finding, original: Finding) -> bool:
         or (both_have_clock_times and finding.observed_at != original.observed_at)
         or _differ(finding.quantity, original.quantity)
         or _differ(_get_name(finding), _get_name(original))
+    )
+
+
+def _is_conversion(finding: Finding, original: Finding) -> bool:
+    """Return whether the two are one reading in two units: "90 kg (198 lb)"."""
+    if not finding.quantity or not original.quantity:
+        return False
+    unit = find_unit(finding.item, finding.quantity.unit)
+    original_unit = find_unit(original.item, original.quantity.unit)
+    if not unit or not original_unit or unit == original_unit:
+        return False
+    return finding.item.kind == ItemKind.VITAL and isclose(
+        convert_to_canonical(finding.quantity.value, unit),
+        convert_to_canonical(original.quantity.value, original_unit),
+        rel_tol=CONVERSION_TOLERANCE,
     )
 
 

@@ -5,18 +5,20 @@ from datetime import timedelta
 from decimal import Decimal
 
 from kithnote.catalog.enums import ItemKind, Severity
-from kithnote.catalog.service import ITEMS_BY_CODE
+from kithnote.extraction.rule_based.context.complaints import list_unplaced_mentions
 from kithnote.extraction.rule_based.context.corrections import apply_corrections
 from kithnote.extraction.rule_based.context.history import Conversation, find_implied_findings
 from kithnote.extraction.rule_based.context.modality import is_factual
 from kithnote.extraction.rule_based.context.negation import find_negation
+from kithnote.extraction.rule_based.context.sites import resolve_site
 from kithnote.extraction.rule_based.context.subjects import is_about_person, resolve_subjects
 from kithnote.extraction.rule_based.context.times import assign_times
-from kithnote.extraction.rule_based.findings import SEVERE_STATEMENT, Finding, Quantity
+from kithnote.extraction.rule_based.findings import SEVERE_STATEMENT, Finding, Quantity, is_vital
 from kithnote.extraction.rule_based.merging import merge_duplicates, merge_general_findings
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 from kithnote.extraction.rule_based.values.attachment import attach_values
 from kithnote.extraction.rule_based.values.doses import name_doses
+from kithnote.extraction.rule_based.values.drinks import scale_drinks
 from kithnote.extraction.rule_based.values.vitals import VitalReader
 from kithnote.extraction.types import ExtractionInput
 
@@ -28,6 +30,7 @@ def extract_findings(message: Message, extraction_input: ExtractionInput) -> lis
     findings = _collect_findings(message, extraction_input)
     findings = _select_reported_findings(message, findings)
     findings = attach_values(message, findings)
+    scale_drinks(message, findings)
     findings = assign_times(message, findings, now)
     findings = apply_corrections(message, findings)
     findings = _resolve_absences(findings)
@@ -43,14 +46,14 @@ def extract_findings(message: Message, extraction_input: ExtractionInput) -> lis
 
 def _collect_findings(message: Message, extraction_input: ExtractionInput) -> list[Finding]:
     conversation = Conversation(extraction_input.history)
+    mentions = [mention for clause in message.clauses for mention in clause.mentions]
     findings = [
         *find_implied_findings(message, conversation, extraction_input.sent_at),
         *VitalReader(message, conversation, extraction_input).read_findings(),
         *(
-            _build_finding(message, mention, extraction_input)
-            for clause in message.clauses
-            for mention in clause.mentions
-            if ITEMS_BY_CODE[mention.label].kind != ItemKind.VITAL
+            resolve_site(message, _build_finding(message, mention, extraction_input))
+            for mention in [*mentions, *list_unplaced_mentions(message)]
+            if not is_vital(mention.label)
         ),
     ]
     return sorted(findings, key=lambda finding: finding.mention.indexes)

@@ -2,8 +2,11 @@
 
 from datetime import UTC, datetime, timedelta
 
+from kithnote.extraction.rule_based.context.dates import count_days_since
+from kithnote.extraction.rule_based.findings import TOPIC
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
+from kithnote.extraction.rule_based.proximity import find_nearest_match
 
 # An absurd "999999 weeks ago" would leave the range of datetime.
 MAX_ELAPSED_TIME = timedelta(days=366)
@@ -21,7 +24,21 @@ _DURATIONS_BY_UNIT = {
 
 
 def list_day_cues(clause: Clause) -> list[Match]:
-    return clause.get_cues("time", *_DAYS_AGO_BY_LABEL, "weekday", "elapsed")
+    return clause.get_cues("time", *_DAYS_AGO_BY_LABEL, "weekday", "weekend", "date", "elapsed")
+
+
+def find_day_cue(message: Message, anchor: Match, clause: Clause) -> Match | None:
+    """A clause keeps one order: "yesterday 156 today 158" or "156 yesterday 158 today"."""
+    cues = list_day_cues(clause)
+    if not cues:
+        return None
+    days_lead = _precedes_reports(cues[0], clause)
+    ordered_cues = [
+        cue
+        for cue in cues
+        if (cue.start < anchor.start) == days_lead and not _are_separated(message, cue, anchor)
+    ]
+    return find_nearest_match(message, anchor, ordered_cues or cues)
 
 
 def list_inherited_day_cues(message: Message) -> list[Match | None]:
@@ -42,12 +59,37 @@ def resolve_day(message: Message, cue: Match, now: datetime) -> datetime:
         weekday = next(_WEEKDAYS.index(word) for word in words if word in _WEEKDAYS)
         day_count = (now.weekday() - weekday) % 7 or (7 if "last" in words else 0)
         return now - timedelta(days=day_count)
+    if cue.label == "weekend":
+        is_weekend = now.weekday() >= _WEEKDAYS.index("saturday") and "last" not in words
+        return now if is_weekend else now - timedelta(days=now.isoweekday())
+    if cue.label == "date":
+        return now - timedelta(days=count_days_since(message, cue, now.date()))
     if cue.label == "elapsed":
         unit = next(_DURATIONS_BY_UNIT[word] for word in words if word in _DURATIONS_BY_UNIT)
         count = next(iter(message.get_numbers(cue)), 1)
         elapsed_time = min(float(count) * unit, MAX_ELAPSED_TIME)
         return (now.astimezone(UTC) - elapsed_time).astimezone(now.tzinfo)
     return now - timedelta(days=_DAYS_AGO_BY_LABEL[cue.label])
+
+
+def _precedes_reports(cue: Match, clause: Clause) -> bool:
+    statements = [mention for mention in clause.mentions if mention.group != TOPIC]
+    return all(cue.start <= report.start for report in [*statements, *clause.get_cues("quantity")])
+
+
+def _are_separated(message: Message, first: Match, second: Match) -> bool:
+    words_between = message.words[min(first.end, second.end) : max(first.start, second.start)]
+    return not WORD_CLASSES["separator"].isdisjoint(words_between)
+
+
+def _is_heading(message: Message, cue: Match) -> bool:
+    """A heading also dates later sentences: "Yesterday she...", "Monday: ...", "Monday."."""
+    opening_words = message.words[message.get_clause(cue).start : cue.start]
+    if not WORD_CLASSES["clause_opener"].issuperset(opening_words):
+        return False
+    end_offset = message.tokens[cue.end - 1].end_offset
+    stands_alone = message.get_word(cue.start - 1) == message.get_word(cue.end) == "."
+    return cue.label == "yesterday" or stands_alone or message.text.startswith(":", end_offset)
 
 
 def _extends_to(message: Message, cue: Match, clause: Clause) -> bool:
@@ -57,9 +99,8 @@ def _extends_to(message: Message, cue: Match, clause: Clause) -> bool:
         return False
     cue_clause = message.get_clause(cue)
     is_same_sentence = cue_clause.sentence_index == clause.sentence_index
-    reports = [*cue_clause.mentions, *cue_clause.get_cues("quantity")]
-    if all(cue.start <= report.start for report in reports):
-        return is_same_sentence or cue.label == "yesterday"
+    if _precedes_reports(cue, cue_clause):
+        return is_same_sentence or _is_heading(message, cue)
     is_narrative = not WORD_CLASSES["narrative_verb"].isdisjoint(words)
     has_reading = bool(clause.get_cues("quantity", "reading", "pair", "percent"))
     return is_same_sentence and is_narrative and not has_reading and cue.label != "last_night"

@@ -10,9 +10,16 @@ def is_factual(message: Message, mention: Match) -> bool:
     clause = message.get_clause(mention)
     return not (
         _is_question(message, clause)
-        or _is_hypothetical(message, find_list_head(message, clause) or clause, mention)
+        or _is_hypothetical(message, _find_governing_clause(message, clause), mention)
         or _is_out_of_period(message, clause, mention)
     )
+
+
+def _find_governing_clause(message: Message, clause: Clause) -> Clause:
+    """A condition covers a list, and a second clause in "if she falls or she is dizzy"."""
+    if message.get_word(clause.start - 1) == "or":
+        return message.clauses[clause.index - 1]
+    return find_list_head(message, clause) or clause
 
 
 def _is_question(message: Message, clause: Clause) -> bool:

@@ -1,5 +1,7 @@
 """Whether a message denies what it mentions."""
 
+from dataclasses import replace
+
 from kithnote.catalog.service import OTHER_CODE
 from kithnote.extraction.rule_based.context.lists import (
     find_list_head,
@@ -7,6 +9,7 @@ from kithnote.extraction.rule_based.context.lists import (
     is_disjunction,
 )
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
+from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 
 
@@ -23,14 +26,25 @@ def find_negation(message: Message, mention: Match) -> Match | None:
 
 
 def _denies_following(message: Message, cue: Match, mention: Match) -> bool:
-    words_between = message.words[cue.end : mention.start]
-    if cue.start >= mention.end or not WORD_CLASSES["negation_end"].isdisjoint(words_between):
+    # The cue can be in a gap of the mention, as in "ankles are not swollen".
+    target = replace(mention, indexes=tuple(i for i in mention.indexes if i > cue.start))
+    if cue.label == "prefix":
+        return cue.end in target.indexes
+    if not target.indexes or _ends_before(message, cue, target):
         return False
-    if "or" in words_between[-2:]:
+    if "or" in message.words[cue.end : target.start][-2:]:
         return True
-    if cue.label == "before" and _starts_new_phrase(message, cue, mention):
+    if cue.label == "before" and _starts_new_phrase(message, cue, target):
         return False
-    return has_only_items(message, message.get_clause(cue), cue.end, mention.start)
+    return has_only_items(message, message.get_clause(cue), cue.end, target.start)
+
+
+def _ends_before(message: Message, cue: Match, mention: Match) -> bool:
+    """A denial reaches past "and" in "denies pain and nausea", but not in "no pain and tired"."""
+    end_words = WORD_CLASSES["negation_end"].intersection(message.words[cue.end : mention.start])
+    if cue.label == "before_list" and end_words == {"and"}:
+        return not WORD_CLASSES["statement_word"].isdisjoint(message.words[cue.end : mention.end])
+    return bool(end_words)
 
 
 def _starts_new_phrase(message: Message, cue: Match, mention: Match) -> bool:
@@ -42,16 +56,34 @@ def _starts_new_phrase(message: Message, cue: Match, mention: Match) -> bool:
     ):
         return True
     return any(
-        cue.end <= other.start and other.end <= mention.start and other.label != OTHER_CODE
+        cue.end < other.end <= mention.start and other.label != OTHER_CODE
         for other in message.get_clause(cue).mentions
     )
 
 
 def _denies_preceding(message: Message, cue: Match, mention: Match) -> bool:
+    ends_statement = (
+        message.get_word(cue.end) in WORD_CLASSES["after_resolution"]
+        or message.words[cue.end - 1] in WORD_CLASSES["separator"]
+    )
+    if cue.start < mention.end or not ends_statement:
+        return False
+    words_between = message.words[mention.end : cue.start]
+    return WORD_CLASSES["before_resolution"].issuperset(words_between) or _is_in_compound_subject(
+        message, cue, mention
+    )
+
+
+def _is_in_compound_subject(message: Message, cue: Match, mention: Match) -> bool:
+    """Both are gone in "the cough and fever are gone", unlike in "cough and the fever is gone"."""
+    clause = message.get_clause(cue)
+    mention_indexes = clause.mention_indexes.union(mention.indexes)
+    subject_end = max(index for index in mention_indexes if index < cue.start) + 1
+    other_indexes = set(range(clause.start, subject_end)) - mention_indexes
     return (
-        cue.start >= mention.end
-        and WORD_CLASSES["before_resolution"].issuperset(message.words[mention.end : cue.start])
-        and message.get_word(cue.end) in WORD_CLASSES["after_resolution"]
+        is_list_separator([message.words[index] for index in other_indexes])
+        and WORD_CLASSES["before_resolution"].issuperset(message.words[subject_end : cue.start])
+        and not WORD_CLASSES["plural_marker"].isdisjoint(message.words[mention.end : cue.start])
     )
 
 
@@ -60,5 +92,8 @@ def _find_list_negation(message: Message, clause: Clause) -> Match | None:
     head = find_list_head(message, clause)
     if head is None:
         return None
-    labels = ["before_list", "before"] if is_disjunction(message, clause) else ["before_list"]
-    return next(reversed(head.get_cues("negation", *labels)), None)
+    if is_disjunction(message, clause):
+        return next(reversed(head.get_cues("negation", "before_list", "before")), None)
+    if "noted" in message.words[clause.start : clause.end]:
+        return None
+    return next(reversed(head.get_cues("negation", "before_list")), None)

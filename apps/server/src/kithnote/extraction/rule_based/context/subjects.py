@@ -24,6 +24,7 @@ class Subject(StrEnum):
     PERSON = "person"
     AUTHOR = "author"
     THIRD_PARTY = "third_party"
+    THING = "thing"
 
 
 def resolve_subjects(message: Message) -> list[Subject]:
@@ -34,6 +35,10 @@ def resolve_subjects(message: Message) -> list[Subject]:
         match _find_subject_label(message, clause):
             case "spouse":
                 subjects.append(Subject.THIRD_PARTY if names_person else Subject.PERSON)
+            case "relative_pronoun":
+                antecedent_words = message.words[max(clause.start - 2, 0) : clause.start]
+                is_person = WORD_CLASSES["relative"].isdisjoint(antecedent_words)
+                subjects.append(Subject.PERSON if is_person else Subject.THIRD_PARTY)
             case "pronoun" | None as label:
                 subjects.append(_inherit_subject(message, clause, subjects, label == "pronoun"))
             case label:
@@ -49,11 +54,23 @@ def is_about_person(message: Message, mention: Match, subjects: Sequence[Subject
     # Nobody reports how much help they themselves needed: "I did the whole shower".
     if mention.group == TOPIC and ITEMS_BY_CODE[mention.label].kind == ItemKind.ADL:
         return True
-    words = message.words[clause.start : min(mention.end + 1, clause.end)]
-    if subject == Subject.AUTHOR and not WORD_CLASSES["person_reference"].isdisjoint(words):
+    if _is_subjects_own_symptom(message, mention):
+        return False
+    # Only a third party can be the "her" of "hurt her back".
+    words = message.words[clause.start + 1 : min(mention.end + 1, clause.end)]
+    if subject != Subject.THIRD_PARTY and not WORD_CLASSES["person_reference"].isdisjoint(words):
         return True
     is_authors_own = "my" in message.words[max(mention.start - 1, 0) : mention.end]
     return not is_authors_own and any(cue.start < mention.end for cue in clause.get_cues("care"))
+
+
+def _is_subjects_own_symptom(message: Message, mention: Match) -> bool:
+    """In "I forgot her glasses", the symptom is the subject's verb, whatever its object is."""
+    item = ITEMS_BY_CODE.get(mention.label)
+    if not item or item.kind != ItemKind.SYMPTOM or len(mention.indexes) > 1:
+        return False
+    subject_cues = message.get_clause(mention).get_cues("subject", "author", "third_party")
+    return any(cue.start <= mention.start <= cue.end for cue in subject_cues)
 
 
 def _find_subject_label(message: Message, clause: Clause) -> str | None:

@@ -6,6 +6,7 @@ from datetime import UTC, datetime, time, timedelta
 
 from kithnote.extraction.rule_based.context.clock import list_clock_cues, read_clock_times
 from kithnote.extraction.rule_based.context.days import (
+    find_day_cue,
     list_day_cues,
     list_inherited_day_cues,
     resolve_day,
@@ -30,23 +31,31 @@ def assign_times(message: Message, findings: Sequence[Finding], now: datetime) -
     timed_findings = []
     for finding in findings:
         clause = _find_time_clause(message, message.get_clause(finding.mention))
-        own_day_cue = find_nearest_match(message, finding.anchor, list_day_cues(clause))
-        day_cue = own_day_cue or inherited_cues[clause.index]
-        day = resolve_day(message, day_cue, now) if day_cue else None
-        day_part = _find_day_part(message, finding.anchor, clause, day_cue)
-        clock_moments = [
-            _resolve_clock(read_clock_times(message, cue), day, day_part, now)
-            for cue in _find_clock_cues(message, finding, clause)
-        ]
-        timed_findings += [
-            replace(
-                finding,
-                observed_at=min(moment.astimezone(UTC), now.astimezone(UTC)),
-                has_clock_time=bool(clock_moments),
-            )
-            for moment in clock_moments or [_resolve_day_part(day or now, day_part, now)]
-        ]
+        own_cue = find_day_cue(message, finding.anchor, clause)
+        own_cues = _list_repetitions(message, finding, own_cue, list_day_cues(clause))
+        day_cues: Sequence[Match | None] = own_cues or [inherited_cues[clause.index]]
+        for day_cue in day_cues:
+            timed_findings += _assign_times_of_day(message, finding, clause, day_cue, now)
     return timed_findings
+
+
+def _assign_times_of_day(
+    message: Message, finding: Finding, clause: Clause, day_cue: Match | None, now: datetime
+) -> list[Finding]:
+    day = resolve_day(message, day_cue, now) if day_cue else None
+    day_part = _find_day_part(message, finding.anchor, clause, day_cue)
+    clock_moments = [
+        _resolve_clock(read_clock_times(message, cue), day, day_part, now)
+        for cue in _find_clock_cues(message, finding, clause)
+    ]
+    return [
+        replace(
+            finding,
+            observed_at=min(moment.astimezone(UTC), now.astimezone(UTC)),
+            has_clock_time=bool(clock_moments),
+        )
+        for moment in clock_moments or [_resolve_day_part(day or now, day_part, now)]
+    ]
 
 
 def _find_time_clause(message: Message, clause: Clause) -> Clause:
@@ -72,16 +81,24 @@ def _find_day_part(
 
 
 def _find_clock_cues(message: Message, finding: Finding, clause: Clause) -> list[Match]:
-    """Return the nearest clock time and its repetitions: "at 8 and again at 2"."""
     cues = list_clock_cues(message, clause)
     nearest = find_nearest_match(message, finding.anchor, cues)
-    if nearest is None or measure_distance(message, finding.anchor, nearest) > MAX_CLOCK_DISTANCE:
+    if nearest and measure_distance(message, finding.anchor, nearest) > MAX_CLOCK_DISTANCE:
         return []
-    selected_cues = [nearest]
-    for cue in cues[cues.index(nearest) + 1 :]:
+    return _list_repetitions(message, finding, nearest, cues)
+
+
+def _list_repetitions(
+    message: Message, finding: Finding, first_cue: Match | None, cues: Sequence[Match]
+) -> list[Match]:
+    """Return `first_cue` and the `cues` that repeat it: "at 8 and again at 2"."""
+    if first_cue is None:
+        return []
+    selected_cues = [first_cue]
+    for cue in cues[cues.index(first_cue) + 1 :]:
         words_between = message.words[selected_cues[-1].end : cue.start]
         is_repetition = "and" in words_between and WORD_CLASSES["repetition"] >= set(words_between)
-        is_last = all(mention.start < cue.start for mention in clause.mentions)
+        is_last = all(mention.start < cue.start for mention in message.get_clause(cue).mentions)
         if is_repetition and is_last and not finding.quantity:
             selected_cues.append(cue)
     return selected_cues

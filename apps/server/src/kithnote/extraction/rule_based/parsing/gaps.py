@@ -3,7 +3,12 @@
 from collections.abc import Collection, Sequence
 
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
-from kithnote.extraction.rule_based.parsing.patterns import FREE_GAP, MODIFIER_GAP, GapLimits
+from kithnote.extraction.rule_based.parsing.patterns import (
+    ADVERB_GAP,
+    FREE_GAP,
+    MODIFIER_GAP,
+    GapLimits,
+)
 
 MAX_GAP_LENGTH = 8
 MAX_CONTENT_WORD_COUNT = 3
@@ -20,6 +25,7 @@ def find_gap_limits(words: Sequence[str], boundary_indexes: Collection[int] = ()
     return {
         FREE_GAP: _find_limits(free_costs, MAX_CONTENT_WORD_COUNT),
         MODIFIER_GAP: _find_limits(modifier_costs, 0),
+        ADVERB_GAP: _find_limits([word not in WORD_CLASSES["adverb"] for word in words], 0),
     }
 
 

@@ -55,11 +55,12 @@ def _is_part_of(match: Match, rival: Match) -> bool:
 
 
 def _is_shorter_cue(match: Match, rival: Match) -> bool:
-    """A number goes with the unit after it: "pain 3 days" has no pain score."""
+    """A word has one quantity: "pain 3 days" has no score, and "half a can of" is one volume."""
     if match.group != rival.group:
         return False
     lacks_unit = match.label == "score" and rival.start == match.end - 1 < rival.end - 1
-    return lacks_unit or _is_part_of(match, rival)
+    continues_volume = match.label == rival.label == "volume" and rival.start < match.start
+    return lacks_unit or continues_volume or _is_part_of(match, rival)
 
 
 def _is_less_specific(match: Match, rival: Match) -> bool:

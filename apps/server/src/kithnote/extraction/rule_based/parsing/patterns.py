@@ -12,6 +12,7 @@ from kithnote.extraction.rule_based.parsing.types import Match
 
 FREE_GAP = "..."
 MODIFIER_GAP = "~"
+ADVERB_GAP = " "
 
 WordClasses = Mapping[str, frozenset[str]]
 GapLimits = Mapping[str, Sequence[int]]
@@ -33,9 +34,11 @@ class _Pattern:
 
 
 class PatternMatcher:
-    def __init__(self, word_classes: WordClasses) -> None:
+    def __init__(self, word_classes: WordClasses, default_gap: str | None = None) -> None:
+        """`default_gap` applies between terms that a pattern writes next to each other."""
         self.known_words: set[str] = set()
         self._word_classes = word_classes
+        self._default_gap = default_gap
         self._patterns_by_first_word: dict[str, list[_Pattern]] = defaultdict(list)
 
     def add_pattern(self, group: str, label: str, source: str) -> None:
@@ -69,7 +72,7 @@ class PatternMatcher:
         for previous_term, term in pairwise(["", *source.split()]):
             if term not in gaps:
                 words = expand_term(term.strip("()"), self._word_classes)
-                gap = previous_term if previous_term in gaps else None
+                gap = previous_term if previous_term in gaps else self._default_gap
                 yield _Element(words, is_optional=term.startswith("("), preceding_gap=gap)
 
 

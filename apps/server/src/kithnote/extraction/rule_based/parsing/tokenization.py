@@ -12,15 +12,16 @@ from spacy.tokens import Doc
 from spacy.util import filter_spans
 
 from kithnote.extraction.rule_based.lexicon import VARIANTS_BY_NORMAL_FORM, WORD_CLASSES
+from kithnote.extraction.rule_based.parsing.ambiguities import resolve_ambiguities
 from kithnote.extraction.rule_based.parsing.numbers import merge_numbers
 from kithnote.extraction.rule_based.parsing.spelling import correct_spelling
-from kithnote.extraction.rule_based.parsing.types import NUMBER_WORD, Token
+from kithnote.extraction.rule_based.parsing.types import Token
 
 LISTED_MEDICATION_WORD = "<medication>"
 
 _TOKEN = re.compile(
     r"""
-      \d{1,2}:\d\d(?![\d/])                            # 3:30
+      \d{1,2}:[0-5]\d(?!\d)                            # 3:30
     | (?<![/,])(?:\d,\d{3}|\d\d,\d00)(?![\d/])         # 1,200
     | (?<!/)(?<!\d,)\d{1,3},\d{1,2}(?![\d/]|[.,]\d)    # 71,4 but not 120/80,72 or 98,99,97
     | (?:\d{1,6}|(?<![\w.]))\.\d+ | \d+
@@ -60,7 +61,7 @@ def tokenize_text(text: str, medication_words: Collection[str] = ()) -> list[Tok
         ]
         tokens = _normalize_variants(tokens)
     tokens = merge_numbers([token for token in tokens if token.word not in WORD_CLASSES["skipped"]])
-    return [_resolve_hr(tokens, index) for index in range(len(tokens))]
+    return resolve_ambiguities(tokens)
 
 
 def _split_text(text: str) -> list[Token]:
@@ -91,13 +92,3 @@ def _normalize_variants(tokens: Sequence[Token]) -> list[Token]:
         normalized_tokens += [Token(word, word, *offsets) for word in span.label_.split()]
         index = span.end
     return [*normalized_tokens, *tokens[index:]]
-
-
-def _resolve_hr(tokens: Sequence[Token], index: int) -> Token:
-    """The abbreviation is an hour in "napped 1 hr", and a heart rate in "RR 22 HR 80"."""
-    token = tokens[index]
-    if token.word != "hr" or tokens[index - 1].word != NUMBER_WORD:
-        return token
-    next_words = [next_token.word for next_token in tokens[index + 1 : index + 3]]
-    has_value = NUMBER_WORD in next_words and next_words[0] in WORD_CLASSES["starts_own_reading"]
-    return token if has_value or tokens[index - 1].number > 24 else replace(token, word="hour")

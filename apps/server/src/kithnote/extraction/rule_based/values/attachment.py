@@ -7,11 +7,12 @@ from itertools import pairwise
 
 from kithnote.catalog.enums import AdlLevel, ItemKind, Severity
 from kithnote.extraction.rule_based.context.corrections import is_corrected_between
-from kithnote.extraction.rule_based.findings import Finding
+from kithnote.extraction.rule_based.findings import PAIN_SCORE_UNIT, Finding
 from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.proximity import (
     SEPARATOR_DISTANCE,
+    find_latest_item_clause,
     find_topic_clause,
     measure_distance,
 )
@@ -32,18 +33,23 @@ def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding
     used_cues = {cue for finding in findings for cue in finding.evidence}
 
     added_findings = []
+    pains: list[Finding] = []
     for clause in message.clauses:
-        candidates = findings_by_clause_index[clause.index]
-        candidates = (
-            candidates or findings_by_clause_index[find_topic_clause(message, clause).index]
-        )
-        candidates = [finding for finding in candidates if finding.item.kind != ItemKind.VITAL]
+        own_findings = findings_by_clause_index[clause.index]
+        topic_findings = findings_by_clause_index[find_topic_clause(message, clause).index]
+        latest_findings = findings_by_clause_index[find_latest_item_clause(message, clause).index]
+        pains = [
+            finding for finding in own_findings if finding.item.unit == PAIN_SCORE_UNIT
+        ] or pains
         for cue in _list_quantity_cues(message, clause, used_cues):
-            added_findings += _attach_quantity(message, cue, candidates)
+            # A dose often separates a pain from its next score: "8/10, gave Tylenol, now 3/10".
+            is_pain_score = PAIN_SCORE_UNIT in message.get_words(cue) and not own_findings
+            candidates = pains if is_pain_score and topic_findings else own_findings
+            added_findings += _attach_quantity(message, cue, candidates or topic_findings)
         for cue in clause.get_cues("severity") + clause.get_cues("degree"):
-            _attach_severity(message, cue, candidates)
+            _attach_severity(message, cue, own_findings or topic_findings)
         for cue in clause.get_cues("help"):
-            _attach_level(message, cue, candidates)
+            _attach_level(message, cue, own_findings or latest_findings)
     activities = [finding for finding in findings if finding.item.kind == ItemKind.ADL]
     _share_list_values(message, activities)
     for clause_findings in findings_by_clause_index.values():
@@ -68,7 +74,11 @@ def _list_quantity_cues(message: Message, clause: Clause, used_cues: set[Match])
 
 def _attach_quantity(message: Message, cue: Match, candidates: Sequence[Finding]) -> list[Finding]:
     quantity = read_quantity(message, cue)
-    owners = [owner for owner in candidates if quantity and convert_for_item(quantity, owner.item)]
+    owners = [
+        owner
+        for owner in candidates
+        if quantity and owner.item.kind != ItemKind.VITAL and convert_for_item(quantity, owner.item)
+    ]
     if not quantity or not owners:
         return []
     # The penalty separates "breakfast 100% lunch 50%" and "all breakfast half lunch" alike.
@@ -80,7 +90,9 @@ def _attach_quantity(message: Message, cue: Match, candidates: Sequence[Finding]
         ),
     )
     quantity = convert_for_item(quantity, owner.item)
-    is_near = measure_distance(message, cue, owner.mention) <= MAX_QUANTITY_DISTANCE
+    is_near = measure_distance(
+        message, cue, owner.mention
+    ) <= MAX_QUANTITY_DISTANCE or PAIN_SCORE_UNIT in message.get_words(cue)
     if is_corrected_between(message, owner.mention, cue) or (is_near and not owner.quantity):
         owner.quantity = quantity
         owner.evidence.insert(0, cue)

@@ -55,7 +55,7 @@ def _read_volume(words: Sequence[str], numbers: Sequence[Decimal]) -> Quantity:
     if "oz" in words:
         return Quantity(count, "fl oz")
     milliliters = _MEASURES["milliliters"]
-    measure = next(word for word in words if word in milliliters)
+    measure = next(measure for measure in milliliters if measure in words)
     if "small" in words and f"small {measure}" in milliliters:
         measure = f"small {measure}"
     return Quantity(round_number(count * milliliters[measure], 0), "ml")

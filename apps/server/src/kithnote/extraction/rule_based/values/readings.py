@@ -18,6 +18,7 @@ POUNDS_PER_STONE = 14
 MIN_ADULT_WEIGHT_KG = 28
 # The noun is counted in "temp 2 days", but starts a new phrase in "pulse 72 feet swollen".
 MAX_TYPICAL_COUNT = 30
+TYPICAL_AGES = range(55, 106)
 
 _CODES_BY_UNIT_WORD = {
     "kg": "weight",
@@ -49,9 +50,9 @@ class Reading:
 
 
 def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
-    clock_cues = list_clock_cues(message, clause)
+    time_cues = [*list_clock_cues(message, clause), *clause.get_cues("time", "date")]
     statements = [mention for mention in clause.mentions if mention.label.startswith("weight_")]
-    used_indexes = {index for match in [*clock_cues, *statements] for index in match.indexes}
+    used_indexes = {index for match in [*time_cues, *statements] for index in match.indexes}
     for cue in clause.get_cues("quantity", "reading", "percent", "pair", "stone", "score", "count"):
         words, numbers = message.get_words(cue), message.get_numbers(cue)
         if cue.indexes[words.index(NUMBER_WORD)] in used_indexes or "/10" in words:
@@ -79,6 +80,28 @@ def is_unnamed(message: Message, reading: Reading) -> bool:
     preceding_words = reversed(message.words[clause.start : reading.cue.start])
     word = next((word for word in preceding_words if word not in WORD_CLASSES["reading_link"]), ".")
     return word in WORD_CLASSES["before_reading"] and is_standalone(message, reading)
+
+
+def is_bodily(message: Message, reading: Reading) -> bool:
+    """A unit alone makes no vital sign: "they won 112/98", "it hit 98 degrees"."""
+    clause = message.get_clause(reading.cue)
+    preceding_words = message.words[clause.start : reading.cue.start]
+    if reading.implied_code == "temperature" and reading.value % 1 == 0 and "it" in preceding_words:
+        return False
+    has_health_context = bool(clause.mentions or clause.get_cues("subject", "pronoun"))
+    return has_health_context or bool(clause.get_cues("time")) or is_unnamed(message, reading)
+
+
+def is_age(message: Message, reading: Reading) -> bool:
+    """After a pulse, "now she is 88" is another pulse, but "she is 88" is an age."""
+    start = reading.cue.start
+    return (
+        reading.value in TYPICAL_AGES
+        and not reading.unit_word
+        and message.get_word(start - 2) in WORD_CLASSES["person_reference"]
+        and message.get_word(start - 1) == "is"
+        and not message.get_clause(reading.cue).get_cues("time")
+    )
 
 
 def is_portion_or_score(message: Message, reading: Reading) -> bool:

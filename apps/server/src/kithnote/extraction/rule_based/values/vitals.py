@@ -8,12 +8,18 @@ from kithnote.extraction.rule_based.context.history import Conversation
 from kithnote.extraction.rule_based.findings import TOPIC, Finding, Quantity, is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
+from kithnote.extraction.rule_based.values.labels import (
+    find_first_listed_label,
+    is_trailing_label,
+    is_within_reach,
+)
 from kithnote.extraction.rule_based.values.readings import (
     MAX_TYPICAL_COUNT,
     Reading,
+    is_age,
+    is_bodily,
     is_plausible,
     is_portion_or_score,
-    is_standalone,
     is_unnamed,
     join_readings,
     list_readings,
@@ -61,8 +67,10 @@ class VitalReader:
                 yield from self._build_findings(reading, code, [reading.cue])
 
     def _join_readings(self, first: Reading, second: Reading) -> Reading | None:
-        codes = [label.label for label in self._list_preceding_labels(first)]
-        code = codes[0] if codes else next(self._list_recent_codes(), None)
+        labels = self._list_preceding_labels(first)
+        if find_first_listed_label(self._message, labels, first):
+            return None
+        code = labels[0].label if labels else next(self._list_recent_codes(), None)
         return join_readings(self._message, first, second, code) if code else None
 
     def _list_preceding_labels(self, reading: Reading) -> list[Match]:
@@ -74,28 +82,20 @@ class VitalReader:
 
     def _find_label(self, reading: Reading) -> Match | None:
         labels = self._list_preceding_labels(reading)
+        first_label = find_first_listed_label(self._message, labels, reading)
+        if first_label and self._is_typical(reading, first_label.label):
+            return first_label
         if labels and self._is_directly_after(labels[0], reading):
             return labels[0]
         candidates = [
-            *(label for label in self._open_labels if self._is_directly_before(label, reading)),
-            *(label for label in labels if self._is_within_reach(label, reading)),
+            *(
+                label
+                for label in self._open_labels
+                if is_trailing_label(self._message, label, reading)
+            ),
+            *(label for label in labels if is_within_reach(self._message, label, reading)),
         ]
         return next((label for label in candidates if self._is_typical(reading, label.label)), None)
-
-    def _is_directly_before(self, label: Match, reading: Reading) -> bool:
-        """This holds for "150 on the scale", but not for "2 sugars" or "then 72 weight 150"."""
-        words_between = self._message.words[reading.cue.end : label.start]
-        has_own_reading = self._message.get_word(label.end) in WORD_CLASSES["starts_own_reading"]
-        # The decimal tells "98.9 temp 76 pulse" from the time in "530 sugar 140".
-        opens_list = (
-            reading.value % 1 > 0 and reading.cue.start == self._message.get_clause(label).start
-        )
-        return (
-            reading.cue.end <= label.start
-            and reading.value not in range(10)
-            and WORD_CLASSES["before_trailing_label"].issuperset(words_between)
-            and (not has_own_reading or opens_list)
-        )
 
     def _is_directly_after(self, label: Match, reading: Reading) -> bool:
         words_between = self._message.words[label.end : reading.cue.start]
@@ -110,11 +110,6 @@ class VitalReader:
         is_unambiguous = self._message.words[label.end - 1] in WORD_CLASSES["unambiguous_label"]
         return is_unambiguous or unit.min <= reading.value <= unit.max
 
-    def _is_within_reach(self, label: Match, reading: Reading) -> bool:
-        if self._message.get_clause(label) is self._message.get_clause(reading.cue):
-            return is_standalone(self._message, reading)
-        return is_unnamed(self._message, reading)
-
     def _close_labels(self, used_label: Match, reading: Reading) -> None:
         self._open_labels = [
             label
@@ -126,12 +121,17 @@ class VitalReader:
     def _infer_code(self, reading: Reading) -> str | None:
         if reading.implied_code and reading.unit_word != "%":
             code = reading.implied_code
-            return code if is_plausible(reading, code, self._input.units) else None
+            is_vital_sign = code in self._list_recent_codes() or is_bodily(self._message, reading)
+            return (
+                code if is_vital_sign and is_plausible(reading, code, self._input.units) else None
+            )
         if not is_unnamed(self._message, reading) or is_portion_or_score(self._message, reading):
             return None
         asked_code = self._conversation.asked_code
         if asked_code and is_vital(asked_code) and not self._read_codes:
             return asked_code if reading.implied_code in (None, asked_code) else None
+        if is_age(self._message, reading):
+            return None
         codes = [*self._list_recent_codes(), *self._list_routine_codes(reading)]
         return next((code for code in codes if self._is_typical(reading, code)), None)
 

@@ -6,9 +6,11 @@ relative: sister, sisters, brother, brothers, son, sons, daughter, daughters, ki
   children, baby, toddler, grandson, granddaughter, grandkid, grandkids, grandchild, grandchildren,
   grandbaby, grandsons, granddaughters, niece, nephew, cousin, cousins, sis, bro, family, relatives,
   boyfriend, girlfriend, twins
+tradesperson: plumber, electrician, handyman, gardener, mailman, postman, repairman, contractor,
+  lawyer, vet, driver, landlord, cleaner
 acquaintance: friend, friends, neighbor, neighbors, roommate, boss, coworker, colleague, visitor,
   visitors, buddy, pal, mate, mates, volunteer, lady, ladies, man, woman, guy, chap, bloke, fellow,
-  gentleman, someone, somebody, everyone, everybody, driver, landlord, cleaner
+  gentleman, someone, somebody, everyone, everybody, $tradesperson
 pet: dog, cat, puppy, kitten
 clinician: doctor, doctors, gp, pcp, nurse, rn, dn, np, cardiologist, neurologist, oncologist,
   urologist, nephrologist, pulmonologist, podiatrist, chiropodist, dentist, optician, optometrist,
@@ -17,8 +19,13 @@ clinician: doctor, doctors, gp, pcp, nurse, rn, dn, np, cardiologist, neurologis
   urology, podiatry, md, hospice
 staff: $clinician, aide, carer, carers, caregiver, cna, psw, hha, staff, therapist, pharmacist
 thing: remote, phone, computer, ipad, laptop, app, website, portal, screen, tv, pharmacy, office,
-  agency, insurance, company, plant, plants, weather, coffee, tea, soup, market, price, prices,
-  leaves, signal, wifi, traffic, movie, paperwork, battery
+  agency, insurance, company, plant, plants, weather, market, price, prices, leaves, signal, wifi,
+  traffic, movie, paperwork, battery, car, truck, van, bus, train, table, sink, fridge, freezer,
+  washer, dryer, dishwasher, printer, internet, email, bill, bills, invoice, statement, suitcase,
+  package, parcel, box, house, roof, door, window, lawn, tree, road, roads, laundry, show, book,
+  news, game, team, leaflet, label, store, bank, service, line, queue, flight, radio, fence,
+  flowers, rent, medicare, medicaid, form, forms, elevator, stock, hotel, work, job, coffee, tea,
+  soup
 third_party: $relative, $acquaintance, $pet, $staff, $thing
 person_reference: $person, her, his, him, she, he
 
@@ -39,14 +46,18 @@ pressure_point: sacrum, sacral, coccyx, tailbone, buttock, buttocks, bottom, bum
 body: $head, $chest, $joint, $belly, $leg, $foot, $arm, $face, $pressure_point, neck, skin, groin,
   ear, ears, mouth, throat, rib, ribs, breast, breasts, armpit, toenail, nail, nails, muscle,
   muscles
+organ: bladder, bowels, kidney, kidneys, lungs, liver, prostate, stoma, stump, scar, mole, veins,
+  glands, toenails, fingernail, fingernails, eyesight, breathing, breath, waterworks, privates,
+  testicle, scrotum, penis, vagina, nipple, navel, sinuses, eyebrow
 pain: pain, pains, painful, ache*, achy, achey, hurt, hurts, hurting, sore, soreness, tender,
   tenderness, throb*, discomfort, agony, twinge, twinges, killing, stabbing, agonizing,
-  excruciating, smarts, smarting
+  excruciating, smarts, smarting, paining, pained
 nagging: bother*, <flaring>
 swollen: swollen, swelling, swelled, swell, swells, puffy, puffier, puffiness, edema, edematous,
   ballooned, balloons, sausages
 urine: urine, pee, wee, urinary, catheter, foley
 urinate: urinate*, urination, pee*, wee*, void*, micturition
+incontinent: incontinent, incontinence
 stool: stool, stools, poop*, poo, poos, pooed, bm, bms, feces, motion, motions, bowels, bowel
 vomit: vomit*, emesis, puke*, barf*, spew*
 sputum: sputum, phlegm, mucus, mucous, secretions, catarrh
@@ -73,7 +84,11 @@ snack_food: cookie, cookies, biscuit, biscuits, bikkies, cracker, crackers, yogu
   cheesecake, brownie, candy, toastie
 main_food: soup, sandwich, salad, chicken, fish, pasta, rice, potato, potatoes, stew, casserole,
   pizza, burger, meatloaf, steak, meat, vegetables, veggies, noodles, spaghetti, curry, pie, roast,
-  beans, mash, lasagna, chili, salmon, turkey, plate, tray, bowl, food, meal, meals, leftovers
+  beans, mash, lasagna, chili, salmon, turkey, plate, tray, bowl, food, meal, meals, leftovers,
+  idli, idlis, dosa, dosas, chapati, chapatis, chapatti, roti, rotis, dal, daal, dhal, khichdi,
+  upma, poha, paratha, congee, tortilla, tortillas, tacos, tamales, dumplings, cornbread, greens,
+  gumbo, sausage, bacon, pork, beef, lamb, ham, tuna, bread, fries, macaroni, quiche, sandwiches,
+  sarnie, veg, peas
 food: $breakfast_food, $snack_food, $main_food
 drink: drink, drinks, drank, drunk, drinking, sip*, downed, gulped
 beverage: water, tea, teas, coffee, coffees, juice, milk, soda, pop, coke, cola, lemonade, squash,

@@ -1,6 +1,6 @@
 # Conventional sizes of portions and household vessels.
 
-# Keys are labels of the quantity group in cues/quantities.yaml.
+# Keys are labels of the quantity group in cues/values.yaml.
 percent:
   nothing: 0
   bites: 10
@@ -21,11 +21,14 @@ multiplier:
   ⅔: 0.67
   most: 0.75
   couple: 2
+  x2: 2
 
+# The first measure that a phrase contains applies: "a bottle of Ensure" is a <shake>.
 milliliters:
   ml: 1
   liter: 1000
   l: 1000
+  <shake>: 237
   pint: 500
   quart: 946
   cup: 240
@@ -42,4 +45,3 @@ milliliters:
   carton: 240
   bottle: 500
   small bottle: 330
-  <shake>: 237

@@ -11,11 +11,15 @@ boundary:
     - her|his ($side) $body|$vital|back|speech|breathing|appetite|mood|urine is|was|are|were|has
     - her|his ($side) $body|back hurts|hurt|aches|looks|look|feels|feel, and no|denies
     - presents|presenting|presented, and still, comes|brought in with|for, now with|has, hers
-    - his is|was
+    - his is|was, and positive|complains|reports|endorses|admits, is|was brought in, complains of
+    - $possessive $relative|$acquaintance|$pet $past_verb|$present_verb
   ignored:
     - all|nothing|everything but, now and then, like|than she|he, $say i
     - in|on|of|to her|his ($side) $body|$vital|back is|was|are|were|has|looks|look|feels|hurts
     - before|after|until then, who|that|which is|are|was|were not, $preposition $person is|was
+    - no|not|never|without|or|and|also|still|$third_party|$pronoun|$person (further|new) complains
+      of
+    - deny* (any) complains of, and (again) $day_word (too) $sentence_end|$comma
 
 # A second verb of the same subject, which no gap reaches past.
 predicate:
@@ -32,24 +36,33 @@ subject:
     - $pronoun
   author:
     - i, my, mine, me, we are|were (all|both) ($degree) worried|exhausted|tired|scared|sad|upset
-    - $feel ... myself
+    - $feel ... myself, had|got|saw|took my (own), worried|wondering about|that|if, sad news
+    - forgot to, it makes|made me
+    - happy|glad|sad|sorry to cover|help|do|take|come|drive|hear|say|report|swap|pay
   third_party:
-    - $third_party, my|our (little|older|younger|best|own) $third_party, her|his $spouse
+    - my|our (little|older|younger|best|own) $third_party, her|his $spouse
     - my $number year|years old, $person $relative|$acquaintance|$pet|$spouse
     - my $person|$spouse $relative|$acquaintance, my $relative|$acquaintance $person|$spouse
-    - $possessive (own) mom|dad
+    - $possessive (own) mom|dad, $relative|$acquaintance|$pet|$staff
+  relative_pronoun:
+    - who
+  thing:
+    - $thing, $person $thing
 
 # Somebody else is the subject, but acts on or reports about the person.
 care:
   action:
-    - $give, notice*, note*, saw, see, found, find, spotted, heard, hear, check*, measure*, weigh*
-    - $say, $think, help*, fed, took|got|brought|put|drove|walked|had $object|$person|his, visit*
-    - came, stopped|dropped|popped by|in|over|round, called, phoned, rang, mention*, forgot, missed
+    - $give, notice*, note*, saw, see, found, find, spotted, heard, hear, check*, measure*, $say
+    - $think, help*, fed, took|got|brought|put|drove|walked|had $object|$person|his, visit*, came
+    - stopped|dropped|popped by|in|over|round, called, phoned, rang, mention*, forgot, missed
     - record*, observe*, changed, witnessed, him, with|for|to $person, was|is here, got $number
     - took|did|got the, sat|stayed with, picked $object, asked, tested, showered, read, mean, meant
     - typed, wrote, entered, recheck*, retook, redid
+    - made|makes|making|knocked|tripped|wore|kept|woke $object|$person, weigh* $object|$person
+    - beg*|coax*|remind*|hear*|understand*|caught $object|$person, make out, hearing, seeing, count*
+    - listen*, assess*, palpate*, auscultate*
   ignored:
-    - called in|out|off, came down with
+    - called in|out|off, came down with, $give|made|makes|making me|us
 
 negation:
   before:
@@ -57,13 +70,16 @@ negation:
     - none of, not (go|gone|been|get) (out) for|to|on, not (been|seem|appear|look) (to) (be) in
     - not think|believe (that) $pronoun|$person|it|there, no longer in
     - not look|seem|sound like $pronoun, nothing, not associated|accompanied with|by, no associated
+    - would not say $pronoun is|was, not|never (once) (been) complain* about
+    - no complaints|concerns|worries about
   before_list:
     - deny*, negative|neg for, no complaints|signs|reports|evidence|symptoms of, no complains of
     - deny* being in
   after:
     - gone (away), went away, resolved, cleared (up), stopped, subsided, disappeared, passed, none
     - denied, negative, absent, free, nil, broke, lifted, healed (up), not present|noted, no
-    - settled (down), worn|wore off
+    - settled (down), worn|wore off, ? no|nope|none|nah $sentence_end|$comma, not there
+    - no more $sentence_end|$comma
   ignored:
     - not only|just|sure|stop|stopping|quit|shake|believe|know|realize|as|unusual|surprised
     - not (been) (getting|gotten|got) (any|much) better|improving|improved|easing|helping|helped
@@ -78,6 +94,9 @@ negation:
     - no|without (any) trouble|problem|problems|difficulty (with)
       getting|walking|dressing|showering|eating|standing|transferring
     - can|could not ... without, can|could not ... than ... without
+    - nothing makes|helps|eases|touches|relieves|stops|seems|works, not $make ... better
+  prefix:
+    - non
 
 modality:
   # These reach to the end of the clause.
@@ -97,7 +116,15 @@ modality:
     - told me|us|her|him to, said|says to, rule out, ruled out, check*|test*|screen* ($object) for
     - teach*|taught|educate*|instruct*, history of, diagnosed with ... ago, known, prone to
     - tends to, mean|do|normal|ok|safe|common when|to, it normal|common|ok|safe for
-    - read|heard that ... cause*
+    - read|heard that ... cause*, parameters, hold for, want* $possessive $vital
+    - anything over|under|above|below, do when $pronoun
+    - leaflet|label|pamphlet|insert lists|mentions|warns, which|that can cause*
+    - allergic to ... $comma which, medication include|includes|list
+    - surgical|medical|family|past|social history, can|could|may|might make you|them|people
+    - do|does|can ... make you|them|people, going around|round the, read that, signs of ... such as
+    - $medication|cream|ointment is|are for
+    - to stop|keep $object|$person (from) falling|getting|wandering|slipping|scratching
+    - not remember|recall if|whether $pronoun had, about the time $pronoun
   # These end where a narrative resumes: "was going to sit down and fell".
   plan:
     - will, shall, going to, plan* to|on|for, plan|planning (is|a), need|needs to, should
@@ -110,13 +137,18 @@ modality:
     - order*, refill*, pick* up, usually, normally, typically
     - $possessive normal|usual|baseline|average|typical $vital
     - made|booked|make an|her|his appointment, is|are due to have|see|go|start
-    - fluid limit|restriction, limited|restricted to $number
+    - fluid limit|restriction, limited|restricted to $number, going for a, fixing to
+    - try* to get $object|$person to, dropped off, there is ... in the fridge|freezer, returned the
+    - left|pour*|spill*|spilt|brought|fixed|made ($object|$person) (a|an|$number|$possessive)
+      ($vessel_size) $vessel|<shake>|cuppa
+    - left $object|$person a|an|some|$number, knocked over, heading to
+    - have|has|only $number $medication left
   # These open a question or an instruction, and count only at the start of a clause.
   opening:
     - has|have|had|is|was|are|were (not) $pronoun|$person|we|there|anyone|anybody|someone, any
     - is|are it|that|this|$number, is|are|was|were|has|have|does|do $possessive $vital|$body
     - is a $vital, give, take, check, use, weigh, keep, let, make, try, do not let|give, be careful
-    - note to
+    - note to, normal $vital, does|do the|this|these
   # These count only when "but" follows: "I thought she had fallen, but she was gardening".
   belief:
     - thought|feared (that) $pronoun|$person|it had|was|might|would
@@ -126,7 +158,7 @@ modality:
     - is|are scheduled|booked|due|planned, is|are coming over|to|by|at|for|later|today|this, cancel*
     - reschedule*, postponed, later today|tonight, later this $day_part|week, in $number week
     - appointment coming up, a (common|known) side effect, runs in the family
-    - got|was|is|been moved|pushed
+    - got|was|is|been moved|pushed, invoice|bill|paperwork came|arrived|is, is sending, as needed
   ignored:
     - as if, going to the|bed|church|sleep|her|his, next to|door|thing|day|morning, the next
     - not know|remember|tell ... if|whether|how|what|when (much|many|is|was|long)
@@ -137,7 +169,7 @@ modality:
     - day|week|hour|month|months history of, no known, never known, as usually
     - than usually|normally, breathing|eating|walking|acting normally, $pronoun is|was ok to
     - $get ($object) ready for, as ordered, said|says to me|us, out of order
-    - have|has to stop|rest|prop|shout
+    - have|has to stop|rest|prop|shout, not only did|does|is|was|has $pronoun
 
 correction:
   marker:
@@ -174,3 +206,22 @@ reference:
     - $number, half|½|quarter|third|¾|⅔, all|most|none of it, it all, bites, everything
   ignored:
     - it|that is|came (come) back up|down|to|at, it|that ... gone up|down
+
+site:
+  body_part:
+    - $possessive|$person|the|both ($side) (big|little|bad|good|other) $body|$back|$tooth|$organ
+  ignored:
+    - the back|bottom|head|foot|face|hand|arm of, the back door|yard|porch|room|seat|garden|steps
+    - the bottom|back|head|hand|face|chest|foot $number|number|nurse|drawer|shelf|line|cream|doctor
+
+# These make a clause without any item an observation of `other`, as a site does as its subject.
+complaint:
+  wording:
+    - $pronoun (is) struggle* to
+    - $pronoun|$person (is|was) $feel (a) ($degree) like|strange|odd|weird|different|as
+    - a|an|another (strange|odd|weird|little|funny|bad) episode|spell|attack
+      $sentence_end|$comma|where
+    - $pronoun|$person (is|was|has) (been) acting|behaving, new symptom|symptoms
+    - $keep rubbing|holding|touching|picking|pulling|grabbing (at) $possessive
+    - $pronoun|$person ($be|has) (been) (still) $have ($degree) (a) (lot) (of) trouble|difficulty
+    - need* (a) (lot) (of) more help, need* help with everything

@@ -3,7 +3,7 @@
 time:
   today:
     - today, tonight, now, currently, this $day_part|shift, at the moment, earlier today
-    - still has|is|hurts|sore
+    - still has|is|hurts|sore, as of now, is|are still
   yesterday:
     - yesterday ($day_part), last evening
   last_night:
@@ -19,10 +19,10 @@ time:
     - $clock (am|pm), $number am|pm|oclock
     - at|around|by (about|around) $number|$clock (am|pm|oclock)
     - given|noted|administered|done|taken $number, half past $number, at $number was|is
-    - about $number this|last|in
+    - about $number this|last|in, at half $number
   future:
     - tomorrow ($day_part), next $weekday|week|month|year|time|weekend|$season, this coming
-    - upcoming
+    - upcoming, is|are (on) $weekday at, is|are on $weekday, is|are on the $number
   remote:
     - last month|year|$season|$month, month|months|year|years|ages ago|back, back in $month|$number
     - in $month, in the $season, used to, few|several week ago, in the past, long ago
@@ -31,16 +31,32 @@ time:
     - year|years|month|months back
     - $number|a|many|some|several (few|couple) (of) month|months|year|years ago|back
     - a few|couple (of) week ago|back, when $pronoun was ... in $month|$number $pronoun
+    - $month $number ($ordinal_suffix) ($comma) last year
   ignored:
-    - since|than|from|like|unlike|until|till|as|to|versus|vs yesterday|$weekday ($day_part)
     - since|than|from|like|unlike|to last night|week|month|year|$season|$weekday
-    - than (it|she|he|they) was|were|did yesterday, the last week|month|year|night
+    - the last week|month|year|night
     - since|started|began|from (about) $number|a day|week|month|months ago, in the past $number|few
     - in the past hour|day|week, is|was|get|got|getting used to, started last week|month
     - pain|is|was|are|were|stable|steady|holding|hovering|peaked|high|low|elevated at|around (about)
       $number
     - up|down by $number, in the fall
     - stroke|attack|surgery|fall|seizure|fell|hip in $number hour|minute|min|day|week|night|places
+    - since|than|from|like|unlike|until|till|as|to|versus|vs (on|over|last) (the) $past_day
+      ($day_part)
+    - than|as (it|she|he|they) was|were|did (on|over|last) (the) $past_day|week|night
+    - up|down from $number (/|over) ($number) (%|kg|lb) (on|last) $past_day|week|night
+    - since|until|till|from|for (the) $month (the) $number ($ordinal_suffix)
+    - since|until|till|from|for (the) $number $ordinal_suffix (of) $month
+    - on the $number $ordinal_suffix floor|try|attempt|step|day|time|reading|check
+    - cuff|later|early|spot on $number / $number
+    - on $fraction (of) ($determiner) $medication|l|liter, in $month $number
+    - $weekday|yesterday|tomorrow ($day_part) compartment|slot, like|as|than $pronoun used to
+  weekend:
+    - over|at|on|during the weekend, last weekend, this past weekend
+  date:
+    - $month (the) $number ($ordinal_suffix), $number $ordinal_suffix (of) $month, on $number $month
+    - on the $number $ordinal_suffix (of) ($month), on $number / $number (/) ($number)
+    - on $number /10, on ½|third|quarter|⅔|¾
 
 day_part:
   morning:

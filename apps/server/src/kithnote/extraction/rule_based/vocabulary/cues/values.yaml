@@ -16,6 +16,8 @@ quantity:
     - pain (level|score|scale) (is|was|of) (now|about) (a|an) $number
     - pain (level) is|was at|around (a|an) $number, rate* (it|pain) (at|as) (a|an) $number
     - puts|gives|gave it (at) (a|an) $number, a|an $number, a|an $number -|to|or $number (/10)
+    - pain (level|score|scale) (is|was|of) (now|about) (a|an) $number -|to|or $number (/10)
+    - rate*|score* $possessive|the pain (at|as) (a|an) $number
   duration:
     - $number minute|min|hour, $number hour (and) $number minute|min|m, $number hour and a half
     - $number (good|solid|full|straight|whole|more) hour|minute
@@ -32,7 +34,8 @@ quantity:
     - a|another|$number ($vessel_size) $vessel of, couple (of) ($vessel_size) $vessel of
     - $fraction (of) (a|an|her|his|the) ($vessel_size) $vessel|can of
     - $number ($number) ml|oz $vessel|can of, $number ml|oz (of) <shake>, <shake>, cuppa
-    - a|$number|half|½ (a) $vessel|can of <shake>, whole|entire (water) $vessel
+    - a|$number|half|½ (a) $vessel|can of <shake>, whole|entire (water) $vessel, <shake> x1|x2
+    - $vessel of $beverage x2, $fraction (of) (a|an|her|his|the) $vessel|can of <shake>
   nothing:
     - nothing, none, skip*, $refuse, missed, untouched, not (even) touch*
     - not (have|eat) a bite|thing, left (it) all, left the whole, pushed ... away, turned down
@@ -52,13 +55,13 @@ quantity:
     - ¾, most, left (about) (a) quarter
   nearly_all:
     - nearly|almost|practically all|everything|finished, all but, all but a (few|couple) bite|bites
+    - everything|all except|apart
   all:
     - all, whole, entire, full, everything, finish, finished
     - cleaned|cleared|clean ($possessive|the) plate, every (last) bite|bit|crumb|scrap, polished
     - devoured, demolished, wolfed, the lot, seconds, scoffed, gobbled, scarfed, all gone
   ignored:
-    - $number -|to|or $number $counted|$other_unit, $number $other_unit, $number / $number / $number
-    - $month $number
+    - $number -|to|or $number $counted|$other_unit, $number $other_unit, $month $number
     - room|stage|type|day|age|aged|turned|turning|turns|grade|x|q|cycle|round|channel $number
     - not $number (/|over) ($number) (%|kg|lb), instead of $number, not half|all
     - usually|normally|usual|baseline|normal (is|around|about) $number (/|over) ($number) (%|kg|lb)
@@ -79,6 +82,31 @@ quantity:
     - few|several|many $vessel|cuppa (of), not want|manage|face much
     - not $eat|$drink (a|her|his|the) <shake>
     - sats|oxygen|sugar|glucose|weight (is|was|were) $number / $number
+    - sugar|glucose|weight $number / $number / $number
+    - insulin|levodopa|salmeterol|sacubitril|budesonide|hydrocodone|oxycodone (is|was) (the) $number
+      / $number
+    - $number / $number mg|mcg|insulin|tablet|tablets|inhaler
+    - cost*|paid|pay*|spent|owe*|charge*|price|fee ... $number (lb), £|€ $number
+    - output|out|uo|uop|void*|urinate*|emesis|vomited|drain*|emptied|residual|pvr|cathed
+      (is|was|of|for) (about) $number ml|oz
+    - scan ... $number ml, iv|ivf|saline|ns|lr|bolus|spirometer (is|was|at|to|of) $number ml
+    - $number ml per|/ hr|hour, $number ml $number hour
+    - $number ml|oz (of) (clear|dark) (yellow|amber) urine|emesis|output|out|drainage
+    - '/ $number - $number %, $number points, up|down|rose|dropped (by) $number degrees'
+    - '/ $number / $number, at half $number'
+    - half (a|an) $snack_food|grapefruit|orange|teaspoon|tablet|pill|dose|mile
+    - sats|oxygen|pulse|hr /|and sats|oxygen|pulse|hr $number / $number
+    - $number (lb|kg|degrees|bpm) higher|lower|heavier|lighter|more|less than
+    - lost|losing|gained|gaining|on ... weight ($comma|-) (about|maybe|around|like) $number lb|kg
+      $sentence_end|since|in|so|this
+    - lift*|carry*|press*|push* (up) (to) $number lb|kg, less|more than half|½, not ... even half
+    - woke|awake|up|again|$object at $number and|or $number
+
+# The portion in these refers to the drink of the clause before.
+drunk_part:
+  wording:
+    - drank|finished|managed (only|about|maybe|just) (a) $fraction (of) (it) $separator|$day_word
+    - not (even) touch* it
 
 # These grade the nearest problem.
 severity:
@@ -125,20 +153,23 @@ help:
     - followed|following|walked|walking (along|close) behind|beside|alongside
   limited:
     - help*, assist*, min|minimal|minimum|limited|partial (a|assist|help) (of) (x1|x2), cga (x1|x2)
-    - contact guard (assist), x1, a hand, steady*, guide*, hha, support*, aided
+    - contact guard (assist), a hand, steady*, guide*, hha, support*, aided
     - held|hold|holding|took|on (onto|on) my|her|his arm|elbow, hand held assist
     - just did|do|washed $possessive back|feet|hair|buttons|socks|shoes, need* a <shake>, my arm
     - hold|held|holding on to $object, hold|held|holding onto $object, i did the rest
-    - can|could not ... without (any|my) help|assist|support
+    - can|could not ... without (any|my) help|assist|support, x1 a|assist|help, assist|help (of) x1
+    - with x1, had to do $possessive buttons|zip|zipper|socks|shoes|laces|back
+    - $give $object a <shake>|push|pull, without me|us, lean* on me
   extensive:
     - mod|moderate|max|maximum|maximal|extensive|heavy|substantial|major a|assist|help, max
-    - extensive, lot|lots|loads|ton|tons|plenty|deal of help|assist|support, much|more help, x2
-    - moda, maxa, did|do|doing most, most of the work, most of $possessive weight
-    - quite a bit of help, mod, haul*, heave*, practically|half|basically lift*|carry*
-    - had to lift|pull, assist of $number, can|could not ... $reflexive
-    - practically|half|basically carried $object, $hardly help*, all my strength
-    - can|could not ... by $reflexive, can|could not ... on $possessive own
-    - took|needed|takes both me and
+    - extensive, lot|lots|loads|ton|tons|plenty|deal of help|assist|support, much|more help, moda
+    - maxa, did|do|doing most, most of the work, most of $possessive weight, quite a bit of help
+    - mod, haul*, heave*, practically|half|basically lift*|carry*, had to lift|pull
+    - assist of $number, can|could not ... $reflexive, practically|half|basically carried $object
+    - $hardly help*, all my strength, can|could not ... by $reflexive
+    - can|could not ... on $possessive own, took|needed|takes both me and
+    - x2 a|assist|help|transfer|lift|to, assist|help (of) x2, with|took|takes|need*|require* x2
+    - transfer* x2
   total:
     - total|full|complete (a|assist|help|care) (x1|x2), dependent (x1|x2), hoyer, hoist*, bed bath
     - mechanical|sling|ceiling lift, spoon fed|feed|feeding, fed|feed|feeding $object|$person
@@ -152,4 +183,5 @@ help:
   ignored:
     - $number min, full of|glass|cup|meal|plate|breakfast|lunch|dinner|night|day
     - helped with the pain, wet|soiled|hurt|cut|not|like|in|to|enjoyed|is $reflexive
-    - $medication help*, hour|minute total
+    - $medication help*, hour|minute total, gait|is|was|and|more|very steady
+    - $pronoun|$person supervised

@@ -50,6 +50,11 @@ statement:
     - showered, bathed
     - had|took|gave|given|got|did ($object|$person) a|her|his (quick|nice) shower|bath
     - shower|bath done|given|completed
+    - had|took|gave|given|got|did ($object|$person) a|her|his (quick|nice|good|full)
+      sponge|bed|strip bath|wash
+    - had|gave ($object|$person) a (quick|good) wash
+    - got $object|$person in|into the shower|bath|tub, shower|bath ✓|✔|✅|👍
+    - got $object|$person (all) cleaned|washed (up)
   walking_exercise:
     - a|her|his|our|daily (short|long|little|nice|good|slow|quick|brisk|$day_part|usual) walk|stroll
     - walked ...
@@ -59,13 +64,15 @@ statement:
     - got $possessive steps in, took|had a turn|wander|potter|lap around|round
     - $possessive constitutional, walked $number steps
     - walked up and down the hall|hallway|corridor|drive, walk|walked with me|us to|around
+    - did|done a|$number lap|laps|loop|circuit
   exercise:
     - exercise*, workout, work* out, stretches, stretching, yoga, tai chi, pilates, aerobics, swam
     - gym, went swimming, a swim, stationary|exercise|recumbent bike, pedaled, pedalled, pedaling
-    - pedalling, range of motion, rom, weights, leg lifts|raises, resistance band|bands
-    - calisthenics, zumba, boxing, cycled, silver sneakers
-    - minute|min on the|$possessive bike|elliptical|rower|pedals, rode $possessive|the bike
-    - fitness|balance class, squats, dumbbells
+    - pedalling, range of motion, rom, leg lifts|raises, resistance band|bands, calisthenics, zumba
+    - boxing, cycled, silver sneakers, minute|min on the|$possessive bike|elliptical|rower|pedals
+    - rode $possessive|the bike, fitness|balance class, squats, dumbbells
+    - lift*|did|with|hand|light|ankle|used weights
+    - minute|min on the|$possessive pedal|pedaler|stepper|cycle|nustep|cubii
   therapy_session:
     - therapy, physio, physiotherapy, physiotherapist, therapist, rehab, slp, counseling
     - counselling, pt|ot session|came|visit|visited|appointment|today|eval|worked
@@ -73,7 +80,7 @@ statement:
     - therapy|physio appointment|visit|exercises, lsvt
     - therapist|physio|pt|ot came|stopped by|over|round
     - pt|ot this|at|yesterday|went|said $day_part|$number|well|.|$comma, speech (and) language
-    - pt|ot had $object
+    - pt|ot had $object, session with ($possessive|the) pt|ot, worked with pt|ot
   social_visit:
     - visited, visitors, a visitor, had company, a (nice|lovely|good|long|short) visit
     - visit from|with, $relative|$acquaintance|pastor ... came|visiting|visit|called|phoned|rang
@@ -89,7 +96,11 @@ statement:
     - came|come (round|around) for tea|coffee|lunch|dinner|a
     - saw the|$possessive $relative|friend|friends, $relative|$acquaintance|they came round
     - $pronoun|$person called|phoned|rang $possessive $relative|friend, had guests|people
-    - $relative|friend|friends spent|stayed
+    - $relative|friend|friends spent|stayed, zoom|skype with, company came|over|today
+    - $relative|$acquaintance ... brought|took $object|$person|over|by
+    - $relative|$acquaintance ... sat with, caught up with
+    - a (nice|good|long|lovely) chat|natter|talk with
+    - $relative|$acquaintance is|are here|over|visiting
   outing:
     - outing, excursion, day|road|field trip, went|go|out|took|been ... shopping
     - a (nice|long) drive|ride
@@ -126,7 +137,11 @@ statement:
     - $pronoun|we|and baked, tinker*, watched|watching|fed|feeding the birds|ducks
     - stamp|coin collection, solitaire, audiobook, flower arranging, pottery, whittling
     - watercolor|watercolors|watercolour, art class, went fishing|golfing|bowling
-    - did some reading|weeding
+    - did some reading|weeding, work* on $possessive model|stamps|memoir|garden|scrapbook
+    - look* at|through (old) photos|pictures|albums
+    - play* ... dominos|yahtzee|monopoly|canasta|euchre|pinochle|backgammon|pool|darts|bowls|golf
+    - read to $object, help* (me) bake|cook, arranged flowers
+    - spent|busy|working ... in $possessive|the shed|workshop|studio
   music:
     - music, sang, sing, sings, singing, singalong, songs, choir, piano, guitar, karaoke, concert
     - hymns, listen*|play* ... records|radio|sinatra|elvis|jazz|opera|oldies|playlist|tunes, dance*
@@ -170,7 +185,10 @@ statement:
     - video|phone visit|call|consult with ... $clinician
     - visit with|from|to (the|her|his) $clinician, had ... x ray|rays
     - $clinician (just) came|stopped|dropped|popped by|over|round|in
-    - district|hospice|health nurse in, eye|hearing test|exam
+    - district|hospice|health nurse in, eye|hearing test|exam, did|took|got ... x ray|rays, xray
+    - did|ran an|a ekg|ecg|scan|mri|ct|ultrasound|echo
+  dressing:
+    - up and dressed, got dressed
 
 ignored:
   other_meanings:
@@ -186,3 +204,9 @@ ignored:
     - skip*|missed|$refuse|cancel*|instead ~
       walk|nap|exercise|exercises|appointment|therapy|physio|church|bingo|dialysis|outing
     - gait belt, leg|foot|heel|arm dressing, too tired|cold|wet|icy|hot for a|her|his walk
+    - dropped|came by $number, cleaned|cleansed and|+ dressed
+    - the|a $tradesperson came|stopped|dropped|called|phoned|rang|visited
+    - hair|nail|vet|bank|lawyer|tax appointment, blood work|test came|results|result
+    - bloodwork came|results, full|limited|normal|decreased|reduced|good|impaired range of motion
+    - range of motion is|was|intact|limited|full, rom is|was|intact|limited|full|wnl
+    - full|limited|decreased rom, try* to get up|out

@@ -4,14 +4,22 @@ statement:
     - puffed (out), puffing, huffing, panting, $trouble (to|with) (her|his) breathe|breathing|breath
     - breathing + labored|laboured|heavy|hard|harder|heavily|fast|rapid|rapidly|shallow|ragged|worse
     - breathing ... bad|difficult|rough|off|poor, catch $possessive breath, air hunger, tachypnea
-    - not catch|get $possessive breath, hard time breathing, work|effort of breathing, tachypneic
+    - not catch|get $possessive breath, work|effort of breathing, tachypneic
     - not get|take a (full|deep|good) breath, resp|respiratory distress
     - breathing ... not good|great
     - not breathing (very|too|so) well|right|properly|normally|great|good, hard to breathe
     - catching|get|getting $possessive breath (back), $trouble in breathing, out of wind|air
     - short winded, stop* ... for breath|air, blowing like, breathing like ... marathon|mile|train
     - hard for $object to breathe, $trouble with $possessive breathing, breathing $trouble
-    - tight breathing, puffy and breathless
+    - tight breathing, puffy and breathless, $trouble for breathe|breathing
+    - breathing like $pronoun ... run|ran|running, smother*
+    - $unable (to) get|getting (enough|any) air|breath in, stop*|rest* ... to breathe, puffs
+    - pants for, $lose $possessive breath, breath is|was short, breaths ... short|shallow|quick|fast
+    - work* ... to breathe, air ... not go*|get* in, $unable (to) fill $possessive lungs, pursed lip
+    - no puff|breath, breathy, breathe* ($degree) heavy|heavily|hard|fast|quickly|rapidly
+    - $get puffed, run*|ran out of breath|air|puff|wind, hard time breathing
+    - respirations + labored|laboured|shallow|rapid, nasal <flaring>, retractions
+    - short of puff|wind|air
   orthopnea:
     - orthopnea, orthopnoea, pnd, not lie|lay|sleep (down) flat, extra|more|$number pillows
     - extra|another|third pillow, sleep*|slept ... propped|upright, sleep*|slept sitting up
@@ -26,36 +34,48 @@ statement:
     - stack|pile|mountain of pillows
     - can|could not breathe when|if|whenever ($pronoun) (is) lie*|lay*|lying|flat
     - not (be|tolerate|stand) lying flat, worse when|if ($pronoun) (is) lie*|lay*|lying flat
-    - propped (up) on ... pillows, slept|sleeping|sleeps upright
+    - propped (up) on ... pillows, slept|sleeping|sleeps upright, $trouble lying|laying (down) flat
+    - smother*|breathless|gasp*|choke* when ($pronoun) $lie (back|down|flat)
+    - $unable (to) $lie down|back|flat, only sleep*|breathe* ... sitting|upright|recliner
+    - head of the bed up|raised|elevated to breathe
+    - sleeping in the|$possessive recliner|chair again|because|now|lately
   cough:
     - cough*, hacking, coughing fit|fits|spell|spells, productive|prod|wet|chesty|junky|loose cough
     - barking like a seal|dog, tickle ... throat, hacked, hack .|$comma
-    - cough* up ... gunk|stuff|crud|muck|goo|junk|green|yellow
+    - cough* up ... gunk|stuff|crud|muck|goo|junk|green|yellow, chesty
+    - barking $sentence_end|$comma|all|away, clear* $possessive throat
   sputum:
     - $sputum, phlegmy, expectorate*, productive|prod|wet|chesty|junky|loose cough, pink foam|froth
     - bring*|brought|hack* up ... gunk|stuff|crud|green|yellow, pink frothy|foamy, frothy pink
     - green|yellow|brown|thick gunk|stuff|crud|goo, chest + congested|congestion
     - cough*|hawk*|spit* up ... gunk|stuff|crud|muck|goo|junk|green|yellow
-    - green|yellow|brown muck|junk
+    - green|yellow|brown muck|junk, gunk|crud|muck|junk|stuff in|on $possessive chest|lungs|throat
+    - gunk|crud|muck|stuff coming up, cough ... wet|productive|loose|junky|rattly, gurgle*
+    - chest ... full|junky|wet, cough* stuff|something up
   hemoptysis:
     - hemoptysis, haemoptysis, cough*|spit*|spat ... blood
     - $sputum + blood|bloody|bloodstained|rusty, blood ... when $pronoun cough*
+    - blood ... what $pronoun cough*
   wheezing:
     - wheeze*, wheezy, wheezier, stridor
     - chest|breathing|breath|lungs + whistle*|squeak*|rattle*|rattly
     - whistle* ... when $pronoun breathes
     - chest|breathing|lungs|sounds ... like a|an accordion|kettle|harmonica|squeaky
-    - whistling sound|noise
+    - whistling sound|noise, noisy breathing, breathing ... noisy|raspy|crackly
+    - whistle*|squeak*|rattle* ... breathe*|exhale*|inhale*
   nasal_congestion:
     - nose + stuffy|stuffed|runny|running|blocked|dripping|drippy|streaming|bunged|plugged
     - congested, congestion, sniffle*, sniffly, snuffly, sneeze*, rhinorrhea, stuffed up, head cold
     - sinus|sinuses + blocked|pressure|stuffy, nasal drip|discharge|drainage, snotty
     - is|sounds stuffy, can|could not breathe through|out ... nose, nose ... not stop
     - nose ... tap|faucet, $keep|constantly blowing $possessive nose, head is (all) stuffed|stuffy
+    - nose ... leaking, nose ... not quit, box|boxes of tissues|kleenex, $keep sniffing, post nasal
+    - postnasal, sinuses ... $nagging|bad|full|draining, nose ... clogged|congested|runs|drips
+    - sounds nasal|nasally, $keep wiping $possessive nose, coryza
   sore_throat:
     - throat + $pain|scratchy|raw|burning|razor|razors, pharyngitis, strep, hurts|painful to swallow
     - hurts|painful|pain when|on ($pronoun) swallow*, throat ... on fire
-    - throat|swallowing ... glass|sandpaper|knives
+    - throat|swallowing ... glass|sandpaper|knives, throat ... $nagging|irritated|red|inflamed|itchy
   hoarseness:
     - hoarse, hoarseness, raspy, croaky, croaking, laryngitis, lost|losing $possessive voice
     - voice + husky|gravelly|scratchy|rough|gone, sounds|sounded like a frog
@@ -68,7 +88,7 @@ statement:
     - lips|fingertips|nails|nailbeds + purple|purplish|gray, fingers|toes|skin ... blue|bluish
     - blue|bluish ... around|round the|$possessive mouth, lips ... gray|ashen
     - gone|going|turned|turning|went|is|looks a ... blue|bluish color|tinge
-    - $pronoun|face turned|gone purple
+    - $pronoun|face turned|gone purple, $foot|fingers|hands|knees ... purple|purplish|blue|bluish
   palpitations:
     - palpitation, palpitations, arrhythmia, in|into afib, in|into a fib, irregular heartbeat|pulse
     - heart|heartbeat +
@@ -80,6 +100,11 @@ statement:
     - ticker + race*|pounding|flutter*|<flaring>, heart ... out of $possessive chest
     - heart ... somersaults|flips|flipping|crazy|haywire|clappers|thudding, heart ... miss* a beat
     - fast|rapid|racing heartbeat, heart ... all over the place, heart ... to the dozen
+    - $feel $possessive heart beat*|going|in
+    - heart|pulse|heartbeat $feel|$be $abnormal|uneven|jumpy|irregular
+    - heart ... banging|beating hard|quick|quickly, extra|missed|skipped beat|bpm
+    - heart ... $nagging, afib ... back|again|$nagging, a fib ... back|again|$nagging
+    - heart ... doing (something) $abnormal, tachycardia
   leg_swelling:
     - $leg|$foot|ankle|ankles + $swollen, cankles, pitting (edema), peripheral|dependent edema
     - $leg|$foot|ankle|ankles + pitting edema
@@ -93,9 +118,15 @@ statement:
     - legs|ankles|feet ... fluid|waterlogged
     - legs|ankles|feet ... like|size ...
       puddings|footballs|grapefruit|grapefruits|melons|logs|elephant|elephants|loaves
+    - mark|dent|indent|imprint|fingerprint|thumbprint stays|stayed|remains
+    - $leg|$foot|ankle|ankles ... inflated|thick|thicker|tight|shiny|filling|bloated
+    - $leg|$foot|ankle|ankles ... blown|blew|blowing up
+    - $unable (to) get|getting ($possessive) shoes|slippers on because
+    - water in|on $possessive legs|ankles|feet, no ankles
   swelling:
     - swollen, swelling, swelled, swells, puffy, puffier, puffiness, edema, edematous, lymphedema
     - puffed|blown|blew up, retaining fluid|water, fluid|water retention, ring|rings ... tight
+    - ring|rings ... not come|go|fit off|on
   abdominal_swelling:
     - $belly + $swollen|distended|distension|distention, bloat*, ascites, distended
     - $belly ... bigger|huge|tight|hard|drum, looks|looked ... pregnant
@@ -106,9 +137,13 @@ statement:
     - presyncope, $feel|came|went (over) (a) ($degree) faint, nearly|almost|near fainted|syncope
     - nearly|almost passed|blacked out, like $pronoun (is|was) (going|about) (to|might|would) faint
     - like $pronoun (is|was) (going|about) (to|might|would) pass out, room ... going round|around
-    - swimmy, floor|room|walls ... tilt*|moving|sway*, head ... light|whirling|reeling
-    - like ... on a boat|ship, seeing|saw stars, everything went black|dark|gray, funny turn
-    - merry go round, orthostatic symptoms
+    - swimmy, floor|room|walls ... tilt*|moving|sway*, like ... on a boat|ship, seeing|saw stars
+    - everything went black|dark|gray, funny turn, merry go round, orthostatic symptoms
+    - head ... turning, everything|room|things|world $go round|around
+    - $come over (all) faint|funny|queer, $feel ... spinning|floaty|swimmy, the spins, dizzying
+    - head ... floaty|woolly|whoosh*, thought $pronoun (was) (going) (to|would) faint
+    - close to fainting, spinning sensation|feeling, head ... whirling|reeling, head $link light
+    - light in the head
   cold_extremities:
     - hand|hands|feet|foot|fingers|toes|extremities + cold|icy|ice|freezing|frozen|cool|icicles
 

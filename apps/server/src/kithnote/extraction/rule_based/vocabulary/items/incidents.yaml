@@ -16,7 +16,12 @@ statement:
     - pick*|get|got|lift* $object (up) off the $floor, went splat|sprawling
     - went right|straight down, went down on $possessive, been on the $floor
     - lying|laying in the hall|hallway|driveway|yard|garden|bathroom|kitchen
-    - crumpled|lying|laying|sprawled|found ... bottom|foot of the stairs|steps
+    - crumpled|lying|laying|sprawled|found ... bottom|foot of the stairs|steps, had a stack
+    - stacked it, ended|landed|wound up on $possessive backside|bottom|bum|butt|knees|back|rear|side
+    - on the $floor when i, $go down in the $toilet|kitchen|hall|hallway|yard|garden|shower|driveway
+    - pitched forward|over, tipped over|backwards, wiped out on, lift assist
+    - $unable (to) get up off|from the $floor, slipped off|down the|$possessive
+    - lost $possessive footing and went, ended up on the $floor, bit the dust, went arse|ass over
   near_fall:
     - nearly|almost|near (had|took) (a|another)
       fell|fall|falls|fallen|tumble|toppled|tripped|slipped
@@ -29,7 +34,12 @@ statement:
     - tripped|slipped over|on|in ... and|but i|we|$pronoun caught|grabbed
     - slipped|tripped|wobbled but, caught|grabbed (hold) (of) the rail|counter|wall|banister|table
     - about fell|went, nearly|almost ended|landed (up) on the $floor, lost $possessive balance but
-    - just saved $reflexive
+    - just saved $reflexive, like|liked to (have) fell|fallen
+    - caught|grabbed (hold) (of|onto) the|my|a sink|door|doorframe|chair|bar|arm|dresser|walker ...
+      time
+    - start* to go|tip|topple|slide (down|over), nearly|almost lost|slid|ended|took
+    - had to catch|grab $object, managed to catch|grab|steady $object|$reflexive
+    - $joint|$leg ... nearly|almost gave|buckled
   head_injury:
     - hit|hitting|bump*|bang*|knock*|struck|cracked|smacked|whacked|bashed|bonked|smashed ... $head
     - head injury|strike|trauma|wound, concussion, concussed, goose egg, head hit|struck|bounced
@@ -55,6 +65,8 @@ statement:
     - burned|burnt|scalded|singed + $body|$reflexive, scald*, a|small|minor|bad|degrees|nasty burn
     - burn|burns on|to ... $body, burn mark|marks, spill*|spilt hot|boiling ... on|over|down
     - touched|grabbed the|a hot, sunburn, sunburned, sunburnt, got|was burned|burnt
+    - hand|finger|fingers|arm on the|a (hot) stove|burner|iron|hob|oven|pan|radiator|heater
+    - spill*|spilt ... tea|coffee|soup ... blister*, heating pad ... red|blister*|mark
   choking:
     - choke*, heimlich, down the wrong way|pipe|hole, back blows|slaps, abdominal thrusts
     - $food|pill|tablet ... lodged, something ... stuck in $possessive throat
@@ -64,6 +76,9 @@ statement:
     - lost|loss|lose|losing (of) consciousness, loc, out cold, vasovagal, knocked out|unconscious
     - knocked $reflexive out, was out for (about) a|$number (few) minute|seconds|second|min
     - went limp ... came to|round, flaked out, a|sudden collapse, collapsed
+    - fell out at|in church|the, done fell out, slump* ... $come round|around|to
+    - $come round|around|to after, went out like a light and, lost a few seconds
+    - eyes rolled ... out for
   seizure:
     - seizure, seizures, seizing, convulse*, convulsion, convulsions
     - is|been|started|was|still fitting, had|having|has a|another (small|big|short) fit
@@ -72,13 +87,16 @@ statement:
     - twitching|jerking|thrashing all over, foaming|frothing at the mouth
     - went (all) stiff|rigid and ... shaking|jerking
     - shaking|jerking and foaming|frothing|unconscious|unresponsive, arms and legs ... jerking
-    - shaking violently|uncontrollably and
+    - shaking violently|uncontrollably and, $go stiff|rigid and jerk*|shook|shake*|twitch*
+    - body ... jerked|convulsed
   allergic_reaction:
     - allergic reaction|response, anaphylaxis, anaphylactic, a|bad|drug reaction to
     - reacting|reacted to the, having|had a (bad) reaction, allergy attack, allergies ... $nagging
     - angioedema, allergic to the new, be|is|was an allergy
     - broke|came out|up in hives|welts after|from, hives after|from
     - allergic to ... and (just|accidentally) ate|had|took|got
+    - lip|lips|face|tongue|eyes ... $swollen|puffed (up) after|from ... $medication|eating|sting
+    - rash|hives from|after|since the|$possessive|starting (new) $medication
   elopement:
     - $pronoun|$person|$spouse (is|has|was) (still|been) missing $after_missing, went|gone missing
     - elope*, elopement, not find him
@@ -95,9 +113,8 @@ statement:
     - wandered out|outside, $pronoun|$person is not in the house, let $reflexive out, silver alert
     - left|went ... and (still) has not come|returned|been
     - has (still) not come|gotten|got back|home, $pronoun|$person is gone and|$comma|from
-    - not locate $object|$person, $pronoun|$person is lost
-    - looked|searched|looking|searching everywhere for $object|$person, bed is empty
-    - nobody has seen
+    - not locate $object|$person, looked|searched|looking|searching everywhere for $object|$person
+    - bed is empty
     - found $object|$person ... street|streets|blocks|block|road|highway|miles|mile|bus
     - turned up at ... house|station, did|done a runner, went awol|walkabout, was missing for
     - gave me|us|them the slip, made it (out) to the street|road
@@ -110,6 +127,8 @@ statement:
     - reported $object missing, searching|looking for $object for, $pronoun|$person is gone and
     - not anywhere in the house, nobody knows where $pronoun is|went, not in the house or
     - have|has not found $object|$person $after_missing|yet, got out during|in the night
+    - nobody has seen $object|$person since|for|all|today|$sentence_end
+    - $pronoun|$person is lost $after_missing|somewhere|outside
   emergency_visit:
     - to|in|at|from|into (the) er|ed|emergency, er|ed visit|trip, urgent care, walk in clinic
     - minor injuries, ambulance|paramedics|ems|emts|medics (just) came|took|arrived|checked|were|was
@@ -119,11 +138,18 @@ statement:
     - admitted, admission, readmitted, admitting $object, hospitalized, hospitalised, inpatient
     - $keep $object|$person (in) overnight, $keep $object|$person in for|.|$comma, kept in
     - in (the) icu, is (back|still|now) in (the) hospital, $keep $object for observation
+    - bed|$be on the|a (cardiac|stroke|medical|surgical) ward
+    - $keep $object|$person in (the) hospital, staying in (the) hospital
+    - moved ($object) (up) to (the|a) ward|icu, found|got $object a bed
+    - been in (the) hospital since
   hospital_discharge:
     - discharged, home|back|released|out from|of (the) hospital|rehab|ward, hospital discharge
     - hospital sent|let|released $object, left (the) hospital
     - come|came|got|sent|is home ... from (the) hospital|rehab
     - brought $object|$person home from (the) hospital
+    - let|letting|sent|sending $object|$person (come|go) home
+    - home ... after ... in|on the hospital|ward, released $object|$person
+    - $pronoun|$person was|got released
   home_hazard:
     - left|leaving ... stove|oven|gas|burner|hob|cooker|iron|tap|taps|faucet|heater|candle|kettle
     - left ... water|bath running, stove|oven|gas|burner|hob|cooker (was|is) (left|still) on, hazard
@@ -142,6 +168,10 @@ statement:
     - rail|railing|handrail|banister|bar ... loose|wobbly, frayed|exposed cord|wire|wires
     - pot|pan|kettle ... burning|burnt|smoking|scorched, smoking in bed, mold|mould on|in
     - left ... door (wide) open
+    - rail|railing|handrail|banister|bar ... pulling|coming|came|pulled out|off|away, clutter*
+    - ice on the steps|path|driveway|porch|walk, expired|moldy|mouldy|spoiled|rotten food|milk|meat
+    - forgot ... stove|oven|burner|gas|tap|iron, tub|bath|sink|toilet overflow*
+    - space heater ... on|near, trip hazard, $medication ... all over the $floor
   equipment_failure:
     - $equipment ...
       broke|broken|died|dead|failed|malfunction*|leaking|cracked|snapped|jammed|faulty|quit
@@ -157,7 +187,10 @@ statement:
     - bed|lift|hoist|recliner ... not go|move|raise|lower (up|down)
     - tank|cylinder ran|run|running out, $equipment ... shut*|cut* off|out
     - $equipment ... not (turn|switch|come) on, $equipment ... flat|deflated|wobbly|bent|crack|split
-    - $equipment ... not hold|holding
+    - $equipment ... not hold|holding, $equipment ... carked
+    - $equipment ... not turn*|read*|power*|roll*|fold*|go*
+    - $equipment ... $keep stopping|cutting|sticking|slipping
+    - $equipment ... came|fell|falling apart, $equipment ... hole|puncture|torn|ripped|loose
 
 severe:
   seizure:
@@ -211,3 +244,5 @@ ignored:
     - not wake (up) for, overdose* on chocolate|sugar|candy|cake|cookies|tv|coffee
     - $equipment|$seat|ceiling|shelf|roof|table|fence|lung|vein|plan|plans (has|just) collapsed
     - got lost ... $toilet|bedroom|kitchen|house|hall|hallway|conversation
+    - since|after|with|on the extra $medication, falls on a $weekday|weekend
+    - knows|knew|aware (that) $pronoun is in (the) hospital

@@ -13,7 +13,11 @@ statement:
     - put on a new ($named_medication) patch, $medication on board
     - $medication (are|all) in|down .|$comma, took ... puffs
     - after (the|her|his|a|some|taking) $named_medication|nebulizer|inhaler
-    - start*|took|used ~ rescue pack
+    - start*|took|used ~ rescue pack, $take everything in $possessive pillbox
+    - pillbox|organizer|dosette ... empty, $medication ... no problem|problems|fuss|issues
+    - $get ~ $medication down|into|in, $medication ... went fine|ok|well
+    - up to date on|with ~ $medication, rubbed|put|applied ~ $named_medication|ointment|eyedrops
+    - $purpose $medication at|around $number|$clock|noon|bedtime
   medication_missed:
     - miss*|forgot|forgotten|forget*|skip*|omitted ~ $medication
     - $medication ... missed|skipped|omitted
@@ -29,6 +33,12 @@ statement:
     - found ~ $medication on|in|under ... $floor|pocket|napkin|chair|bed
     - found ~ $medication on the $floor, went without ~ $medication
     - no $medication today|this|last|since, missed|forgot them, slept through ~ $medication
+    - forgot|forgotten|forget* take|give|taking ... $medication
+    - compartment|slot|pillbox|organizer|dosette|box|pack ... still full|there|unopened
+    - $medication ... never|not (been) taken|touched|given
+    - left ~ $medication on|in the|$possessive table|cup|plate|dish|box, behind on ~ $medication
+    - not (been) taking ~ $medication, $be out of ~ $medication
+    - but not the|$possessive $day_part|bedtime|noon ones|$number|lot
   medication_refused:
     - $refuse + $medication, $refuse to take|use|swallow|have ... $medication, cheeking, cheeked
     - would not $take|swallow|use|have|touch ... $medication
@@ -39,8 +49,8 @@ statement:
     - push* ~ $medication away, not get $object|$person to take|swallow ~ $medication
     - not get ~ $medication into|down, not open $possessive mouth for
   medication_error:
-    - wrong|double|extra|duplicate ($day_part) $medication, double dosed|dosing, doubled up
-    - overdose*, $give|$take|had|got ... wrong|double|extra ($day_part) $medication
+    - wrong|double|extra|duplicate ($day_part) $medication, double dosed|dosing, overdose*
+    - $give|$take|had|got ... wrong|double|extra ($day_part) $medication
     - medication error|mistake|mix, $give|$take|had|got ... $medication ... twice
     - got|took|had|given|gave it|them twice, $give|$take|had ... too many|much ... $medication
     - mixed up ... $medication, $medication mixed up
@@ -53,7 +63,10 @@ statement:
     - $give|$take ~ $medication ... not $number, got|had ~ $medication by mistake|accident
     - $give|$take ~ mg|units|$medication instead of, both gave ~ $medication
     - $give|$take ~ $medication again ... forgot|forgetting|realizing, $medication mix up
-    - second dose by mistake, $give|$take $number mg|units|ml instead of
+    - second dose by mistake, $give|$take $number mg|units|ml instead of, doubled up on
+    - doubled up ... $medication, $take (both) $number day (worth) (of) $medication
+    - $take $weekday $medication ... too|already|instead
+    - $take (her|his) $spouse|$relative $medication
   medication_change:
     - increase*|decrease*|upped|lower*|raise*|reduce*|doubled|halved|adjust*|taper*|switch* ...
       $medication
@@ -71,4 +84,8 @@ statement:
     - $medication (has) went|gone|goes|going up
     - $medication (has) went|gone|dropped (down) from|to $number, is now on ~ $medication
     - no longer on|taking ~ $medication, $clinician ... put|started|has $object|$person on
-    - change|changes to|in ~ $medication, $clinician held|paused ~ $medication
+    - change|changes to|in ~ $medication, $clinician held|paused ~ $medication, new script|scripts
+    - $medication ... cut in half, dose|dosage ... up|down|higher|lower
+    - higher|lower|bigger|smaller dose, wants|told ... to stop|hold|double|halve ~ $medication
+    - off the $named_medication now, finish* ... course, called in ~ $medication
+    - swapped ... $medication, new $medication for|from|today|called

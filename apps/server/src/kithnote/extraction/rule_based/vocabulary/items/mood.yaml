@@ -6,6 +6,10 @@ statement:
     - need* ... reassurance, shaken up, follows|following|shadowing me (everywhere|around), in knots
     - butterflies, the jitters, nerves ... bad|shot|frayed, $keep checking the locks|door|doors
     - dreading, stewing, in a panic, worried sick, a (nervous) wreck, overwhelmed
+    - something bad|terrible|awful is|was|will|might (going) (to) happen
+    - not want (me) to (be) (left) alone|leave, not let me out of, $keep calling me, wound tight
+    - on tenterhooks, jittery about, spooked, rattled, petrified, obsess*, het up about, uptight
+    - fussing about|over, worrier, nervousness
   low_mood:
     - sad, sadder, sadness, depressed, tearful, teary, weepy, weeping, wept, cry*, sobbing, sobbed
     - tears, $feel|seem*|been|bit|very|really|pretty|so|quite|somewhat|little down|blue
@@ -19,6 +23,10 @@ statement:
     - in a funk|slump, not $possessive (usual) cheerful|happy|sunny|bubbly self, fed up
     - black cloud|dog, in the dumps|doldrums, dejected, welled|welling|teared|tearing up, broke down
     - bawling, had a weep, discouraged, $feel useless|empty, despair*, $say there is no point
+    - $say $pronoun $feel low|down|blue|useless, not smile*, no joy|spark, sorry for $reflexive
+    - flat today|all|and, forlorn, sombre, somber, sullen, downcast, in a dark place
+    - given up $sentence_end|$comma|and, emotional, lost heart|hope, tearfulness
+    - $pronoun|$person $be|has (been) (a) down lately|about|since
   irritability:
     - irritable, irritability, irritated, grumpy, cranky, grouchy, crabby, snappy, snippy, testy
     - tetchy, snap* at, short tempered|fuse|with, bit|biting my|our head|heads off, angry
@@ -28,7 +36,12 @@ statement:
     - wrong side of (the) bed, everything annoys|irritates|bothers, grump, grumble*
     - bark*|growl*|snarl* at, got the hump, in a strop|huff|snit, narky, shirty, sharp with
     - flew off the handle, nothing i do|did is|was right, jumped down my throat, picking fights
-    - sour mood, curt, pissy, $link ($degree) cross|mean|mad
+    - sour mood, curt, pissy, $link ($degree) cross|mean|mad, giving out all|to|about
+    - in bad|terrible|awful|foul form, mardy, ill as a hornet|snake, crabbit, on $possessive nerves
+    - nothing pleases|suits, find* fault, complain* about everything, snapped|snapping|snaps
+    - blew up at, short fuse, fussy, grouch, huffy, sulk*, sulky, peevish, snarky
+    - cross today|all|and, $get (so) mad|cross, in a temper, temper ... short|bad|flare*
+    - argue* with|about, bicker*, pissed off, ticked off, fuming, livid
   apathy:
     - apathy, apathetic, withdrawn, disengaged, unmotivated, uninterested, disinterested
     - indifferent, no|lost|losing|little (all) interest|motivation, not interested, flat affect
@@ -44,7 +57,15 @@ statement:
     - not leave $possessive room, not come out of $possessive room
     - $pronoun|$person $link ($link) (a) ($degree) quiet today|and, would not do anything
     - staring blankly, blank stare, turned ... face to the wall, not bother* with anything
-    - not been|got|gotten out of bed all
+    - not been|got|gotten out of bed all, affect ... flat|blunted, not want to get up|dressed
+    - not want to ... see anyone|anybody, would not get up $sentence_end|$comma|today|and|or
+    - $lose interest, no (get) (up) drive|spark|desire, stare* off|ahead, sits|sat ... staring
+    - not (been) talking|speaking much, quieter than
+    - not (been) answer* $possessive (friends) calls|phone
+    - stopped doing|going|reading|watching|calling
+    - not touch* $possessive knitting|puzzle|puzzles|book|crossword|paper, want* to be left alone
+    - not participate*, $make no effort, not care anymore|what|if
+    - would not talk|speak to anyone|anybody|me|us, would not come to the table|dining|activities
   loneliness:
     - lonely, lonelier, loneliness, lonesome, $feel (so|all|very) alone|isolated|abandoned|forgotten
     - nobody (ever) visits|comes|calls|cares (round|over|by), $feel all on $possessive own, misses
@@ -53,7 +74,10 @@ statement:
     - house ... too|so quiet|empty, $feel (so|very) left out, $feel (so|very) cut off
     - starved for|of company, never sees anyone|anybody, not seen a soul
     - all $possessive friends are gone|dead, everyone has forgotten $object, is|been all alone
-    - wish* ... visit* more
+    - wish* ... visit* more, nobody (is) around, day are|is (so) long
+    - wants|craves|needs (more) company, ask* why nobody, not see|seen anyone|anybody all|for|in
+    - $feel cooped|trapped, isolated, pining, begged me (not) to stay|go|leave
+    - nobody ... $come|visit* to see $object
   mood_swings:
     - mood swing|swings, labile, lability, mood|moods|emotions ... up and down
     - emotional rollercoaster, mood|moods|emotions ... all over
@@ -76,7 +100,12 @@ statement:
     - rather be dead, rather die, talk* about|of dying|suicide
     - talk* about|of ending it|things (all), wish* (that) it was (all) over, no will to live
     - want* to go to sleep and not|never wake, wish* i was|were dead, let $object|me die
-    - lost the will to live, not want to wake up
+    - lost the will to live, not want to wake up, better off if $pronoun was|were|is dead|gone
+    - better (off) if $pronoun (just) died, had enough of living|life, done with living|life
+    - wish* it would (all) (just) end|stop, lived too long, why ... still here|alive
+    - not want to (be) (a) live|living, want* to (go) (and) join|be with $possessive late|dead
+    - sick of living|life, pray* to die, no point (in) carrying|going on, hope* $pronoun dies
+    - not care if $pronoun lives|dies, not see the point of|in living|life|going
   good_mood:
     - happy, happier, cheerful, cheery, chipper, upbeat, content, contented, calm, calmer, relaxed
     - jolly
@@ -88,7 +117,11 @@ statement:
     - cracking jokes, had a great|lovely|wonderful|good time|laugh, a delight|joy
     - sunny mood|disposition|self, had a ball|blast, grinning, chuckling, in stitches, at peace|ease
     - serene, pleased as punch, on cloud, good humor|humour|humored|humoured, twinkle in
-    - tickled pink, jovial, fits of laughter
+    - tickled pink, jovial, fits of laughter, perk* ($object) (right) up, teasing, like old times
+    - cheered up, brighter, brightened, all smiles, loved it|every|seeing|that
+    - enjoyed it|the|seeing|that, had fun, chatty, talkative, sweet today|all|and, in fine fettle
+    - playful, affectionate, settled and, excited, giggly, full of it, happiest
+    - $pronoun $be whistling
   normal_alertness:
     - alert, lucid, clear headed|minded, clearheaded, coherent, oriented, on the ball, switched on
     - $link|very|really|pretty|mentally|so|quite sharp, sharp as|today|and, sharper, bright eyed
@@ -97,7 +130,10 @@ statement:
     - knew who|everyone|everybody|where|what|me|us, clear as a bell, bright as a button, all there
     - like|to $possessive old self, recognize me|us|everyone, all $possessive marbles, firing on all
     - no flies on, remembered everything|everyone|all, followed the (whole) conversation
-    - making (perfect|good) sense, quick as a whip
+    - making (perfect|good) sense, quick as a whip, knew the date|day|year|month, knew ... names
+    - clear today|all|this, $pronoun $link ($link) clear|clearer $sentence_end|$comma|today|and
+    - more present|engaged|awake|aware, held|had|carried (on) a real|proper|normal|full conversation
+    - back to $reflexive, more like $reflexive, answer* ... appropriately
 
 severe:
   suicidal_thoughts:
@@ -127,3 +163,6 @@ ignored:
     - i am afraid, wound|leg|legs|sore ... weeping|angry, to calm, calm $object, near misses
     - tears|crying|angry|furious|sobbing the next, forgot my
     - weather|sea|wind ... calm|miserable|gloomy, a burden on nobody
+    - happy|pleased with how|the|$possessive, car|van|truck|machine broke down
+    - nothing (too) worrying, no worries, it|that|this|which is|was worrying|sad
+    - words|pills|they|papers are|were all there

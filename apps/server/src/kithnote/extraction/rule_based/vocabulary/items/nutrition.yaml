@@ -10,7 +10,7 @@ topic:
   snack:
     - dessert
   unspecified_meal:
-    - $main_food, po|oral intake
+    - $main_food, po|oral intake, trays
 
 statement:
   breakfast:
@@ -29,10 +29,12 @@ statement:
   snack:
     - snack*, ate|snacked ... $snack_food, $eat ~ $snack_food, $eat ~ snack
     - $food ... for|as (a) snack, elevenses, $eat ~ $food ... for|as (a) snack
+    - just|only (some) $snack_food
   unspecified_meal:
     - ate, eaten, ate ... $main_food, $eat ~ $main_food, cleaned|cleared $possessive|the plate
     - eating well, bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl ~ $main_food
-    - $hardly touched anything|food
+    - $hardly touched anything|food, eating like a horse|champ|trooper
+    - eating fine|better|great|normally|ok
   fluid_intake:
     - drank, sipped, sipping, sips, has|only drunk, is drunk ~ $beverage|$vessel
     - $drink ... $beverage, got ~ $beverage into|down|in $object, drinking well|plenty
@@ -42,7 +44,7 @@ statement:
     - cuppa, $number|an|a|half (whole) <shake>, $number ml|oz po|in|total|intake
     - $vessel|ml|oz to drink, a pot of tea|coffee, kept down ~ $beverage, $number ml|oz so far
     - $number ml|oz (of) oral|by intake|fluids|mouth, $number ml|oz orally
-    - $number ml|oz taken|consumed|drunk
+    - $number ml|oz taken|consumed|drunk, <shake> x1|x2
 
   poor_appetite:
     - no|poor|little|low|less|decreased|reduced|small|bad|diminished appetite, anorexia
@@ -60,7 +62,18 @@ statement:
     - $trouble (to) get|getting $object to eat, picking at ($possessive) food
     - not face food|eating|anything, no desire ... eat|food, food ... not appeal|interest
     - not bothered about|with food, $refuse to eat .|$comma|and|or|anything|today, stopped eating
-    - eating next to nothing, not (even) look at food
+    - eating next to nothing, not (even) look at food, not taking ($possessive|any) food|meals
+    - no eat|eats|eating, not eat|ate|eaten nothing
+    - beg*|coax*|force*|push*|nag*|bribe* $object to eat, push* the|$possessive plate|tray|food away
+    - picky, picks|picked|peck* at ($possessive) food|meals|everything
+    - not much of an appetite|eater, $hardly (any) appetite, $hardly touch* ($possessive) food|meals
+    - $say $pronoun is|was full, fills|filling|full (up) quickly|fast|easily
+    - $lose interest in food|eating
+    - appetite ... small|smaller|less|zilch|fading|lacking|minimal|awful|lousy
+    - not eat|eaten|eating enough|properly, leaving|leaves ... $possessive food|meals
+    - skipping meals, living on, intake ... poor|down|low, not $get $object to eat
+    - $refuse (all) food|meals, eating ... not good|great, only want* sweets
+    - not finishing ($possessive) meals|food|anything
   swallowing_difficulty:
     - dysphagia, $trouble|not ... swallow|swallowing
     - swallow|swallowing ... $trouble|worse|effort|delayed
@@ -70,15 +83,22 @@ statement:
       $beverage|$drink|swallow*
     - cough* every time $pronoun $drink|eats|swallows, pocketing, aspirate*, holding food in
     - $trouble (to) get|getting ~ food|$medication|it|them|anything down
-    - food|pills|it ... not go down, sputter*|splutter*|gag* on|with, hard time swallowing
+    - food|pills|it ... not go down, sputter*|splutter*|gag* on|with
     - $number|several goes|tries|attempts to swallow, wet|gurgly voice
     - cough* (a) (lot) during|at|with meals|meal, they $keep getting stuck
     - stuck in $possessive throat
+    - $beverage|food|eating|drinking $make $object cough|splutter|sputter|gag
+    - cough*|splutter*|sputter* ... while|when|after ($pronoun) eat*|drink*
+    - holds|held|holding|$keep ~ food|it|$medication in $possessive mouth|cheek|cheeks
+    - food ... in $possessive cheek|cheeks, gag*, lump in $possessive throat when
+    - swallow* twice|several|repeatedly, $food|$beverage ... not go|going down, $food ... $get stuck
+    - hard time swallowing
   chewing_difficulty:
     - $trouble|not ... chew|chewing, chewing ... $trouble|hurts|slow|forever|ages
     - forever|ages to chew, dentures ... loose|slip*|rubbing, dentures ... not fit|fitting
     - chews|chewing|chewed forever|endlessly, gumming, not manage|bite ... meat|steak|crusts
-    - too tough|hard to chew
+    - too tough|hard to chew, chew* ... same mouthful|bite|piece, chew* and chew*
+    - chew* ... spat|spit*, dentures ... hurt*|click*|falling, only (eat|eats|manage|manages) soft
   excessive_thirst:
     - thirsty, thirstier, thirst, polydipsia, parched, not get enough water, not get enough to drink
     - drinking constantly|nonstop|gallons|buckets, guzzling, $keep asking for water|drinks
@@ -91,6 +111,8 @@ statement:
     - lost|loss|losing ... taste, nothing tastes, everything|food tastes
     - taste*|sucking|mouth ... pennies|coins|copper|chemicals|sawdust, no flavor|flavour, flavorless
     - tasteless, taste* of|like nothing, taste* ... same|awful|horrible|soapy|soap, taste buds
+    - not taste* right|good|same|like|normal
+    - taste* ... salty|sweet|sour|bad|gross|nasty|rotten to $object, sense of taste
   dehydration_signs:
     - dehydrated, dehydration, eyes + sunken, skin ... tenting|tents, poor (skin) turgor, dried out
     - lips + cracked|dry|chapped, dry mucous membranes, not drinking (enough|much), $hardly drinking
@@ -98,6 +120,13 @@ statement:
     - not drink|drunk much|enough|anything, skin stays|stayed (up|pinched|tented), sunken
     - dry as a bone|chip, $hardly drunk|drank (anything|any)
     - would not drink $sentence_end|$comma|anything|much|and|or, not get $object to drink
+    - mucous membrane|membranes ... dry|tacky, drinking|drank|drinks (very) less|little
+    - not (had|getting|taking) enough fluid|fluids|water|liquids
+    - $trouble (to) $get ($object) (to) drink|fluids, fluid|fluids (intake) ... low|poor
+    - poor|low fluid intake, $refuse (to) drink|fluids|water|drinks, $hardly (had) anything to drink
+    - $hardly any fluids|water, skin ... not bounce|spring back
+    - turgor ... tented|tenting|poor|decreased|reduced, mucosa + dry|tacky, tented skin
+    - not touch*|had|drunk a drop
 
 ignored:
   times_of_day:
@@ -109,3 +138,6 @@ ignored:
     - made|make|making|cook*|fix*|prepare* ($object|his|some) breakfast|lunch|dinner
     - in ($possessive|some) applesauce|pudding|yogurt|oatmeal, goose egg, need* a <shake>
     - a <shake> up|out|to|from|in|of, <shake> that|she|he, iv|intravenous fluid|fluids
+    - $number ml per|/ hr|hour, $number ml $number hour
+    - serous|serosanguinous|serosanguineous|bloody|yellow fluid, to give $object a <shake>
+    - fluid restriction|limit|goal|overload|retention|balance|bolus

@@ -1,10 +1,12 @@
 topic:
   heart_rate:
     - pulse (rate), heart (rate), heartrate, heartbeat, hr, p, pr, apical, tachycardic, tachy, brady
+    - ticker, rhythm ... rate, rate (of|is|was) $number ($comma|and) regular|irregular
+    - sinus tach|brady|rhythm
   blood_pressure_systolic:
     - bp, pressure, systolic, sbp, top (number), cuff, upper number
   blood_pressure_diastolic:
-    - diastolic, dbp, bottom|lower number, bottom $number
+    - diastolic, dbp, bottom|lower number, bottom $number, on the bottom
   temperature:
     - temperature, t, thermometer, fever, fevers, febrile, pyrexia, feverish, burning up
     - feels|felt ($degree) hot|warm, running (a) $number
@@ -18,8 +20,10 @@ topic:
     - sugar, glucose, bg, bgl, bs, bsl, cbg, fsbs, fsbg, fbs, fbg, rbs, fs, gluc, glucometer, meter
     - fingerstick, finger stick|prick, accucheck, accu chek|check, dexcom, libre, cgm, fasting
     - bm (is|was|of) $number, bloods, hypo, $possessive levels|level
+    - prick*|stuck|poked $possessive finger
   weight:
     - weight, weigh*, wt, wgt, scale, scales, gain*|lost|up|down (about|another|by) $number|a lb|kg
+    - weights
 
 statement:
   blood_glucose:
@@ -34,3 +38,5 @@ ignored:
     - arterial|venous|pulse|intracranial|eye|water|tire|airway pressure, fall|pain|coma|braden scale
     - room|house|water|bath|outside temperature, target|goal|dry|ideal weight, sliding scale
     - glucose|sugar tab|tabs|tablet|tablets|gel|cube|cubes|packet|packets|water|drink
+    - $vital (was|is) not done|taken|checked|obtained|measured|recorded
+    - not (get|obtain|take|check|do) ($possessive|a) $vital
