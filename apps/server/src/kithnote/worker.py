@@ -6,6 +6,7 @@ from datetime import timedelta
 from functools import partial
 
 from celery import Celery
+from celery.beat import ScheduleEntry, Scheduler
 from sqlalchemy import text
 
 from kithnote.assistant.tasks import retry_due_extractions
@@ -30,11 +31,21 @@ class PeriodicJob:
     run: Callable[[SessionFactory], Awaitable[None]]
 
 
+class ReconnectingScheduler(Scheduler):
+    """Connects for each task, because beat's own producer stays closed after a broker outage.
+
+    It writes no file of last run times, which short intervals do not need.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: object = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, self.app.amqp.Producer(connection))
+
+
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     database_url = parse_database_url(settings.database_url).render_as_string(hide_password=False)
     worker = Celery("kithnote", broker=settings.celery_broker_url or f"sqla+{database_url}")
-    # The default scheduler writes a file of last run times, which short intervals do not need.
-    worker.conf.beat_scheduler = "celery.beat:Scheduler"
+    worker.conf.beat_scheduler = "kithnote.worker:ReconnectingScheduler"
     jobs = build_periodic_jobs(settings, gateways)
 
     @worker.task(name="run_job", shared=False)

@@ -2,8 +2,10 @@ import asyncio
 from importlib import import_module
 from inspect import getmembers, iscoroutinefunction
 from pathlib import Path
+from unittest.mock import Mock
 
 import pytest
+from celery import beat
 from sqlalchemy import table
 
 import kithnote
@@ -62,6 +64,17 @@ async def test_only_consumed_tasks_are_purged_from_the_broker(worker, session_fa
         await purge_consumed_tasks(session_factory)
 
         assert await count_rows(session_factory, table("kombu_message")) == queue.qsize() == 1
+
+
+@pytest.mark.filterwarnings("ignore::DeprecationWarning:kombu")
+def test_beat_publishes_although_its_first_connection_is_closed(worker):
+    scheduler = beat.Service(worker, scheduler_cls=worker.conf.beat_scheduler).scheduler
+    worker.control.purge()
+    closed_producer = Mock(publish=Mock(side_effect=ConnectionError))
+
+    scheduler.apply_entry(scheduler.schedule["deliver_due_mails"], closed_producer)
+
+    assert worker.control.purge() == 1
 
 
 def test_another_broker_needs_no_purge(settings, gateways):
