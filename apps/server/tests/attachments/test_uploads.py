@@ -65,8 +65,16 @@ async def test_unusable_file_is_rejected(
     assert list_stored_files(settings) == []
 
 
-async def test_small_file_with_too_many_pixels_is_rejected(contributor, observation):
-    content = encode_image(Image.new("1", (8000, 8000)), "PNG")
+@pytest.mark.parametrize(("image_format", "width"), [("PNG", 3250), ("JPEG", 13_000)])
+async def test_maximum_pixel_count_is_accepted(contributor, observation, image_format, width):
+    content = encode_image(Image.new("L", (width, 4000)), image_format)
+
+    assert (await post_photo(contributor, observation, content)).is_success
+
+
+@pytest.mark.parametrize(("image_format", "width"), [("PNG", 3251), ("JPEG", 13_001)])
+async def test_too_many_pixels_are_rejected(contributor, observation, image_format, width):
+    content = encode_image(Image.new("L", (width, 4000)), image_format)
 
     assert (await post_photo(contributor, observation, content)).json()["code"] == "too_many_pixels"
 

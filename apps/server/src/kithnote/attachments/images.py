@@ -6,19 +6,22 @@ from dataclasses import dataclass
 from io import BytesIO
 
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
+from PIL.JpegImagePlugin import JpegImageFile
 
 from kithnote.attachments.schemas import ImageVariant
 from kithnote.errors import InvalidInputError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_PIXEL_COUNT = 52_000_000
+MAX_PIXEL_COUNT = 13_000_000
+# Only JPEG can be decoded at a reduced scale.
+MAX_JPEG_PIXEL_COUNT = 52_000_000
 # A photographed page of text stays legible at this size.
 FULL_EDGE_LENGTH = 2560
 THUMBNAIL_EDGE_LENGTH = 480
 JPEG_QUALITY = 85
 
-# A decoded image takes hundreds of megabytes, so few are processed at once.
-_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
+# A decoded image takes hundreds of megabytes, so one is processed at a time.
+_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
 
 
 @dataclass(frozen=True)
@@ -45,12 +48,14 @@ def _build_variants(content: bytes) -> EncodedImage:
 def _decode_image(content: bytes) -> Image.Image:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_PIXEL_COUNT:
+            is_jpeg = isinstance(image, JpegImageFile)
+            if image.width * image.height > (MAX_JPEG_PIXEL_COUNT if is_jpeg else MAX_PIXEL_COUNT):
                 raise Image.DecompressionBombError
             return _copy_pixels_upright(_downscale_image(image, FULL_EDGE_LENGTH))
     except Image.DecompressionBombError:
         raise InvalidInputError(
-            "too_many_pixels", f"file must have at most {MAX_PIXEL_COUNT} pixels."
+            "too_many_pixels",
+            f"file must have at most {MAX_PIXEL_COUNT} pixels (JPEG: {MAX_JPEG_PIXEL_COUNT}).",
         ) from None
     except UnidentifiedImageError:
         raise InvalidInputError(
