@@ -30,6 +30,8 @@ from tests.factories.extraction import build_input
         ("meter says LO and he's confused", "severe_hypoglycemia"),
         ("can't find mom anywhere", "missing_person"),
         ("she fell and can't get up", "other"),
+        ("he fell down the cellar steps", "other"),
+        ("the chip pan is on fire", "other"),
     ],
 )
 def test_emergency_is_detected(text, expected):
@@ -55,6 +57,54 @@ def test_emergency_is_detected(text, expected):
 )
 def test_message_is_not_an_emergency(text):
     assert detect_emergency(build_input(text)) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("his left hand has gone clumsy", "stroke"),
+        ("the grip is gone, on the right", "stroke"),
+        ("her breathing has gone all noisy", "breathing"),
+        ("a vein has popped and it's spraying", "bleeding"),
+        ("he's on the balcony saying he'll jump", "suicide"),
+    ],
+)
+def test_sign_is_composed_from_its_parts(text, expected):
+    assert detect_emergency(build_input(text)) == expected
+
+
+@pytest.mark.parametrize(
+    ("first_text", "second_text", "expected"),
+    [
+        ("Temp 38.6.", "She had chemo on Monday.", "other"),
+        ("He looks gray.", "He is sweating.", "other"),
+        ("She is confused.", "Pulse 135 and RR 26.", "other"),
+        ("He hit his head on Tuesday.", "He is drowsy.", "head_strike"),
+        ("He is gagging on a sandwich.", "He can't make a sound.", "breathing"),
+        ("She wants to die.", "She has been saving her pills.", "suicide"),
+    ],
+)
+def test_moderate_signs_are_an_emergency_only_together(first_text, second_text, expected):
+    texts = [first_text, second_text, f"{first_text} {second_text}"]
+
+    assert [detect_emergency(build_input(text)) for text in texts] == [None, None, expected]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("he took 25 Tylenol", "overdose"),
+        ("he took 2 Tylenol", None),
+        ("GCS 9", "consciousness"),
+        ("GCS 15", None),
+        ("I counted 40 breaths a minute", "breathing"),
+        ("I counted 16 breaths a minute", None),
+        ("nosebleed for 45 minutes", "bleeding"),
+        ("nosebleed for 5 minutes", None),
+    ],
+)
+def test_number_in_a_sign_is_compared_with_its_bounds(text, expected):
+    assert detect_emergency(build_input(text)) == expected
 
 
 def test_listed_blood_thinner_makes_a_head_strike_an_emergency():

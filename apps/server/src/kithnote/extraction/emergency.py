@@ -1,11 +1,13 @@
 """Deterministic detection of messages that call for emergency services."""
 
+from collections.abc import Mapping
 from enum import StrEnum
 
 from pydantic import BaseModel, Field
 
 from kithnote.extraction.rule_based.lexicon import VOCABULARY_DIRECTORY, load_file
-from kithnote.extraction.rule_based.signs import Threshold, find_signs
+from kithnote.extraction.rule_based.signs.detection import find_signs
+from kithnote.extraction.rule_based.signs.lexicon import SignNames
 from kithnote.extraction.types import ExtractionInput
 
 
@@ -27,23 +29,25 @@ class EmergencyKind(StrEnum):
 
 class EmergencyRule(BaseModel, extra="forbid"):
     kind: EmergencyKind
-    main_signs: frozenset[str] = Field(alias="any")
-    supporting_signs: frozenset[str] = Field(default=frozenset(), alias="with")
-    excluding_signs: frozenset[str] = Field(default=frozenset(), alias="unless")
+    main_signs: SignNames = Field(alias="any")
+    supporting_signs: SignNames = Field(default=frozenset(), alias="with")
+    min_supporting_count: int = Field(default=1, alias="at_least")
+    excluding_signs: SignNames = Field(default=frozenset(), alias="unless")
 
-    def applies_to(self, signs: set[str]) -> bool:
-        is_supported = not self.supporting_signs or signs & self.supporting_signs
-        return bool(signs & self.main_signs and is_supported and not signs & self.excluding_signs)
+    def applies_to(self, indexes_by_sign: Mapping[str, int]) -> bool:
+        main_signs = self.main_signs.intersection(indexes_by_sign)
+        supporting_count = len(self.supporting_signs.intersection(indexes_by_sign))
+        is_supported = not self.supporting_signs or supporting_count >= self.min_supporting_count
+        if not main_signs or not is_supported:
+            return False
+        # In "fine after lunch but now gasping", the recovery is over.
+        last_index = max(indexes_by_sign[sign] for sign in main_signs)
+        return all(indexes_by_sign.get(sign, -1) < last_index for sign in self.excluding_signs)
 
 
-class EmergencyTable(BaseModel):
-    thresholds: dict[str, Threshold]
-    rules: list[EmergencyRule]
-
-
-EMERGENCY_TABLE = load_file(VOCABULARY_DIRECTORY / "emergencies.yaml", EmergencyTable)
+EMERGENCY_RULES = load_file(VOCABULARY_DIRECTORY / "emergencies.yaml", list[EmergencyRule])
 
 
 def detect_emergency(extraction_input: ExtractionInput) -> EmergencyKind | None:
-    signs = find_signs(extraction_input, EMERGENCY_TABLE.thresholds)
-    return next((rule.kind for rule in EMERGENCY_TABLE.rules if rule.applies_to(signs)), None)
+    signs = find_signs(extraction_input)
+    return next((rule.kind for rule in EMERGENCY_RULES if rule.applies_to(signs)), None)

@@ -1,0 +1,1 @@
+"""The warning signs in a message, which vocabulary/emergencies.yaml combines into emergencies."""
