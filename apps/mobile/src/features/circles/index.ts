@@ -5,6 +5,7 @@ export { useCircleMutation } from './hooks/useCircleMutation';
 export { useCircles } from './hooks/useCircles';
 export { useMembers } from './hooks/useMembers';
 export { useOpenCircle } from './hooks/useOpenCircle';
+export { useUnsavedInput } from './hooks/useUnsavedInput';
 export { CirclesScreen } from './screens/CirclesScreen';
 export { CreateCircleScreen } from './screens/CreateCircleScreen';
 export { EditPersonScreen } from './screens/EditPersonScreen';
