@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useProfileSync } from '@/features/auth';
 import { useLatestMessagesSync } from '@/features/chat';
-import { CircleProvider, useCircles } from '@/features/circles';
+import { CircleProvider, useCircles, useMembers } from '@/features/circles';
 import { NewConcernsListener, useUnresolvedConcerns } from '@/features/concerns';
 import { useDashboardSync } from '@/features/dashboard';
 import { useDoseReminders, useMedicationSync } from '@/features/medications';
@@ -11,7 +11,7 @@ import {
   useNotificationDelivery,
   useNotificationTaps,
 } from '@/features/notifications';
-import { useRecordCache } from '@/features/observations';
+import { useRecordCacheSync } from '@/features/observations';
 import { useLiveUpdates } from '@/store';
 
 /** Runs while a user is signed in, whichever screen is open. */
@@ -39,10 +39,12 @@ export function BackgroundTasks(): ReactElement {
 
 /** Observes a circle's persisted queries, so that screens never opened still work offline. */
 function OfflineSync(): null {
-  useRecordCache();
+  useRecordCacheSync();
+  useMembers();
   useDashboardSync();
   useLatestMessagesSync();
   useMedicationSync();
+  useMembers();
   useUnresolvedConcerns();
   return null;
 }
