@@ -48,7 +48,9 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.settings = settings
     app.state.gateways = gateways
     app.state.session_factory = create_session_factory(engine)
-    app.state.rate_limiter = RateLimiter(rate_limit_engine, settings.rate_limit_multiplier)
+    app.state.rate_limiter = RateLimiter(
+        rate_limit_engine, settings.rate_limit_multiplier, settings.secret_key
+    )
 
     # The last one added runs first.
     app.add_middleware(BodyLimitMiddleware)

@@ -79,3 +79,16 @@ async def test_exception_message_is_not_logged(send_request, failing_path, capsy
     await send_request(failing_path)
 
     assert "chest pain" not in "".join(capsys.readouterr())
+
+
+async def test_token_in_an_invalid_response_is_not_logged(app, owner, send_request, capsys):
+    async def return_invalid_response() -> int:
+        return owner.refresh_token
+
+    app.add_api_route("/invalid-response", return_invalid_response)
+
+    await send_request("/invalid-response")
+
+    output = "".join(capsys.readouterr())
+    assert "ResponseValidationError" in output
+    assert owner.refresh_token not in output

@@ -1,6 +1,12 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from pydantic import SecretStr
+
+from kithnote.auth.router import CODES_PER_EMAIL
+from kithnote.rate_limits.models import RateLimitCounter
+from kithnote.rate_limits.service import RateLimiter
+from tests.factories.database import count_rows
 
 
 async def request_code(client, email="anna@example.com"):
@@ -28,3 +34,11 @@ async def test_limit_resets_after_its_window(exhausted_limit, client, time_machi
     time_machine.move_to(datetime.now(UTC) + timedelta(minutes=61))
 
     assert (await request_code(client)).status_code == 204
+
+
+async def test_stored_key_depends_on_the_secret_key(session_factory):
+    for secret_key in ["first key", "second key"]:
+        rate_limiter = RateLimiter(session_factory.kw["bind"], 1, SecretStr(secret_key))
+        await rate_limiter.enforce_limit(CODES_PER_EMAIL, "anna@example.com")
+
+    assert await count_rows(session_factory, RateLimitCounter) == 2

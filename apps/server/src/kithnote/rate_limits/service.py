@@ -1,8 +1,9 @@
+import hmac
 from dataclasses import dataclass
 from datetime import timedelta
-from hashlib import sha256
 from math import ceil
 
+from pydantic import SecretStr
 from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -26,18 +27,21 @@ class RateLimiter:
     request, and taking a second connection from one pool can deadlock it.
     """
 
-    def __init__(self, engine: AsyncEngine, multiplier: int) -> None:
+    def __init__(self, engine: AsyncEngine, multiplier: int, secret_key: SecretStr) -> None:
         self._engine = engine
         self._multiplier = multiplier
+        # Without a key, a hashed email or IP address could be recovered by enumeration.
+        self._hash_key = secret_key.get_secret_value().encode()
 
     async def enforce_limit(self, limit: RateLimit, subject: object) -> None:
         """Count one request by `subject`, and raise `RateLimitError` if it exceeds `limit`."""
         now = get_current_time()
+        counter_key = f"{limit.name}:{subject}".encode()
         is_expired = RateLimitCounter.expires_at <= now
         statement = (
             insert(RateLimitCounter)
             .values(
-                key_hash=sha256(f"{limit.name}:{subject}".encode()).hexdigest(),
+                key_hash=hmac.digest(self._hash_key, counter_key, "sha256").hex(),
                 request_count=1,
                 expires_at=now + limit.window,
             )
