@@ -1,6 +1,11 @@
 import pytest
 
-from tests.factories.extraction import extract_rows, extract_severities, extract_values
+from tests.factories.extraction import (
+    METRIC_UNITS,
+    extract_rows,
+    extract_severities,
+    extract_values,
+)
 
 
 @pytest.mark.parametrize(
@@ -14,16 +19,11 @@ from tests.factories.extraction import extract_rows, extract_severities, extract
         ("Lunch was soup and she ate half", ["lunch 50 %"]),
         ("fluids 1,200 ml", ["fluid_intake 1200 ml"]),
         ("two 8 oz glasses of water", ["fluid_intake 16 fl oz"]),
-        ("half a glass of milk", ["fluid_intake 120 ml"]),
-        ("drank a mug and a small glass", ["fluid_intake 300 ml", "fluid_intake 150 ml"]),
-        ("a cup of tea and a cup of coffee", ["fluid_intake 240 ml", "fluid_intake 240 ml"]),
         ("napped an hour and a half", ["nap 90 min"]),
         ("a 10 min walk", ["walking_exercise 10 min"]),
         ("slept from 10pm to 6:30", ["sleep 8.5 h"]),
         ("her back hurts, pain 7/10", ["back_pain 7 /10"]),
         ("headache is a six, down to 2 now", ["headache 6 /10", "headache 2 /10"]),
-        ("gave her a glass of milk and she drank half", ["fluid_intake 120 ml"]),
-        ("half a bottle of Ensure", ["fluid_intake 119 ml"]),
         ("pain 7 on a scale of 0 to 10", ["pain 7 /10"]),
         ("pain 8/10, gave Tylenol, now 3/10", ["pain 8 /10", "pain 3 /10", "medication_taken"]),
         ("intake 960 ml, output 400 ml", ["fluid_intake 960 ml"]),
@@ -88,3 +88,21 @@ async def test_severity_follows_the_words_or_the_score(text, expected):
 )
 async def test_help_level_goes_to_its_activity(text, expected):
     assert {row.item_code: row.adl_level for row in await extract_rows(text)} == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("half a glass of milk", ["fluid_intake 120 ml"]),
+        ("drank a mug and a small glass", ["fluid_intake 300 ml", "fluid_intake 150 ml"]),
+        ("a cup of tea and a cup of coffee", ["fluid_intake 240 ml", "fluid_intake 240 ml"]),
+        ("gave her a glass of milk and she drank half", ["fluid_intake 120 ml"]),
+        ("half a bottle of Ensure", ["fluid_intake 119 ml"]),
+    ],
+)
+async def test_vessel_has_a_conventional_volume(text, expected):
+    assert await extract_values(text, units=METRIC_UNITS) == expected
+
+
+async def test_vessel_is_measured_in_the_authors_unit():
+    assert await extract_values("drank 3 glasses of water") == ["fluid_intake 24 fl oz"]

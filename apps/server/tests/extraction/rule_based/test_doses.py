@@ -15,6 +15,10 @@ MEDICATION_NAMES = ["Furosemide 40 mg", "Lantus", "Humalog", "Vitamin D", "Zorbl
         ("wouldn't take the zorblax", [("medication_refused", "Zorblax")]),
         ("gave Lantus, Humalog", [("medication_taken", "Lantus"), ("medication_taken", "Humalog")]),
         ("took her pills", [("medication_taken", None)]),
+        (
+            "Lantus, Eliquis given",
+            [("medication_taken", "Lantus"), ("medication_taken", "Eliquis")],
+        ),
     ],
 )
 async def test_dose_names_the_listed_medication(text, expected):

@@ -31,6 +31,7 @@ async def extract_times(text, **overrides):
         ("she fell on 1/4", "Mon 20:30"),
         ("she fell on 4/1", "Mon 20:30"),
         ("she fell over the weekend", "Sun 20:30"),
+        ("ate lunch yesterday", "Thu 12:00"),
         ("dizzier than she was on Sunday", "Fri 20:30"),
     ],
 )
@@ -45,6 +46,8 @@ async def test_time_is_relative_to_the_time_of_sending(text, expected):
         ("she fell yesterday, hit her head", ["Thu", "Thu"]),
         ("dizzy yesterday, pulse was 80", ["Thu", "Fri"]),
         ("157 lbs yesterday and 159 today", ["Thu", "Fri"]),
+        ("she's dizzy and fell yesterday", ["Fri", "Thu"]),
+        ("weight 160 vs 158 yesterday", ["Fri", "Thu"]),
         ("weight yesterday 157 today 159", ["Thu", "Fri"]),
         ("weight 157 yesterday 159 today", ["Thu", "Fri"]),
         ("a headache on Saturday and again on Sunday", ["Sat", "Sun"]),
@@ -84,3 +87,9 @@ async def test_elapsed_hours_count_across_a_clock_change():
     sent_at = datetime(2027, 3, 14, 3, 30, tzinfo=TIME_ZONE)
 
     assert await extract_times("she fell an hour ago", sent_at=sent_at) == ["Sun 01:30"]
+
+
+async def test_opening_clock_time_lasts_until_the_next_one():
+    times = await extract_times("1130 pt shaky, BG 58, recheck 1145 BG 92")
+
+    assert times == ["Fri 11:30", "Fri 11:30", "Fri 11:45"]

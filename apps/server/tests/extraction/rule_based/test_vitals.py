@@ -26,6 +26,7 @@ from tests.factories.extraction import METRIC_UNITS, extract_rows, extract_value
         ("pulse 72 feet swollen", ["heart_rate 72 bpm", "leg_swelling"]),
         ("sats 95. Ate lunch, about 75%", ["oxygen_saturation 95 %", "lunch 75 %"]),
         ("her sugar was high, 320", ["blood_glucose 320 mg/dL"]),
+        ("his sugar shot up to 322", ["blood_glucose 322 mg/dL"]),
         ("sugars 110, 145", ["blood_glucose 110 mg/dL", "blood_glucose 145 mg/dL"]),
         ("pulse was racing at 110", ["palpitations", "heart_rate 110 bpm"]),
         ("weight up 3 lbs, now 168", ["weight_gain", "weight 168 lb"]),
@@ -103,3 +104,20 @@ async def test_meter_display_is_text_without_a_number(text, expected):
     [row] = await extract_rows(text)
 
     assert (row.item_code, row.value_text, row.value_number) == ("blood_glucose", expected, None)
+
+
+async def test_charted_set_is_read_in_its_conventional_order():
+    values = await extract_values("VS: 132/80, 72, 18, 97.9, 96%")
+
+    assert values[2:] == [
+        "heart_rate 72 bpm",
+        "respiratory_rate 18 breaths/min",
+        "temperature 97.9 °F",
+        "oxygen_saturation 96 %",
+    ]
+
+
+async def test_unnamed_number_continues_only_the_latest_vital():
+    values = await extract_values("sugar 131, temp 98.6, 72")
+
+    assert values == ["blood_glucose 131 mg/dL", "temperature 98.6 °F"]

@@ -15,5 +15,6 @@ def find_mentioned_item_codes(text: str) -> list[str]:
 
 
 def find_stated_numbers(text: str) -> list[Decimal]:
-    """Return every typed or spoken number in `text`."""
-    return [token.number for token in tokenize_text(text) if token.word == NUMBER_WORD]
+    """Return every typed or spoken number in `text`, including a 0 that is read as "no"."""
+    tokens = tokenize_text(text)
+    return [token.number for token in tokens if token.word == NUMBER_WORD or token.text == "0"]

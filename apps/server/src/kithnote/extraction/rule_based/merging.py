@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
+from datetime import timedelta
 from math import isclose
 from zoneinfo import ZoneInfo
 
@@ -59,11 +60,13 @@ def _is_more_specific(message: Message, neighbor: Finding, finding: Finding) -> 
         # "Her sugar was high, 320" says nothing beyond the reading.
         if neighbor.item.kind == ItemKind.VITAL:
             return neighbor.item.code in [mention.label for mention in clause.mentions]
-        return clause is neighbor_clause and is_placed and neighbor.takes_severity
+        describes_problem = neighbor.takes_severity or neighbor.item.kind == ItemKind.ADL
+        return clause is neighbor_clause and is_placed and describes_problem
     return (
         neighbor.item.code in SPECIFIC_CODES_BY_GENERAL_CODE.get(finding.item.code, ())
         and (neighbor.is_complete or clause.sentence_index == neighbor_clause.sentence_index)
         and neighbor.is_absent == finding.is_absent
+        and abs(neighbor.observed_at - finding.observed_at) < timedelta(days=1)
         and not _differ(finding.quantity, neighbor.quantity)
     )
 

@@ -18,7 +18,7 @@ from kithnote.extraction.rule_based.merging import merge_duplicates, merge_gener
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 from kithnote.extraction.rule_based.values.attachment import attach_values
 from kithnote.extraction.rule_based.values.doses import name_doses
-from kithnote.extraction.rule_based.values.drinks import scale_drinks
+from kithnote.extraction.rule_based.values.drinks import adjust_drinks
 from kithnote.extraction.rule_based.values.vitals import VitalReader
 from kithnote.extraction.types import ExtractionInput
 
@@ -30,7 +30,7 @@ def extract_findings(message: Message, extraction_input: ExtractionInput) -> lis
     findings = _collect_findings(message, extraction_input)
     findings = _select_reported_findings(message, findings)
     findings = attach_values(message, findings)
-    scale_drinks(message, findings)
+    adjust_drinks(message, findings, extraction_input.units)
     findings = assign_times(message, findings, now)
     findings = apply_corrections(message, findings)
     findings = _resolve_absences(findings)

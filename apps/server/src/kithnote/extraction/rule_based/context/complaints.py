@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 
 from kithnote.catalog.service import OTHER_CODE
-from kithnote.extraction.rule_based.findings import STATEMENT
+from kithnote.extraction.rule_based.findings import STATEMENT, TOPIC
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 
@@ -11,7 +11,8 @@ from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 def list_unplaced_mentions(message: Message) -> Iterator[Match]:
     for clause in message.clauses:
         words = message.words[clause.start : clause.end]
-        if clause.mentions or not WORD_CLASSES["reassurance"].isdisjoint(words):
+        has_statement = any(mention.group != TOPIC for mention in clause.mentions)
+        if has_statement or not WORD_CLASSES["reassurance"].isdisjoint(words):
             continue
         subjects = [cue for cue in clause.get_cues("site") if _is_subject(message, cue, clause)]
         if cue := next(iter([*subjects, *clause.get_cues("complaint")]), None):

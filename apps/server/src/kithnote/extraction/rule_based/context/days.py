@@ -1,5 +1,6 @@
 """Which day a clause is about: "yesterday", "on Tuesday", "3 days ago"."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 from kithnote.extraction.rule_based.context.dates import count_days_since
@@ -29,16 +30,30 @@ def list_day_cues(clause: Clause) -> list[Match]:
 
 def find_day_cue(message: Message, anchor: Match, clause: Clause) -> Match | None:
     """A clause keeps one order: "yesterday 156 today 158" or "156 yesterday 158 today"."""
-    cues = list_day_cues(clause)
+    cues = [cue for cue in list_day_cues(clause) if can_date(message, cue, anchor)]
     if not cues:
         return None
     days_lead = _precedes_reports(cues[0], clause)
     ordered_cues = [
         cue
         for cue in cues
-        if (cue.start < anchor.start) == days_lead and not _are_separated(message, cue, anchor)
+        if (cue.start < anchor.start) == days_lead
+        and WORD_CLASSES["separator"].isdisjoint(_get_words_between(message, cue, anchor))
     ]
     return find_nearest_match(message, anchor, ordered_cues or cues)
+
+
+def can_date(message: Message, cue: Match, anchor: Match) -> bool:
+    """In "she is dizzy and fell yesterday", the present tense keeps the day from "dizzy"."""
+    words_between = _get_words_between(message, cue, anchor)
+    if cue.label == "today" or WORD_CLASSES["phrase_link"].isdisjoint(words_between):
+        return True
+    for word in reversed(message.words[message.get_clause(anchor).start : anchor.end]):
+        if word in WORD_CLASSES["present_verb"]:
+            return False
+        if word in WORD_CLASSES["past_verb"]:
+            return True
+    return True
 
 
 def list_inherited_day_cues(message: Message) -> list[Match | None]:
@@ -77,9 +92,8 @@ def _precedes_reports(cue: Match, clause: Clause) -> bool:
     return all(cue.start <= report.start for report in [*statements, *clause.get_cues("quantity")])
 
 
-def _are_separated(message: Message, first: Match, second: Match) -> bool:
-    words_between = message.words[min(first.end, second.end) : max(first.start, second.start)]
-    return not WORD_CLASSES["separator"].isdisjoint(words_between)
+def _get_words_between(message: Message, first: Match, second: Match) -> Sequence[str]:
+    return message.words[min(first.end, second.end) : max(first.start, second.start)]
 
 
 def _is_heading(message: Message, cue: Match) -> bool:

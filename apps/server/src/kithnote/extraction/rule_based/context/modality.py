@@ -1,5 +1,6 @@
 """Whether a mention reports something recent, rather than a question, a plan or old history."""
 
+from kithnote.extraction.rule_based.context.days import can_date
 from kithnote.extraction.rule_based.context.lists import find_list_head
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
@@ -64,4 +65,4 @@ def _is_out_of_period(message: Message, clause: Clause, mention: Match) -> bool:
     cues = clause.get_cues("time", "future", "remote", "today", "yesterday")
     day_cues = [cue for cue in cues if not set(cue.indexes) <= set(mention.indexes)]
     cue = find_nearest_match(message, mention, day_cues)
-    return cue is not None and cue.label in ("future", "remote")
+    return cue is not None and cue.label in ("future", "remote") and can_date(message, cue, mention)

@@ -9,6 +9,7 @@ from kithnote.extraction.rule_based.parsing.patterns import expand_term
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 
 MAX_CLAUSE_DISTANCE = 2
+MAX_WORD_DISTANCE = 12
 
 _SITES = load_file(VOCABULARY_DIRECTORY / "sites.yaml", dict[str, dict[str, str]])
 _CODES_BY_GENERAL_CODE_AND_SITE = {
@@ -32,9 +33,7 @@ def _find_site_cue(message: Message, mention: Match) -> Match | None:
     """A pronoun refers back to a site. Without one the site follows: "in pain, mostly her hip"."""
     clause = message.get_clause(mention)
     if not WORD_CLASSES["site_pronoun"].isdisjoint(message.words[clause.start : mention.end]):
-        first_index = max(clause.index - MAX_CLAUSE_DISTANCE, 0)
-        cues = _list_unused_cues(*message.clauses[first_index : clause.index + 1])
-        return next((cue for cue in reversed(cues) if cue.end <= mention.start), None)
+        return _find_antecedent(message, mention, clause)
     next_clauses = message.clauses[clause.index + 1 : clause.index + 1 + MAX_CLAUSE_DISTANCE]
     fragments = [
         next_clause
@@ -43,6 +42,12 @@ def _find_site_cue(message: Message, mention: Match) -> Match | None:
     ]
     cues = _list_unused_cues(clause, *fragments)
     return next((cue for cue in cues if _locates(message, cue, mention)), None)
+
+
+def _find_antecedent(message: Message, mention: Match, clause: Clause) -> Match | None:
+    first_index = max(clause.index - MAX_CLAUSE_DISTANCE, 0)
+    cues = reversed(_list_unused_cues(*message.clauses[first_index : clause.index + 1]))
+    return next((cue for cue in cues if 0 <= mention.start - cue.end <= MAX_WORD_DISTANCE), None)
 
 
 def _locates(message: Message, cue: Match, mention: Match) -> bool:

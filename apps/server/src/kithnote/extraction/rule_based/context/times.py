@@ -20,9 +20,11 @@ from kithnote.extraction.rule_based.proximity import find_nearest_match, measure
 CLOCK_TOLERANCE = timedelta(minutes=30)
 DAY_PART_HOUR_COUNT = 3
 MAX_AFTERTHOUGHT_CLAUSE_COUNT = 3
+MAX_CLOCK_CLAUSE_COUNT = 8
 MAX_CLOCK_DISTANCE = 8
 
 _HOURS_BY_DAY_PART = {"morning": 8, "noon": 12, "afternoon": 14, "evening": 18, "night": 22}
+_DAY_PARTS_BY_MEAL = {"breakfast": "morning", "lunch": "noon", "dinner": "evening"}
 
 
 def assign_times(message: Message, findings: Sequence[Finding], now: datetime) -> list[Finding]:
@@ -48,6 +50,7 @@ def _assign_times_of_day(
         _resolve_clock(read_clock_times(message, cue), day, day_part, now)
         for cue in _find_clock_cues(message, finding, clause)
     ]
+    day_part = day_part or _DAY_PARTS_BY_MEAL.get(finding.item.code)
     return [
         replace(
             finding,
@@ -83,9 +86,24 @@ def _find_day_part(
 def _find_clock_cues(message: Message, finding: Finding, clause: Clause) -> list[Match]:
     cues = list_clock_cues(message, clause)
     nearest = find_nearest_match(message, finding.anchor, cues)
-    if nearest and measure_distance(message, finding.anchor, nearest) > MAX_CLOCK_DISTANCE:
+    if nearest is None:
+        return _list_opening_clock_cues(message, clause)
+    if measure_distance(message, finding.anchor, nearest) > MAX_CLOCK_DISTANCE:
         return []
     return _list_repetitions(message, finding, nearest, cues)
+
+
+def _list_opening_clock_cues(message: Message, clause: Clause) -> list[Match]:
+    """A time that opens a sentence lasts until it moves on: "1130 shaky, sugar 58, later 92"."""
+    first_index = max(clause.index - MAX_CLOCK_CLAUSE_COUNT, 0)
+    for earlier in reversed(message.clauses[first_index : clause.index + 1]):
+        if message.get_word(earlier.start - 1) in WORD_CLASSES["sentence_end"]:
+            return [cue for cue in list_clock_cues(message, earlier) if cue.start == earlier.start]
+        words = message.words[earlier.start : earlier.end]
+        has_own_time = earlier.get_cues("time") or earlier.get_cues("day_part")
+        if has_own_time or not WORD_CLASSES["time_shift"].isdisjoint(words):
+            break
+    return []
 
 
 def _list_repetitions(

@@ -1,16 +1,20 @@
 """Replacement of tokens whose meaning depends on their neighbors."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from kithnote.extraction.rule_based.lexicon import AMBIGUITY_MATCHER, WORD_CLASSES
-from kithnote.extraction.rule_based.parsing.types import NUMBER_WORD, Token
+from kithnote.extraction.rule_based.parsing.types import CLOCK_WORD, NUMBER_WORD, Token
 
 HOURS_PER_DAY = 24
 MAX_SIGN_DISTANCE = 8
 
+_MILITARY_TIME = re.compile(r"(1[0-9]|2[0-3])[0-5][0-9]")
+
 
 def resolve_ambiguities(tokens: Sequence[Token]) -> list[Token]:
+    """`tokens` end with a full stop, which index -1 also makes the first token's neighbor."""
     words = [token.word for token in tokens]
     resolved_tokens = list(tokens)
     for match in AMBIGUITY_MATCHER.find_matches(words, gap_limits={}):
@@ -18,16 +22,17 @@ def resolve_ambiguities(tokens: Sequence[Token]) -> list[Token]:
         resolved_tokens[index] = _replace_word(tokens[index], match.label)
     for index, token in enumerate(tokens):
         if _is_hour_abbreviation(tokens, index):
-            resolved_tokens[index] = _replace_word(token, "hour")
+            resolved_tokens[index] = replace(token, word="hour")
         elif _is_denying_zero(tokens, index) or _is_minus_sign(tokens, index):
-            resolved_tokens[index] = _replace_word(token, "no")
+            resolved_tokens[index] = replace(token, word="no")
+        elif _is_military_time(tokens, index):
+            resolved_tokens[index] = replace(token, word=CLOCK_WORD)
     return resolved_tokens
 
 
 def _replace_word(token: Token, word: str) -> Token:
-    """Dictation writes the number "one forty" as the time "1:40"."""
-    text = token.text.replace(":", "") if word == NUMBER_WORD else word
-    return replace(token, word=word, text=text)
+    """The colon goes because dictation writes the number "one forty" as the time "1:40"."""
+    return replace(token, word=word, text=token.text.replace(":", ""))
 
 
 def _is_hour_abbreviation(tokens: Sequence[Token], index: int) -> bool:
@@ -45,6 +50,15 @@ def _is_denying_zero(tokens: Sequence[Token], index: int) -> bool:
         tokens[index].text == "0"
         and tokens[index - 1].word not in WORD_CLASSES["before_amount"]
         and tokens[index + 1].word not in WORD_CLASSES["after_amount"]
+    )
+
+
+def _is_military_time(tokens: Sequence[Token], index: int) -> bool:
+    """The number is a time in "1130 pt dizzy", but an amount in "1130 ml"."""
+    return (
+        _MILITARY_TIME.fullmatch(tokens[index].text) is not None
+        and tokens[index - 1].word in WORD_CLASSES["before_military_time"]
+        and tokens[index + 1].word not in WORD_CLASSES["after_count"]
     )
 
 

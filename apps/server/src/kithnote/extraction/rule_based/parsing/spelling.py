@@ -8,11 +8,13 @@ from rapidfuzz.distance import OSA
 from spellchecker import SpellChecker
 
 from kithnote.extraction.rule_based.lexicon import (
+    AMBIGUITY_MATCHER,
     CUE_MATCHER,
     ITEM_MATCHER,
     VARIANTS_BY_NORMAL_FORM,
     WORD_CLASSES,
 )
+from kithnote.extraction.rule_based.signs.lexicon import SIGN_MATCHER
 
 MIN_LENGTH_FOR_ONE_EDIT = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
@@ -20,6 +22,8 @@ MIN_LENGTH_FOR_TWO_EDITS = 8
 _DICTIONARY = SpellChecker()
 _VOCABULARY_WORDS = ITEM_MATCHER.known_words.union(
     CUE_MATCHER.known_words,
+    AMBIGUITY_MATCHER.known_words,
+    SIGN_MATCHER.known_words,
     *WORD_CLASSES.values(),
     *(re.findall("[a-z]+", " ".join(variants)) for variants in VARIANTS_BY_NORMAL_FORM.values()),
 )

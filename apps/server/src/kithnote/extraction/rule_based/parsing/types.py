@@ -13,7 +13,7 @@ class Token:
     word: str
     """The normalized form that patterns match."""
     text: str
-    """`word` before a placeholder such as `NUMBER_WORD` replaced it."""
+    """`word` before a placeholder such as `NUMBER_WORD` or its meaning in context replaced it."""
     start_offset: int
     end_offset: int
 

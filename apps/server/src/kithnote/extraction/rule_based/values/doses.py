@@ -29,16 +29,18 @@ def name_doses(
 
 
 def _find_drugs(message: Message, mention: Match) -> list[Match]:
-    """Return the drug of `mention` and those listed after it: "gave Lasix, aspirin and senna"."""
-    list_indexes = takewhile(
+    """Return the drug of `mention` and those listed with it: "gave Lasix, aspirin and senna"."""
+    list_start = _find_list_start(message, mention)
+    following_indexes = takewhile(
         lambda index: _continues_list(message, mention, index),
         range(mention.end, min(mention.end + MAX_LIST_LENGTH, len(message.words))),
     )
+    list_indexes = [*range(list_start, mention.start), *mention.indexes, *following_indexes]
     # The class and the generic name that replace a brand both have the brand's offsets.
-    offsets = {message.tokens[index].start_offset for index in [*mention.indexes, *list_indexes]}
+    offsets = {message.tokens[index].start_offset for index in list_indexes}
     drug_indexes = [
         index
-        for index in range(max(mention.start - 1, 0), mention.end + MAX_LIST_LENGTH)
+        for index in range(max(list_start - 1, 0), mention.end + MAX_LIST_LENGTH)
         if message.get_word(index) in WORD_CLASSES["named_medication"]
         and message.tokens[index].start_offset in offsets
     ]
@@ -46,6 +48,18 @@ def _find_drugs(message: Message, mention: Match) -> list[Match]:
         Match("drug", "drug", tuple(indexes))
         for _, indexes in groupby(drug_indexes, lambda index: message.tokens[index].start_offset)
     ]
+
+
+def _find_list_start(message: Message, mention: Match) -> int:
+    """Clauses that name only drugs share the verb after them: "metformin, lisinopril given"."""
+    start = mention.start
+    if message.words[start] in WORD_CLASSES["medication"]:
+        for index in reversed(range(max(start - MAX_LIST_LENGTH, 0), start)):
+            if not _continues_list(message, mention, index):
+                # An earlier verb may own the list: "refused metformin, aspirin, Lasix given".
+                return start if message.words[index] == "." else mention.start
+            start = index
+    return start
 
 
 def _continues_list(message: Message, mention: Match, index: int) -> bool:

@@ -8,6 +8,7 @@ from kithnote.catalog.schemas import CatalogItem, Unit
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.catalog.units import UnitPreferences, find_unit, get_preferred_unit
 from kithnote.extraction.rule_based.context.clock import list_clock_cues
+from kithnote.extraction.rule_based.context.days import list_day_cues
 from kithnote.extraction.rule_based.findings import MAX_PAIN_SCORE, PAIN_SCORE_UNIT, is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import NUMBER_WORD, Clause, Match, Message
@@ -77,7 +78,12 @@ def is_standalone(message: Message, reading: Reading) -> bool:
 def is_unnamed(message: Message, reading: Reading) -> bool:
     """An earlier vital can continue in "it was 180", but not in "cholesterol was 180"."""
     clause = message.get_clause(reading.cue)
-    preceding_words = reversed(message.words[clause.start : reading.cue.start])
+    day_indexes = {index for cue in list_day_cues(clause) for index in cue.indexes}
+    preceding_words = [
+        message.words[index]
+        for index in reversed(range(clause.start, reading.cue.start))
+        if index not in day_indexes
+    ]
     word = next((word for word in preceding_words if word not in WORD_CLASSES["reading_link"]), ".")
     return word in WORD_CLASSES["before_reading"] and is_standalone(message, reading)
 

@@ -25,6 +25,7 @@ from kithnote.extraction.rule_based.values.readings import (
     list_readings,
     select_unit,
 )
+from kithnote.extraction.rule_based.values.vital_sets import infer_code_in_set
 from kithnote.extraction.types import ExtractionInput
 
 MAX_LABEL_DISTANCE = 14
@@ -132,7 +133,12 @@ class VitalReader:
             return asked_code if reading.implied_code in (None, asked_code) else None
         if is_age(self._message, reading):
             return None
-        codes = [*self._list_recent_codes(), *self._list_routine_codes(reading)]
+        if set_code := infer_code_in_set(self._message, reading):
+            codes = [set_code]
+        else:
+            # Only the latest vital continues: in "sugar 131, 132/80, 72" the 72 is no glucose.
+            recent_codes = self._read_codes[:1] or self._list_recent_codes()
+            codes = [*recent_codes, *self._list_routine_codes(reading)]
         return next((code for code in codes if self._is_typical(reading, code)), None)
 
     def _list_recent_codes(self) -> Iterator[str]:

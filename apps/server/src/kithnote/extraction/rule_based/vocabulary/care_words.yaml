@@ -20,12 +20,12 @@ clinician: doctor, doctors, gp, pcp, nurse, rn, dn, np, cardiologist, neurologis
 staff: $clinician, aide, carer, carers, caregiver, cna, psw, hha, staff, therapist, pharmacist
 thing: remote, phone, computer, ipad, laptop, app, website, portal, screen, tv, pharmacy, office,
   agency, insurance, company, plant, plants, weather, market, price, prices, leaves, signal, wifi,
-  traffic, movie, paperwork, battery, car, truck, van, bus, train, table, sink, fridge, freezer,
-  washer, dryer, dishwasher, printer, internet, email, bill, bills, invoice, statement, suitcase,
-  package, parcel, box, house, roof, door, window, lawn, tree, road, roads, laundry, show, book,
-  news, game, team, leaflet, label, store, bank, service, line, queue, flight, radio, fence,
-  flowers, rent, medicare, medicaid, form, forms, elevator, stock, hotel, work, job, coffee, tea,
-  soup
+  traffic, movie, paperwork, battery, car, truck, bus, train, table, sink, fridge, freezer, washer,
+  dryer, dishwasher, printer, internet, email, bills, invoice, statement, suitcase, package, parcel,
+  box, house, roof, door, window, lawn, tree, road, roads, laundry, show, book, news, game, team,
+  leaflet, label, store, bank, service, line, queue, flight, radio, fence, flowers, rent, medicare,
+  medicaid, form, forms, elevator, stock, hotel, work, job, coffee, tea, soup, video, pension,
+  instructions, photo, picture, hat, keys, wallet, purse, handbag, scarf, gloves, checkbook
 third_party: $relative, $acquaintance, $pet, $staff, $thing
 person_reference: $person, her, his, him, she, he
 
@@ -108,6 +108,8 @@ medication: $named_medication, medication, pill, pills, tablet, tablets, tabs, c
 purpose: pain, nausea, anxiety, sleeping, sleep, cough, seizure, bp, heart, allergy, sugar,
   diarrhea
 give: give, gives, gave, given, giving, administer*, inject*
+thing_verb: $link, $auxiliary, $keep, $come, $go, $give, $make, $take, fell, broke, died, stopped,
+  started, weigh*, cost*, won, lost, need*, froze, crashed, collapsed, dropped, ran, lists
 refuse: refuse*, refusal, decline*, reject*
 vital: bp, pulse, hr, temperature, oxygen, sats, sat, sugar, glucose, weight, rate, pressure, pain,
   respirations
@@ -133,10 +135,3 @@ modifier: $determiner, $object, $degree, $number, $clock, $day_part, $vessel, $v
 
 after_missing: $sentence_end, $comma, $pronoun, and, again, since, for, from, i, we, please, help,
   what
-poison: bleach, detergent, poison, antifreeze, cleaner, cleaning, disinfectant, sanitizer, ammonia,
-  pesticide, weedkiller, chemical, chemicals, battery, batteries, polish, tide, dishwasher,
-  gasoline, petrol, kerosene, turpentine, drano, lysol, windex, peroxide, rubbing, soap, shampoo,
-  lotion, perfume, mouthwash, paint, thinner, fertilizer, denture, laundry, washing, remover,
-  acetone, mothballs, toxic, poisonous, clorox, dettol
-strained: exhausted, overwhelmed, drained, tired, stressed, struggling, drowning, shattered, alone,
-  knackered, depressed, hopeless, helpless, lonely, frazzled, defeated, spent

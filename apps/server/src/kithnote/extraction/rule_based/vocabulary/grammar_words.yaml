@@ -32,7 +32,8 @@ degree: very, really, so, quite, pretty, too, extremely, super, bit, little, sli
 adverb: $degree, just, still, also, even, actually, already, again, now, suddenly, definitely,
   probably, apparently, clearly, obviously, literally, basically, simply, absolutely, finally, ever,
   own, tiny, slight, small, usual, whole, poor, nasty, proper
-poorly: badly, poorly, terribly, awful, terrible, horribly, horrible, poor, bad, lousy, rough
+poorly: badly, poorly, terribly, awful, terrible, horribly, horrible, poor, bad, lousy, rough,
+  shocking, dreadful
 hardly: hardly, barely, scarcely
 trouble: trouble, difficulty, difficulties, problem, problems, struggle*, issues, difficult, hard
 unable: not, never, $hardly, $trouble
@@ -52,6 +53,6 @@ preposition: in, on, at, to, of, for, from, with, by, after, before, since, duri
 question_word: what, when, how, why, where, which, who
 auxiliary: is, was, are, were, do, does, did, has, have, can, could, should, would, will, shall
 question_opener: $question_word, $auxiliary, any
-present_verb: is, are, has, seems, looks, feels, says, keeps, now, currently
+present_verb: is, are, has, seems, looks, feels, says, keeps, now, currently, hurts, aches
 past_verb: was, were, had, got, went, ate, took, gave, fell, felt, did, slept, drank, slipped,
   tripped, hit, found, noticed, fainted, collapsed, lost, started, seemed, vomited, is, has

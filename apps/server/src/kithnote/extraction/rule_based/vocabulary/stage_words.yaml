@@ -2,7 +2,7 @@
 
 # Clauses
 subordinator: but, because, although, though, however, whereas, while, if, unless, when, whenever,
-  until, except, otherwise, anyway, which, then
+  until, except, otherwise, anyway, which, then, versus, compared
 barrier: $sentence_end, $comma, $subordinator, $pronoun, i, we, they, after, before, since
 clause_opener: $comma, $subordinator, $question_word, and, so, also, plus, that, oh, well, ok, -
 separator: $sentence_end, $comma, and, then, but, or, plus, also
@@ -27,8 +27,8 @@ site_predicate: $link, $auxiliary, $keep, $come, $go, <flaring>, start*, stop*, 
 site_fragment: $body, $back, $tooth, $determiner, $side, $separator, $be, $day_word, in, it, mostly,
   mainly, especially, again, around, time, located, localized, on, over, at
 reassurance: fine, ok, good, great, better, normal, clear, intact, healed, healing, improved,
-  improving, same, usual, unchanged, nice, lovely, soft, warm, equal, even, regular, unlabored,
-  easy, easier, steady, down, clean, wnl, cta, perfect, settled, strong, active, moist, pink, done,
+  improving, same, usual, unchanged, nice, lovely, warm, equal, even, regular, unlabored, easy,
+  easier, steady, down, clean, wnl, cta, perfect, settled, strong, active, moist, pink, done,
   washed, moisturized, elevated, size, tied
 
 # Negation
@@ -45,7 +45,7 @@ negation_end: and, just, only, still, except, from, due, for, after, before, sin
   without, instead, besides, -, help*, like, why, how, in, stop, quit, rid, touch*, ease*, relieve*,
   fix*, cure*, improve*, shift*, mind, about
 before_resolution: $be, $have, $seem, all, completely, totally, finally, now, today, to, pretty,
-  much, fully, entirely, already, -, x, both, also, since, thankfully
+  much, fully, entirely, already, -, x, both, also, since, thankfully, did
 plural_marker: are, were, have, both, all, or
 after_resolution: $sentence_end, $comma, $subordinator, $pronoun, $day_word, and, this, completely,
   after, with, by, at, since, thankfully, finally, noted, reported, i, so, on, too, for, thank, all
@@ -59,10 +59,16 @@ statement_word: $be, $have, $pronoun, $seem, $degree, $past_verb, $number, $subo
 # Times
 narrative_verb: was, were, had, got, went, took, gave, fell, did, slid, slipped, tripped, hit,
   bumped, banged, hurt, landed, scraped, found, vomited, refused, would, could, needed, said, kept
+phrase_link: and, from, after, despite, that
 repetition: and, again, another, more, once, $number
+before_military_time: $sentence_end, recheck*, repeat*, again
+after_count: $counted, $other_unit, $beverage, $sentence_end, ml, oz, lb, so, total, today, /, in,
+  out
+time_shift: then, later, after, afterwards, before, until, recheck*, repeat*, again, earlier, since
 
 # Readings
 pair_separator: and, on, -, by, \
+vital_set: vs, vitals, vital, obs, vss
 before_amount: to, at, a, is, was, about, from, /, over
 after_amount: '%, /10, /, -, to, ml, oz, hour, minute, min'
 after_misheard_number: $sentence_end, $comma, $day_word, and, this, before, after, at, so, but,
@@ -88,14 +94,17 @@ before_reading: $sentence_end, $comma, $pronoun, $person, $number, $clock, and, 
   after, before, number, second, first, $medication, juice, lunchtime, tea, teatime, level, result,
   attempt, arm, seated, supine, vitals, vs, obs, cuff, machine, manual, manually, $clinician,
   $staff, %, bpm, lb, kg, c, f, degrees, is, has, home, clinic, office, hospital, with, ra, waking,
-  reading, readings, numbers, nap, walk, shower, dialysis
+  reading, readings, numbers, nap, walk, shower, dialysis, pp, ppbs, pc, ac, hs, fasting, random,
+  postprandial, versus, compared
 after_reading: $sentence_end, $comma, $preposition, $subordinator, $pronoun, $possessive, $day_word,
   $be, $past_verb, and, so, this, last, i, we, it, the, that, again, still, not, no, -, fasting,
   pre, post, sitting, standing, lying, resting, regular, irregular, first, up, down, as, sorry,
   actually, oral, orally, axillary, tympanic, ac, pc, hs, ra, right, just, already, without, off,
   $number, $clock, once, upon, all, both, or, under, $day_part, ish, exactly, even, steady, fasted,
   bedtime, noon, teatime, per, breaths, taken, using, via, temporal, rectal, rectally, manual,
-  manually, unlabored, strong, thready, with
+  manually, unlabored, strong, thready, with, walking, sleeping, climbing, eating, talking, going,
+  getting, coming, doing, awake, asleep
+metric_volume: ml, liter, l
 
 # Quotes
 quote_opener: $seem, $side, can, could, did, does, do, would, will

@@ -84,6 +84,8 @@ pullup: pull ups
   giving her hell, giving him hell, giving her fits, giving him fits, flaring, flared, flare
 choking: chocking
 choked: chocked
+coughing: coffing, koffing
+cough: coff, koff, cof
 sore: soar
 pale: pail
 fell: falled, felled

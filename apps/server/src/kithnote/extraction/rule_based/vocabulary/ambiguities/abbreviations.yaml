@@ -18,6 +18,9 @@ inc:
 sat:
   saturday:
     - on|last|since sat, sat $day_part, sat $number ($comma) sun|sunday
+shot:
+  went:
+    - shot (right|straight|back|way) up
 sun:
   sunday:
     - on|last|since sun, sun $day_part, sun $number $comma|$sentence_end|/|lb|kg|monday
@@ -26,6 +29,9 @@ tea:
   dinner:
     - ate|eat|eaten|eating (all|half|most|much|any) (of) ($possessive) tea, $food for tea
     - had $possessive tea at
+vs:
+  versus:
+    - $number (%|lb|kg|bpm) (today) vs $number (/) ($number) (%|lb|kg|bpm) $day_word|last|on|this|a
 wee:
   little:
     - a wee bit|while|fall|walk|nap|sleep|rest|drop|cough|cut|bruise|tumble|chat|$vessel|$food

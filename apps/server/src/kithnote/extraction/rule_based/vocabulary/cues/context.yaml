@@ -44,10 +44,11 @@ subject:
     - my $number year|years old, $person $relative|$acquaintance|$pet|$spouse
     - my $person|$spouse $relative|$acquaintance, my $relative|$acquaintance $person|$spouse
     - $possessive (own) mom|dad, $relative|$acquaintance|$pet|$staff
+    - you $be|must|sound*|look*|seem*|poor, about your
   relative_pronoun:
     - who
   thing:
-    - $thing, $person $thing
+    - $thing $thing_verb, $person $thing $thing_verb, that|the|this bill $thing_verb
 
 # Somebody else is the subject, but acts on or reports about the person.
 care:
@@ -71,7 +72,7 @@ negation:
     - not think|believe (that) $pronoun|$person|it|there, no longer in
     - not look|seem|sound like $pronoun, nothing, not associated|accompanied with|by, no associated
     - would not say $pronoun is|was, not|never (once) (been) complain* about
-    - no complaints|concerns|worries about
+    - no complaints|concerns|worries about, done with, no return|recurrence of
   before_list:
     - deny*, negative|neg for, no complaints|signs|reports|evidence|symptoms of, no complains of
     - deny* being in
@@ -79,7 +80,8 @@ negation:
     - gone (away), went away, resolved, cleared (up), stopped, subsided, disappeared, passed, none
     - denied, negative, absent, free, nil, broke, lifted, healed (up), not present|noted, no
     - settled (down), worn|wore off, ? no|nope|none|nah $sentence_end|$comma, not there
-    - no more $sentence_end|$comma
+    - no more $sentence_end|$comma, neg, not|never returned|recurred, not|never $come back
+    - not a|an issue|problem (anymore)
   ignored:
     - not only|just|sure|stop|stopping|quit|shake|believe|know|realize|as|unusual|surprised
     - not (been) (getting|gotten|got) (any|much) better|improving|improved|easing|helping|helped
@@ -95,6 +97,8 @@ negation:
       getting|walking|dressing|showering|eating|standing|transferring
     - can|could not ... without, can|could not ... than ... without
     - nothing makes|helps|eases|touches|relieves|stops|seems|works, not $make ... better
+    - never (been|seen|had) ... this|so|such
+    - no sign|signs of ... going|stopping|easing|improving|clearing|letting|healing
   prefix:
     - non
 
@@ -142,7 +146,8 @@ modality:
     - left|pour*|spill*|spilt|brought|fixed|made ($object|$person) (a|an|$number|$possessive)
       ($vessel_size) $vessel|<shake>|cuppa
     - left $object|$person a|an|some|$number, knocked over, heading to
-    - have|has|only $number $medication left
+    - have|has|only $number $medication left, $pronoun|$person loves|likes|hates|prefers|enjoys
+    - it is a long|short walk|drive, i have therapy|physio|yoga|church
   # These open a question or an instruction, and count only at the start of a clause.
   opening:
     - has|have|had|is|was|are|were (not) $pronoun|$person|we|there|anyone|anybody|someone, any
@@ -161,7 +166,6 @@ modality:
     - got|was|is|been moved|pushed, invoice|bill|paperwork came|arrived|is, is sending, as needed
   ignored:
     - as if, going to the|bed|church|sleep|her|his, next to|door|thing|day|morning, the next
-    - not know|remember|tell ... if|whether|how|what|when (much|many|is|was|long)
     - keep|keeps|kept going to, picked up a cough|cold|bug
     - have|has to help|feed|lift|do|hold|stop|turn|lean|wash|dress|remind|carry
     - have|has to sleep|sit|be, needs to be, did not want (to|a), does not want (to|a)
@@ -170,6 +174,9 @@ modality:
     - than usually|normally, breathing|eating|walking|acting normally, $pronoun is|was ok to
     - $get ($object) ready for, as ordered, said|says to me|us, out of order
     - have|has to stop|rest|prop|shout, not only did|does|is|was|has $pronoun
+    - not know|remember|tell ... how|what|when (much|many|is|was|long)
+    - $pronoun|$person $auxiliary not know|remember|tell if|whether
+    - not tell if $pronoun is breathing
 
 correction:
   marker:

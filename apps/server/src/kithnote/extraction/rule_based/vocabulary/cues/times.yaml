@@ -23,6 +23,9 @@ time:
   future:
     - tomorrow ($day_part), next $weekday|week|month|year|time|weekend|$season, this coming
     - upcoming, is|are (on) $weekday at, is|are on $weekday, is|are on the $number
+    - is|are|am seeing|visiting|coming|starting|going ... $weekday
+    - starts|comes|sees|begins ... $weekday, seeing the|$possessive $clinician (on) $weekday
+    - has|have|and a|an|$possessive ($clinician) appointment (on) $weekday
   remote:
     - last month|year|$season|$month, month|months|year|years|ages ago|back, back in $month|$number
     - in $month, in the $season, used to, few|several week ago, in the past, long ago
@@ -51,6 +54,9 @@ time:
     - cuff|later|early|spot on $number / $number
     - on $fraction (of) ($determiner) $medication|l|liter, in $month $number
     - $weekday|yesterday|tomorrow ($day_part) compartment|slot, like|as|than $pronoun used to
+    - sitting|running|hanging|staying|been|sits|runs around (about) $number, for $weekday
+    - $possessive|a sunday roast|dinner|lunch|paper|best
+    - from $number (lb|kg) in (the) $season|$month
   weekend:
     - over|at|on|during the weekend, last weekend, this past weekend
   date:

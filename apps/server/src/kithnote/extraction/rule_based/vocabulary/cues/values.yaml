@@ -60,6 +60,7 @@ quantity:
     - all, whole, entire, full, everything, finish, finished
     - cleaned|cleared|clean ($possessive|the) plate, every (last) bite|bit|crumb|scrap, polished
     - devoured, demolished, wolfed, the lot, seconds, scoffed, gobbled, scarfed, all gone
+    - short|quick work
   ignored:
     - $number -|to|or $number $counted|$other_unit, $number $other_unit, $month $number
     - room|stage|type|day|age|aged|turned|turning|turns|grade|x|q|cycle|round|channel $number
@@ -100,7 +101,8 @@ quantity:
     - lost|losing|gained|gaining|on ... weight ($comma|-) (about|maybe|around|like) $number lb|kg
       $sentence_end|since|in|so|this
     - lift*|carry*|press*|push* (up) (to) $number lb|kg, less|more than half|½, not ... even half
-    - woke|awake|up|again|$object at $number and|or $number
+    - woke|awake|up|again|$object at $number and|or $number, $hardly any food in|left
+    - weight ... from $number (lb|kg) to, from $number (lb|kg) in (the) $season|$month
 
 # The portion in these refers to the drink of the clause before.
 drunk_part:
@@ -180,6 +182,7 @@ help:
     - had|have to shave|dress|wash|bathe|feed|turn|change|carry $object
     - i shaved|dressed|washed|bathed|turned|showered $object, teeth|hair|face for $object
     - turn*|reposition* ($object) every|q, can|could not ... by $reflexive at all
+    - had|have to wipe $object
   ignored:
     - $number min, full of|glass|cup|meal|plate|breakfast|lunch|dinner|night|day
     - helped with the pain, wet|soiled|hurt|cut|not|like|in|to|enjoyed|is $reflexive

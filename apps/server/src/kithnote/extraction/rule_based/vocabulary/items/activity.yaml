@@ -6,7 +6,7 @@ topic:
     - button*, change* (into) $possessive $clothes, into $possessive $clothes
   toileting:
     - toilet*, $toilet, wiping, peri care, went|go|goes|got|get|gets (out) to (the) $toilet
-    - used|use|uses|using the $toilet
+    - used|use|uses|using the $toilet, wipe $object|$reflexive
   transferring:
     - transfer*, xfer*, txfr, pivot*, sit to stand, $get ($object) up, stand* up, stood up, to stand
     - out|off|into|from|onto (of) (the|$possessive) $seat, $seat to (the) $seat|commode, hoyer
@@ -81,6 +81,8 @@ statement:
     - therapist|physio|pt|ot came|stopped by|over|round
     - pt|ot this|at|yesterday|went|said $day_part|$number|well|.|$comma, speech (and) language
     - pt|ot had $object, session with ($possessive|the) pt|ot, worked with pt|ot
+    - speech|physio|exercise|pt|ot lady|guy|man|woman|girl|pathologist (came|was|visited)
+      (by|for|here|over)
   social_visit:
     - visited, visitors, a visitor, had company, a (nice|lovely|good|long|short) visit
     - visit from|with, $relative|$acquaintance|pastor ... came|visiting|visit|called|phoned|rang
@@ -96,11 +98,11 @@ statement:
     - came|come (round|around) for tea|coffee|lunch|dinner|a
     - saw the|$possessive $relative|friend|friends, $relative|$acquaintance|they came round
     - $pronoun|$person called|phoned|rang $possessive $relative|friend, had guests|people
-    - $relative|friend|friends spent|stayed, zoom|skype with, company came|over|today
+    - $relative|friend|friends spent|stayed, zoom|skype with
     - $relative|$acquaintance ... brought|took $object|$person|over|by
     - $relative|$acquaintance ... sat with, caught up with
     - a (nice|good|long|lovely) chat|natter|talk with
-    - $relative|$acquaintance is|are here|over|visiting
+    - $relative|$acquaintance is|are here|over|visiting, company over|today
   outing:
     - outing, excursion, day|road|field trip, went|go|out|took|been ... shopping
     - a (nice|long) drive|ride
@@ -115,6 +117,8 @@ statement:
     - out of the house for, we went out, went|took ($object|$person) out to|for, we went|drove to
     - day|senior center|centre|program|club today|this|yesterday, adult day
     - got|had $possessive hair|nails done|cut|set, picnic
+    - took|drove $object|$person to the garden center|centre, we drove out|around|up|down
+    - we went for a coffee|meal|spin, took $object|$person to get|see|buy|visit
   time_outdoors:
     - sat|sit|sitting|time|spent|was|were|got|went|took|minute|hour ... outside|outdoors, fresh air
     - sat|sit|sitting|time|spent|out|minute|hour ... in|on the (back|front)
@@ -153,6 +157,8 @@ statement:
     - pray*, prayer, prayers, rosary, communion, bible, scripture, quran, torah, devotional
     - devotions, worship, meditate*, meditation, chaplain
     - priest|rabbi|imam|vicar|minister ... came|visited, puja
+    - watch*|attend*|stream* (the|a) (sunday|church) service|sermon, went to (the) (sunday) service
+    - gurdwara, mandir, namaz, last rites, anointing
   nap:
     - nap*, snooze*, dozed (off), doze, catnap, siesta, kip, a lie down, dozing, $number winks
     - slept|sleep|asleep ... afternoon, slept|asleep ... after lunch
@@ -169,6 +175,7 @@ statement:
     - got a solid|good|full $number hour, had a good|great|quiet|restful|peaceful|settled night
     - out like a light, slept in|late
     - got (about|only|maybe|around) $number hour $sentence_end|$comma
+    - good|great|decent|solid night $comma|! (about) $number hour
   medical_appointment:
     - appointment, checkup, check up, follow up, telehealth, consultation, dialysis, bloodwork
     - labs drawn
@@ -187,6 +194,7 @@ statement:
     - $clinician (just) came|stopped|dropped|popped by|over|round|in
     - district|hospice|health nurse in, eye|hearing test|exam, did|took|got ... x ray|rays, xray
     - did|ran an|a ekg|ecg|scan|mri|ct|ultrasound|echo
+    - the $clinician trimmed|cleaned|pulled|removed|drained|listened|looked|adjusted|did|took
   dressing:
     - up and dressed, got dressed
 
@@ -210,3 +218,5 @@ ignored:
     - bloodwork came|results, full|limited|normal|decreased|reduced|good|impaired range of motion
     - range of motion is|was|intact|limited|full, rom is|was|intact|limited|full|wnl
     - full|limited|decreased rom, try* to get up|out
+    - my (own) $clinician|therapist|appointment|checkup
+    - praying|prayers for you|her|him|$person|everyone|all, $give the|my $pet

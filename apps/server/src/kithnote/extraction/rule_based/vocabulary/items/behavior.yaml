@@ -13,6 +13,8 @@ statement:
     - bang*|pound* on the door|table|wall|walls, $keep getting up|out, $keep packing, rocking back
     - in a frenzy, $get $reflexive in|into a state, ramped|amped|revved|stirred up, kicking off
     - hysterical, acting out
+    - pluck*|pick*|fiddle* at|with the|$possessive
+      bedclothes|covers|bedding|sheets|blanket|blankets|buttons|catheter|bandage
   aggression:
     - aggressive, aggression, combative, is|was|got|became|getting|turned violent, lash* out
     - belligerent
@@ -55,6 +57,7 @@ statement:
     - try* to go|get out|outside ... night|am, $keep trying to go out|outside|home
     - up walking around, walking around ... $number am, door alarm went
     - found $object ... middle of the night, $keep leaving $possessive room|bed, walking aimlessly
+    - in|into (and) (out) (of) other ... rooms, in|into (and) (out) (of) neighbors rooms
   care_refusal:
     - $refuse|resist*|fought|fighting ...
       shower*|bath|bathe*|wash*|care|help|dress*|change*|shave*|teeth

@@ -56,6 +56,8 @@ statement:
     - hemoptysis, haemoptysis, cough*|spit*|spat ... blood
     - $sputum + blood|bloody|bloodstained|rusty, blood ... when $pronoun cough*
     - blood ... what $pronoun cough*
+    - pink|red|blood streak|streaks|flecks|specks|spots ... when $pronoun cough*
+    - $sputum + pink|red|streaked
   wheezing:
     - wheeze*, wheezy, wheezier, stridor
     - chest|breathing|breath|lungs + whistle*|squeak*|rattle*|rattly
@@ -71,7 +73,7 @@ statement:
     - nose ... tap|faucet, $keep|constantly blowing $possessive nose, head is (all) stuffed|stuffy
     - nose ... leaking, nose ... not quit, box|boxes of tissues|kleenex, $keep sniffing, post nasal
     - postnasal, sinuses ... $nagging|bad|full|draining, nose ... clogged|congested|runs|drips
-    - sounds nasal|nasally, $keep wiping $possessive nose, coryza
+    - sounds nasal|nasally, $keep wiping $possessive nose, coryza, bunged up with a cold
   sore_throat:
     - throat + $pain|scratchy|raw|burning|razor|razors, pharyngitis, strep, hurts|painful to swallow
     - hurts|painful|pain when|on ($pronoun) swallow*, throat ... on fire
@@ -126,7 +128,8 @@ statement:
   swelling:
     - swollen, swelling, swelled, swells, puffy, puffier, puffiness, edema, edematous, lymphedema
     - puffed|blown|blew up, retaining fluid|water, fluid|water retention, ring|rings ... tight
-    - ring|rings ... not come|go|fit off|on
+    - ring|rings ... not come|go|fit off|on, $body ... size of a|an
+    - $arm|$joint|$face ... twice (the|it) (is) (normal) size
   abdominal_swelling:
     - $belly + $swollen|distended|distension|distention, bloat*, ascites, distended
     - $belly ... bigger|huge|tight|hard|drum, looks|looked ... pregnant
@@ -143,7 +146,7 @@ statement:
     - $come over (all) faint|funny|queer, $feel ... spinning|floaty|swimmy, the spins, dizzying
     - head ... floaty|woolly|whoosh*, thought $pronoun (was) (going) (to|would) faint
     - close to fainting, spinning sensation|feeling, head ... whirling|reeling, head $link light
-    - light in the head
+    - light in the head, head $go funny|light|round|fuzzy
   cold_extremities:
     - hand|hands|feet|foot|fingers|toes|extremities + cold|icy|ice|freezing|frozen|cool|icicles
 

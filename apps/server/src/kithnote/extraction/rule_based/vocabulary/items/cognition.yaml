@@ -47,7 +47,7 @@ statement:
     - ask* (me) where $possessive mom|dad|parents|$spouse is|are|was|were
     - not (seem) (to) know what to do with, not (seem) (to) know how to
     - not know|tell|state|give (me) the date|president
-    - oriented to self|person|name (and) (place) only, cam (is) positive, reorient*
+    - oriented to self|person|name (and) (place) only, cam (is) positive, reorient*, coming or going
   memory_lapse:
     - forgetful, forgetfulness, forgot, forget, forgets, forgetting, forgotten, amnesia
     - slipped ... mind, not remember|recall|remembering, no memory|recollection, misplace*
@@ -76,7 +76,7 @@ statement:
     - $unable (to) say* what $pronoun want*|mean*|meant, stuck for|on (a) word|words, $make up words
     - word salad, $unable (to) express* $reflexive
     - $unable ... find*|think*|remember*|$come ... word|words
-    - $unable (to) $get the|$possessive (right) word|words
+    - $unable (to) $get the|$possessive (right) word|words, $lose the|a word|words
   repetitive_questions:
     - same question|questions|thing|story|stories, repeat* $reflexive|questions, repetitive
     - perseverate*, $keep (on) asking|repeating, ask* ... over and over

@@ -12,7 +12,9 @@ statement:
     - $feel (like) $pronoun ... be sick, $belly ... not right|good|happy|settled
     - $belly ... $abnormal|iffy|delicate|wobbly|upside, sick feeling, sick at $possessive stomach
     - sick bowl|bucket|bag, heaving, vomiting sensation|feeling
-    - $belly trouble|troubles|issues|problems, carsick
+    - $belly trouble|troubles|issues|problems, carsick, gag* at the smell|sight|thought
+    - smell|sight|thought of ... $make $object gag|heave|sick|ill
+    - upset|upsets|upsetting $possessive $belly
   vomiting:
     - $vomit, been|being sick
     - was sick $number|once|twice|again|after|in|all|on|everywhere|this|last
@@ -21,9 +23,9 @@ statement:
     - tossed $possessive cookies, chundered, came (right|straight) back up
     - nothing ... stay*|staying down, not stay down, was|got sick all over, sick x1|x2|x3, vomitus
     - sick as a dog|parrot, getting|got sick $number|once|twice|after|in|on, chunder*
-    - brought|bring* ~ $meal|$food|$medication|it|everything up, $meal|$food ... came up
-    - threw|throwing|throws up, $unable (to) $keep ~ anything|$food|$beverage|it down
-    - sick in the|a bucket|bowl|sink|toilet|car|bed
+    - brought|bring* ~ $meal|$food|$medication|it|everything up, threw|throwing|throws up
+    - $unable (to) $keep ~ anything|$food|$beverage|it down
+    - sick in the|a bucket|bowl|sink|toilet|car|bed, $meal|$food came (right|straight) up
   diarrhea:
     - diarrhea, the runs|trots|squirts|squits, $stool + loose|watery|runny|liquid|explosive
     - going|went|goes|running straight|right through $object, runny $belly
@@ -42,7 +44,7 @@ statement:
     - not (moved|opened) $possessive bowels, bowels not open|opened|moved, bno
     - rabbit pellets|droppings|poop, nothing is moving, not (been|gone) for a bm
     - not (been|gone) for a bm since, not gone since|in|for $weekday|$number|day
-    - not (had) (a) $stool (movement) yet|all, all bunged|clogged
+    - not (had) (a) $stool (movement) yet|all
     - $trouble having|passing|with (a|her|his) $stool (movement)
     - not (been|gone) to the $toilet since|for|in
     - $stool (is|was|has) not passed|passing|coming|come
@@ -51,12 +53,16 @@ statement:
     - no luck on|in the $toilet, $number day since ... $stool
     - day $number (of|with) no|without $stool (movement), strain* to go|poop|poo|pass
     - $stool ... rock|rocks|marbles, not (been) regular, clogged up
-    - still not gone|been $sentence_end|$comma, can|could not go for|in $number day
+    - still not gone|been $sentence_end|$comma, can|could not go for|in $number day, all clogged
+    - nothing from the|$possessive bowels, bowels ... not moving|working|moved
+    - bowels ... sluggish|slow|stuck|stopped
   heartburn:
     - heartburn, heart burn, reflux, indigestion, gerd, dyspepsia, acid|sour stomach, acid coming up
     - food|dinner|lunch|it|onions ... repeating on, burning ... after eating|meals
     - acid ... throat|mouth, acidity, burning ... behind $possessive breastbone
     - sour taste|burps|burp, acid ... bad|back|again|$nagging
+    - burning ... throat|chest after eating|meals|food|dinner|lunch
+    - gastric problem|trouble|issue|issues
   hematemesis:
     - hematemesis, haematemesis, $vomit + blood|bloody, coffee ground|grounds, $vomit ... bright red
     - $vomit + coffee ground|grounds, brought|bringing up blood, been|being|was sick ... blood
@@ -68,7 +74,7 @@ statement:
     - $stool ... dark|bright red, blood ... back passage, blood in the bowl|pan|commode
     - red|pink on|in the toilet (paper|bowl|water), toilet|bowl (water) $be (bright) red
     - bleeding|blood from $possessive|the rectum|backside|bum|behind|anus
-    - hemorrhoids|piles ... bleeding|bled
+    - hemorrhoids|piles ... bleeding|bled, $stool ... dark and sticky|tarry
   bowel_incontinence:
     - $incontinent + $stool|fecal
     - soil*|messed|pooped|pooed|dirtied (in) ($possessive|the) $underwear|bed
@@ -92,6 +98,7 @@ statement:
     - sores|ulcers|blisters inside|in ... cheek|cheeks|lips
     - raw spot|spots|patch|patches ... mouth|tongue|gums
     - sore|ulcer|blister ... inside ... cheek|lip|mouth
+    - white|red|sore spots|patches|bumps on|in|inside $possessive tongue|mouth|gums
   hiccups:
     - hiccup*, hiccough*
   bowel_movement:
@@ -124,6 +131,7 @@ statement:
     - wet|damp patch|spot on
     - $pronoun $be wet $sentence_end|$comma|again|at|this|twice|x1|x2|x3|when
     - wet x1|x2|x3|overnight|again, found $object wet|soaked, $underwear $link heavy|damp|full
+    - dribble*|leak*|pee*|wee* (all) down|over|into $possessive $underwear|leg|legs
   urinary_frequency:
     - $urinate ... lot|constantly|often|frequently|every|nonstop|loads, $urinate more, nocturia
     - polyuria, frequent|constantly|$keep (needing|having) (to) $urinate, urinary frequency|urgency
@@ -148,7 +156,7 @@ statement:
     - $urinate burns|stings|hurts, burn*|sting*|hurts when $pronoun goes|went
     - $urinate is|was ($degree) painful, $urinate ... razor|razors|glass|fire
     - wince*|cry*|yelp* (out) when $pronoun $urinate, burning down there
-    - $urine + stings|stinging|burns|burning
+    - $urine + stings|stinging|burns|burning, $toilet ... and $say it burns|stings
   blood_in_urine:
     - hematuria, haematuria, $urine|$urinate + blood|bloody|pink|red|clots|pinkish
     - cloudy|dark ... blood in it, $urine ... cranberry|rose|wine|rusty
@@ -164,7 +172,8 @@ statement:
     - not (have|done|do) a $urinate, not|$hardly (been) $urinate all day|night|morning
     - few drops $come, stream ... weak|slow|trickle, $unable (to) empty|emptying $possessive bladder
     - nothing in the|$possessive (catheter|foley) bag, not (been) $make (much|any) urine
-    - retaining urine, hesitancy
+    - retaining urine, hesitancy, only (been|had|done) (for) $number wee|pee|wees|pees
+    - only (been|gone|went) (to) (the) ($toilet) once
   urine_change:
     - $urine +
       dark|darker|cloudy|smelly|smell*|strong|foul|odor|stink*|concentrated|murky|brown|amber
@@ -181,4 +190,5 @@ ignored:
     - step|bar|foot|shower|kitchen|piano|perching stool, on|off|over a|the stool, worried sick
     - sick of, makes|made me (feel) sick, car accident, is|was (just|so|totally) pooped
     - black coffee|tea, came|brought (it) back up to $number|normal
-    - been|being sick with|for|all|since|lately
+    - been|being sick with|for|all|since|lately, backed up the|a|$possessive|my
+    - traffic|sink|drain|toilet ($link) backed|blocked|stopped|clogged up

@@ -21,7 +21,8 @@ statement:
     - need* ... rest|rests|breaks ... $often, fade*|wilt* by|after|around, dead tired|beat
     - whacked $sentence_end|$comma|today, not much energy|stamina
     - energy ... zilch|none|dropped|worse|flat, no strength to
-    - wears|wearing out easily|quickly|fast
+    - wears|wearing out easily|quickly|fast, $be|$feel very|so|too tire, no energy or appetite
+    - no appetite or energy
   weakness:
     - weak, weaker, weakness, feeble, frail, frailer, no|little|less strength, asthenia, floppy
     - lost|losing|lacks ($possessive) strength, not have|got (any|much|the) strength, deconditioned
@@ -35,6 +36,8 @@ statement:
     - $keep dropping things|everything, $unable (to) bear|support|hold ($possessive) weight
     - $unable (to) stand|standing (up) for, legs ... $keep giving, limp as
     - strength ... fading|less|down|worse, not (as) strong (as)
+    - $unable (to) hold|lift (up) a|the|$possessive brush|hairbrush|toothbrush|book|phone|kettle
+    - off $possessive legs
   fever:
     - fever, fevers, feverish, febrile, pyrexia, pyrexial, burning up, hot|warm to (the) touch
     - running|has|had|got|spiked|spiking a (slight|high|bit) (of) (a) temperature, high temperature
@@ -45,6 +48,7 @@ statement:
     - cheeks|face|skin|body|head $link hot, temperature ... spike*|elevated|raised
     - temperature is|was|went (back) up $sentence_end|$comma|again|and|today|tonight, hot all over
     - radiating heat, $pronoun is|was hot $sentence_end|$comma|and
+    - hot as a|an stove|oven|furnace|poker|firecracker
   chills:
     - chills, shiver*, shivery, rigor, rigors, rigours, teeth ... chattering, not get|stay|keep warm
     - chilled, goosebumps, hot and cold, shaking with (the) cold
@@ -77,6 +81,9 @@ statement:
     - forever|ages to wake, $hardly (been) awake, only awake for, heavy eyed
     - sleep*|slept ... $often|excessively, falls asleep ... minute|soon, out for the count
     - knock* $object out, fell|falling|falls asleep in the middle
+    - $unable (to) $keep $possessive head up
+    - slept (through) the whole|entire visit|day|morning|afternoon
+    - job|effort|battle to keep $object awake
   malaise:
     - unwell, malaise, under the weather, out of sorts, off color, peaky, is|bit|very|been poorly
     - not (been) $feel|look|looking (very|too|so|that|at) (all) well|good|great|right|hot, flu like
@@ -106,6 +113,7 @@ statement:
     - drained of (all) color, looks|looked ($degree) white|peaked, white as chalk|paper|snow
     - like $pronoun ... seen a ghost, no color, deathly|ghostly white, $lose ($possessive) color
     - face|skin|cheeks|complexion $link white|chalky|colorless, looks|looked|looking drawn
+    - peely wally
   weight_loss:
     - lost|losing|lose|loses|dropped|dropping|shed|shedding ... weight, weight loss, thinner, gaunt
     - lost|dropped|down|shed (about|another|by|almost|nearly|over) $number|a lb|kg|stone
@@ -153,7 +161,9 @@ statement:
     - not $get (much|any|enough) rest|sleep, sleep ... not good|great, no rest
     - kept|keeping|keeps $object awake|up, kept|keeping me|us up|awake, slept on and off
     - slept off and on, up at all hour, sleep $trouble, restless all|last|overnight night
-    - short night
+    - short night, $be up (at) (least|about|like) $number|several|multiple times
+    - night was (a) $poorly|disaster|nightmare|long
+    - not slept|sleeping|sleep well|good|great|properly|right|much|through|soundly
   nightmares:
     - nightmares, had|having|has|from|another (a) (bad|terrible) nightmare, night terror|terrors
     - bad|terrible|awful|horrible|scary|vivid|frightening|disturbing|nasty dream|dreams
@@ -197,7 +207,9 @@ statement:
     - hypoxia, hyperglycemia, hyperglycemic, lymphadenopathy, exudate, exudates
     - sensitive|sensitivity to light, hypoactive|hyperactive|absent bowel sounds
     - bowel sounds ($be) hypoactive|hyperactive|absent
-    - $possessive ($side) $body look|feel|sound like
+    - $possessive ($side) $body look|feel|sound like, $unable (to) put|bear (any) weight on
+    - circulation ... poor|bad, poor circulation
+    - $foot|nail|toenail|finger|mole ... black|dark|discolored|discoloured
 
 ignored:
   figures_of_speech:

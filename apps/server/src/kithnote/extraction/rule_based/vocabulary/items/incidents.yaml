@@ -22,6 +22,8 @@ statement:
     - pitched forward|over, tipped over|backwards, wiped out on, lift assist
     - $unable (to) get up off|from the $floor, slipped off|down the|$possessive
     - lost $possessive footing and went, ended up on the $floor, bit the dust, went arse|ass over
+    - sat down ... on the ($toilet|kitchen|bedroom) $floor
+    - lost $possessive balance|footing ... on|to the ($toilet|kitchen|bedroom) $floor
   near_fall:
     - nearly|almost|near (had|took) (a|another)
       fell|fall|falls|fallen|tumble|toppled|tripped|slipped
@@ -39,7 +41,7 @@ statement:
       time
     - start* to go|tip|topple|slide (down|over), nearly|almost lost|slid|ended|took
     - had to catch|grab $object, managed to catch|grab|steady $object|$reflexive
-    - $joint|$leg ... nearly|almost gave|buckled
+    - $joint|$leg ... nearly|almost gave|buckled, nearly|almost tip*|topple*|keel*|goes over
   head_injury:
     - hit|hitting|bump*|bang*|knock*|struck|cracked|smacked|whacked|bashed|bonked|smashed ... $head
     - head injury|strike|trauma|wound, concussion, concussed, goose egg, head hit|struck|bounced
@@ -47,6 +49,7 @@ statement:
     - clonked|conked|clunked|donked|clocked|thumped|caught|hurt|slammed|clipped $possessive $head
     - landed|fell on $possessive head|face
     - cut|gash|bump|bruise|bleeding|blood on|from|to|above $possessive|the ($side) $head|eyebrow
+    - split|cut|gashed $possessive eyebrow|brow
   injury:
     - injury, injuries, injured, sprain*, fracture*, dislocate*, hurt $reflexive, stubbed
     - pulled a muscle
@@ -61,6 +64,7 @@ statement:
     - walked into the|a door|wall|table
     - pulled|tore|torn|strained a|$possessive muscle|ligament|tendon|hamstring
     - went over on $possessive ankle, dog|cat bit|bite
+    - walked|bumped|ran into the|a doorframe|doorway|cabinet|cupboard|dresser|counter
   burn:
     - burned|burnt|scalded|singed + $body|$reflexive, scald*, a|small|minor|bad|degrees|nasty burn
     - burn|burns on|to ... $body, burn mark|marks, spill*|spilt hot|boiling ... on|over|down
@@ -95,8 +99,8 @@ statement:
     - angioedema, allergic to the new, be|is|was an allergy
     - broke|came out|up in hives|welts after|from, hives after|from
     - allergic to ... and (just|accidentally) ate|had|took|got
-    - lip|lips|face|tongue|eyes ... $swollen|puffed (up) after|from ... $medication|eating|sting
     - rash|hives from|after|since the|$possessive|starting (new) $medication
+    - lip|lips|tongue ... $swollen|puffed (up) after ... $medication|eating|sting
   elopement:
     - $pronoun|$person|$spouse (is|has|was) (still|been) missing $after_missing, went|gone missing
     - elope*, elopement, not find him
@@ -120,7 +124,7 @@ statement:
     - gave me|us|them the slip, made it (out) to the street|road
     - walked|went|left|drove (out|off) ... ago ... not back|home
     - i|we (have) lost $person|$object at|in the
-    - went|left|gone ... ago and never|not came|come|returned, never came back|home
+    - went|left|gone ... ago and never|not came|come|returned
     - slipped|snuck|sneaked out while|when|and, not see $object|$person anywhere
     - not in $possessive bed|room and ... door|nowhere|anywhere
     - $pronoun|$person has been gone (for|since) (over|about) $number|this|noon
@@ -129,11 +133,13 @@ statement:
     - have|has not found $object|$person $after_missing|yet, got out during|in the night
     - nobody has seen $object|$person since|for|all|today|$sentence_end
     - $pronoun|$person is lost $after_missing|somewhere|outside
+    - $pronoun|$person|and never came back|home
   emergency_visit:
     - to|in|at|from|into (the) er|ed|emergency, er|ed visit|trip, urgent care, walk in clinic
     - minor injuries, ambulance|paramedics|ems|emts|medics (just) came|took|arrived|checked|were|was
     - by|in (an) ambulance, rushed|took|taken|drove|went|sent ($object|$person) to (the) hospital
     - called|rang|phoned|dialed (an|the) ambulance|paramedics|ems, hospital by ambulance
+    - ambulance|paramedics|ems|emts|medics (have|has|are|is) (just) left|been|here
   hospital_admission:
     - admitted, admission, readmitted, admitting $object, hospitalized, hospitalised, inpatient
     - $keep $object|$person (in) overnight, $keep $object|$person in for|.|$comma, kept in
@@ -172,6 +178,8 @@ statement:
     - ice on the steps|path|driveway|porch|walk, expired|moldy|mouldy|spoiled|rotten food|milk|meat
     - forgot ... stove|oven|burner|gas|tap|iron, tub|bath|sink|toilet overflow*
     - space heater ... on|near, trip hazard, $medication ... all over the $floor
+    - left a|the pan|pot|saucepan|toaster|grill|fire on, filled ... with smoke
+    - turned the heat|heating off
   equipment_failure:
     - $equipment ...
       broke|broken|died|dead|failed|malfunction*|leaking|cracked|snapped|jammed|faulty|quit
@@ -244,5 +252,5 @@ ignored:
     - not wake (up) for, overdose* on chocolate|sugar|candy|cake|cookies|tv|coffee
     - $equipment|$seat|ceiling|shelf|roof|table|fence|lung|vein|plan|plans (has|just) collapsed
     - got lost ... $toilet|bedroom|kitchen|house|hall|hallway|conversation
-    - since|after|with|on the extra $medication, falls on a $weekday|weekend
-    - knows|knew|aware (that) $pronoun is in (the) hospital
+    - falls on a $weekday|weekend, knows|knew|aware (that) $pronoun is in (the) hospital
+    - since|after|with|on|despite the extra $medication

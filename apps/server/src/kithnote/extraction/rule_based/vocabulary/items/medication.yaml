@@ -18,6 +18,8 @@ statement:
     - $get ~ $medication down|into|in, $medication ... went fine|ok|well
     - up to date on|with ~ $medication, rubbed|put|applied ~ $named_medication|ointment|eyedrops
     - $purpose $medication at|around $number|$clock|noon|bedtime
+    - $medication ok|fine $sentence_end|$comma, $number units|u given
+    - $named_medication (odt|iv|im|po|sl) x1|x2|x3
   medication_missed:
     - miss*|forgot|forgotten|forget*|skip*|omitted ~ $medication
     - $medication ... missed|skipped|omitted
@@ -38,7 +40,9 @@ statement:
     - $medication ... never|not (been) taken|touched|given
     - left ~ $medication on|in the|$possessive table|cup|plate|dish|box, behind on ~ $medication
     - not (been) taking ~ $medication, $be out of ~ $medication
-    - but not the|$possessive $day_part|bedtime|noon ones|$number|lot
+    - but not the|$possessive $day_part|bedtime|noon ones|$number|lot, held ~ $medication
+    - pillbox|organizer|dosette|compartment|compartments $be full, pill box $be full
+    - found ... $medication ... pocket|napkin|trash|bin|cushions|floor
   medication_refused:
     - $refuse + $medication, $refuse to take|use|swallow|have ... $medication, cheeking, cheeked
     - would not $take|swallow|use|have|touch ... $medication

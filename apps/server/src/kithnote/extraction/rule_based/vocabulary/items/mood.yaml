@@ -9,7 +9,7 @@ statement:
     - something bad|terrible|awful is|was|will|might (going) (to) happen
     - not want (me) to (be) (left) alone|leave, not let me out of, $keep calling me, wound tight
     - on tenterhooks, jittery about, spooked, rattled, petrified, obsess*, het up about, uptight
-    - fussing about|over, worrier, nervousness
+    - fussing about|over, worrier, nervousness, nerves ... tore|torn|raw|terrible|$nagging
   low_mood:
     - sad, sadder, sadness, depressed, tearful, teary, weepy, weeping, wept, cry*, sobbing, sobbed
     - tears, $feel|seem*|been|bit|very|really|pretty|so|quite|somewhat|little down|blue
@@ -26,7 +26,8 @@ statement:
     - $say $pronoun $feel low|down|blue|useless, not smile*, no joy|spark, sorry for $reflexive
     - flat today|all|and, forlorn, sombre, somber, sullen, downcast, in a dark place
     - given up $sentence_end|$comma|and, emotional, lost heart|hope, tearfulness
-    - $pronoun|$person $be|has (been) (a) down lately|about|since
+    - $pronoun|$person $be|has (been) (a) down lately|about|since, $say $pronoun is no use|good
+    - $say $pronoun is useless|worthless, not see the point
   irritability:
     - irritable, irritability, irritated, grumpy, cranky, grouchy, crabby, snappy, snippy, testy
     - tetchy, snap* at, short tempered|fuse|with, bit|biting my|our head|heads off, angry
@@ -66,6 +67,7 @@ statement:
     - not touch* $possessive knitting|puzzle|puzzles|book|crossword|paper, want* to be left alone
     - not participate*, $make no effort, not care anymore|what|if
     - would not talk|speak to anyone|anybody|me|us, would not come to the table|dining|activities
+    - lies|lying|lay|sits|sitting (there) facing|staring, just lies|lying|lay there
   loneliness:
     - lonely, lonelier, loneliness, lonesome, $feel (so|all|very) alone|isolated|abandoned|forgotten
     - nobody (ever) visits|comes|calls|cares (round|over|by), $feel all on $possessive own, misses
@@ -80,14 +82,15 @@ statement:
     - nobody ... $come|visit* to see $object
   mood_swings:
     - mood swing|swings, labile, lability, mood|moods|emotions ... up and down
-    - emotional rollercoaster, mood|moods|emotions ... all over
-    - $number minute|moment|second ($comma) ... the next, jekyll
+    - emotional rollercoaster, mood|moods|emotions ... all over, jekyll
     - mood|moods ... changing|flip*|swinging|switch*|rollercoaster, from laughing|happy|sweet to
     - laughing|happy|fine|sweet|calm $number minute|moment|second ($comma) ... the next
     - laughing|happy|fine|sweet|calm $number minute|moment ($comma) ...
       tears|crying|angry|furious|sobbing the next
     - yo yo, emotional ups, ups and downs, blowing hot and cold, like flipping|flicking a switch
-    - tears to laughter
+    - tears to laughter, $number minute|moment|second ($comma) (and) (then) the next
+    - up|ok|lovely|smiling|crying|angry|nice|cheerful $number minute|moment ($comma) ... the next
+    - $number minute|moment $pronoun is ... the next
   suicidal_thoughts:
     - suicidal, suicide, si, want*|ready|wish* to die, wish* $pronoun (was|were) dead
     - better off dead, not want to live|exist, not want to be here|alive|around anymore|any
@@ -121,7 +124,7 @@ statement:
     - cheered up, brighter, brightened, all smiles, loved it|every|seeing|that
     - enjoyed it|the|seeing|that, had fun, chatty, talkative, sweet today|all|and, in fine fettle
     - playful, affectionate, settled and, excited, giggly, full of it, happiest
-    - $pronoun $be whistling
+    - $pronoun $be whistling, giggles, heard|made|had $object laugh, $link sweet tonight|this|to
   normal_alertness:
     - alert, lucid, clear headed|minded, clearheaded, coherent, oriented, on the ball, switched on
     - $link|very|really|pretty|mentally|so|quite sharp, sharp as|today|and, sharper, bright eyed
@@ -166,3 +169,5 @@ ignored:
     - happy|pleased with how|the|$possessive, car|van|truck|machine broke down
     - nothing (too) worrying, no worries, it|that|this|which is|was worrying|sad
     - words|pills|they|papers are|were all there
+    - scared|frightened|worried|worries|scares|terrified|rattled me|us
+    - forgot all about $possessive $body|pain|back

@@ -5,14 +5,14 @@ statement:
     - not hold|keep $possessive|a|the cup|hand|hands|spoon|fork steady|still
     - hand|hands ... wobble*|flapping, spoon|cup|fork|saucer|teacup ... rattle*|clatter*
     - hand|hands ... unsteady|jiggle*|vibrate*, $head|chin|jaw|$leg|$arm ... shakes|shook|quake*
-    - hand|hands ... not (stay|keep|be) still|steady
+    - hand|hands ... not (stay|keep|be) still|steady, $head|chin|jaw ... wobble*
   stiffness:
     - stiff, stiffer, stiffness, rigid, rigidity, cogwheel*, stiffened, seized|locked up
     - contracture*, tin man, muscles|legs|limbs ... tight|wooden, like a plank|board, creaky
-    - $hardly|not bend, stove up, $unable (to) straighten*|bend*|unclench*|uncurl*
+    - stove up, $unable (to) straighten*|bend*|unclench*|uncurl*
     - $joint|$arm|neck ... locked|frozen|tight|seized|rusty, loosen* up ... ages|forever
     - took ... to loosen, limited|decreased|reduced range of motion
-    - range of motion is|was limited|decreased|reduced
+    - range of motion is|was limited|decreased|reduced, $hardly|not bend $possessive
   slow_movement:
     - bradykinesia, bradykinetic, move*|movement|movements|walk* + slow|slowly|slower, slow motion
     - slowed (right|way) down, slowness, snail|molasses|treacle, very|really|so|and slow, slow and
@@ -43,7 +43,7 @@ statement:
     - dancing|bobbing|swaying|rocking|wiggling ... after $possessive dose|levodopa
     - fidgety movements, limbs ... jerk*, lip smacking, smack* $possessive lips
     - tongue ... darting|thrusting, $arm|$leg ... flinging|flying|jerk*|jerks, jerks, jerky
-    - myoclonus
+    - myoclonus, body|torso|neck|$arm|$leg ... twists|twisting|writhes|squirms
   unsteady_gait:
     - unsteady, unsteadiness, wobbly, wobblier, wobble*, off balance, stagger*, teeter*, totter*
     - tottery, balance + poor|off|bad|worse|problem|problems|trouble|issues|terrible, ataxia, ataxic
@@ -74,6 +74,7 @@ statement:
     - $arm|$foot|$leg (have|has|keep) $go dead
     - $unable (to) $feel anything|the ... $arm|$foot|$floor
     - decreased|reduced|diminished|less sensation|feeling
+    - can|could not feel it|them $sentence_end|$comma
   slurred_speech:
     - slur*, dysarthria, dysarthric, garbled
     - sounds|talking|sounded|speaking (like) ($pronoun) (is) drunk
@@ -140,6 +141,7 @@ statement:
     - $unable (to) see the|$possessive|my plate|food|face|clock|steps|numbers
     - vision|eyesight|sight ... $abnormal|bad|going|failing|foggy|wavy|blotchy, eyes ... not focus*
     - black|dark spot|spots|specks in front, zigzag|zigzags, blind spot
+    - shadow|veil|film|cloud|haze ... eye|eyes
   hearing_change:
     - hearing + worse|loss|muffled|lost|gone|poor|change*
     - ears|ear + ringing|buzzing|blocked|plugged, tinnitus, deaf, deafer, $trouble (of) hearing

@@ -18,23 +18,24 @@ statement:
     - $eat ~ $food ... for|at breakfast, breakfast was|of|- ~ $food, breakfast eaten|done
     - good|big|light|small|hearty breakfast
     - bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl|slice ~ $breakfast_food
+    - a little|tiny|decent|proper|huge breakfast
   lunch:
     - $eat ~ lunch, $food ... for|at lunch, $eat ~ $food ... for|at lunch, lunch was|of|- ~ $food
     - ate|eat|eaten|polished|wolfed|picked ... lunch, $eat ... for lunch, lunch eaten|done
-    - good|big|light|small|hearty lunch
+    - good|big|light|small|hearty lunch, a little|tiny|decent|proper|huge lunch
   dinner:
     - $eat ~ dinner, $food ... for|at dinner|tea, $eat ~ $food ... for|at dinner|tea
     - dinner was|of|- ~ $food, dinner eaten|done, good|big|light|small|hearty dinner
-    - ate|eaten|eat (all|half|most) (of) $possessive tea
+    - ate|eaten|eat (all|half|most) (of) $possessive tea, a little|tiny|decent|proper|huge dinner
   snack:
     - snack*, ate|snacked ... $snack_food, $eat ~ $snack_food, $eat ~ snack
     - $food ... for|as (a) snack, elevenses, $eat ~ $food ... for|as (a) snack
-    - just|only (some) $snack_food
+    - just|only (some) $snack_food, graze* on ~ $food
   unspecified_meal:
     - ate, eaten, ate ... $main_food, $eat ~ $main_food, cleaned|cleared $possessive|the plate
     - eating well, bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl ~ $main_food
     - $hardly touched anything|food, eating like a horse|champ|trooper
-    - eating fine|better|great|normally|ok
+    - eating fine|better|great|normally|ok, wolfed|scarfed|gobbled|polished it down|off|up
   fluid_intake:
     - drank, sipped, sipping, sips, has|only drunk, is drunk ~ $beverage|$vessel
     - $drink ... $beverage, got ~ $beverage into|down|in $object, drinking well|plenty
@@ -74,6 +75,9 @@ statement:
     - skipping meals, living on, intake ... poor|down|low, not $get $object to eat
     - $refuse (all) food|meals, eating ... not good|great, only want* sweets
     - not finishing ($possessive) meals|food|anything
+    - not (had|eaten) anything (to) (eat) since|all|for, not had anything to eat
+    - not fussed|keen about|on|with food|eating, off $possessive tucker|grub|feed
+    - not want nothing to eat, no energy or appetite, no appetite or energy
   swallowing_difficulty:
     - dysphagia, $trouble|not ... swallow|swallowing
     - swallow|swallowing ... $trouble|worse|effort|delayed
@@ -90,9 +94,9 @@ statement:
     - $beverage|food|eating|drinking $make $object cough|splutter|sputter|gag
     - cough*|splutter*|sputter* ... while|when|after ($pronoun) eat*|drink*
     - holds|held|holding|$keep ~ food|it|$medication in $possessive mouth|cheek|cheeks
-    - food ... in $possessive cheek|cheeks, gag*, lump in $possessive throat when
+    - food ... in $possessive cheek|cheeks, lump in $possessive throat when
     - swallow* twice|several|repeatedly, $food|$beverage ... not go|going down, $food ... $get stuck
-    - hard time swallowing
+    - hard time swallowing, gag* when|while $pronoun eat*|drink*|swallow*
   chewing_difficulty:
     - $trouble|not ... chew|chewing, chewing ... $trouble|hurts|slow|forever|ages
     - forever|ages to chew, dentures ... loose|slip*|rubbing, dentures ... not fit|fitting
@@ -104,6 +108,7 @@ statement:
     - drinking constantly|nonstop|gallons|buckets, guzzling, $keep asking for water|drinks
     - drinking like a fish|camel, constantly|always asking for water|drinks|a, not stop drinking
     - glass after glass, not quench, gulping (down) water, chugging water
+    - forever|constantly|always|$keep asking|begging for (a|more) drink|water|ice
   taste_change:
     - taste* ...
       metal|metallic|funny|off|weird|strange|wrong|different|bland|bitter|cardboard|odd|tin
@@ -113,6 +118,7 @@ statement:
     - tasteless, taste* of|like nothing, taste* ... same|awful|horrible|soapy|soap, taste buds
     - not taste* right|good|same|like|normal
     - taste* ... salty|sweet|sour|bad|gross|nasty|rotten to $object, sense of taste
+    - food|everything is like cardboard|sawdust|paper|metal
   dehydration_signs:
     - dehydrated, dehydration, eyes + sunken, skin ... tenting|tents, poor (skin) turgor, dried out
     - lips + cracked|dry|chapped, dry mucous membranes, not drinking (enough|much), $hardly drinking
@@ -141,3 +147,4 @@ ignored:
     - $number ml per|/ hr|hour, $number ml $number hour
     - serous|serosanguinous|serosanguineous|bloody|yellow fluid, to give $object a <shake>
     - fluid restriction|limit|goal|overload|retention|balance|bolus
+    - food in the fridge|house|cupboard|cupboards|freezer

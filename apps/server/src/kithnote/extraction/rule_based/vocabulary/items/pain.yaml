@@ -8,6 +8,7 @@ statement:
     - they hurt|tender, it|they $be ($degree) tender, $say it hurt, yelp*, whimper*
     - $say ... hurt $sentence_end|$comma, $arm|rib|ribs|jaw|groin|body|muscles ... $nagging|killing
     - $unable (to) get|getting comfortable, guarding, shooting|stabbing|gnawing feeling|sensation
+    - cry* out when|if|every|$sentence_end
   headache:
     - headache, headaches, headachy, migraine, migraines, cephalgia, $head + $pain
     - head ... pounding|splitting|thumping|banging, pounding|splitting|thumping|bad head, of ha
@@ -39,6 +40,7 @@ statement:
     - $possessive back $link ($degree) bad|terrible|awful|worse|murder, down in $possessive|the back
     - holding|rubbing|clutching $possessive (lower) back
     - complain* about|of $possessive (lower) back, back ... seized|locked up
+    - $pain ... $possessive kidney|kidneys
   neck_pain:
     - neck + $pain|$nagging, crick ... neck, neckache, cricked
     - tweaked|wrenched|strained $possessive neck, kink ... neck, not turn $possessive head|neck

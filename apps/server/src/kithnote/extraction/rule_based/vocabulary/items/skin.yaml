@@ -25,7 +25,8 @@ statement:
     - blood on $possessive|the pillow|sheets|bandage|dressing|gums, soaked|covered in|with blood
     - pool of blood, is|was (a) lot|lots of blood
     - blood on|in $possessive|the $clothes|tissue|sock|toothbrush|towel|sleeve, drew blood
-    - bloody gums|lip|knee|elbow|bandage
+    - bloody gums|lip|knee|elbow|bandage, blood ... seep*|ooze*|leak*|trickle*|soak*
+    - blood (noted|seen|found) on|in ($possessive|the) $underwear
   skin_redness:
     - redness, reddened, erythema, erythematous, inflamed, excoriated, excoriation, chafe*, flushed
     - $pressure_point|$leg|$foot|$arm|$joint|skin|groin|area|incision|site|folds + red|pink|redder

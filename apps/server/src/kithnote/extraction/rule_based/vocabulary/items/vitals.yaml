@@ -2,7 +2,7 @@ topic:
   heart_rate:
     - pulse (rate), heart (rate), heartrate, heartbeat, hr, p, pr, apical, tachycardic, tachy, brady
     - ticker, rhythm ... rate, rate (of|is|was) $number ($comma|and) regular|irregular
-    - sinus tach|brady|rhythm
+    - sinus tach|brady|rhythm, palpitations|afib|fib|flutter|tachycardia (with) (a) rate
   blood_pressure_systolic:
     - bp, pressure, systolic, sbp, top (number), cuff, upper number
   blood_pressure_diastolic:
