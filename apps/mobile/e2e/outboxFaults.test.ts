@@ -6,7 +6,7 @@ import { Outbox } from '@/store/outbox/Outbox';
 import { sendRequest } from '@/store/outbox/sendRequest';
 
 import { createMemoryStorage } from '../dev/standIns/storage';
-import { createOwner } from './support/server';
+import { createOwner, listSavedRows } from './support/server';
 
 const ITEM_COUNT = 200;
 const FAULTS = ['dropRequest', 'dropResponse', 'restart', null, null, null];
@@ -74,4 +74,20 @@ test('dropped requests, dropped responses and restarts lose, repeat and reorder 
 
   expect(await listIdsByArrival(owner, 'observations')).toEqual(listRequestIds('save'));
   expect(await listIdsByArrival(owner, 'messages')).toEqual(listRequestIds('message'));
+});
+
+test('a save whose source message is gone saves its rows', async () => {
+  const owner = await createOwner();
+  const { body, ...request } = buildRequest(owner.circleId, 1);
+
+  await sendRequest(owner.client, { ...request, body: { ...body, sourceMessageId: createUuid() } });
+
+  expect(await listSavedRows(owner)).toMatchObject([{ itemCode: 'cough' }]);
+});
+
+test('a discard whose message is gone is not kept', async () => {
+  const { client, circleId } = await createOwner();
+  const request = { circleId, kind: 'discard', messageId: createUuid() };
+
+  await expect(sendRequest(client, request)).resolves.toEqual(request);
 });

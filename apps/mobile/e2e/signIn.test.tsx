@@ -1,9 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 
-import { enterText, pressButton } from './support/interactions';
-import { createPhone, launchApp, restartApp } from './support/phone';
-import { createAccount, createEmail, PASSWORD, readVerificationCode } from './support/server';
+import { deleteSession } from '@/services/api/endpoints/auth';
+import { clearStorage } from '@/services/storage/scopedStorage';
+
 import { signIn } from './support/flows';
+import { enterText, pressButton } from './support/interactions';
+import { createPhone, dumpStorage, launchApp, launchInCircle, restartApp } from './support/phone';
+import {
+  createAccount,
+  createEmail,
+  createOwner,
+  PASSWORD,
+  readVerificationCode,
+  saveRows,
+} from './support/server';
+
+afterEach(() => jest.useRealTimers());
 
 async function submitMailedCode(email: string, mailIndex: number) {
   await enterText('Email', email);
@@ -66,4 +80,55 @@ test('Retry signs in once the server is reachable', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Your circles')).toBeVisible();
+});
+
+test('a server that does not answer gives a spinner for 15 seconds, then Retry', async () => {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  await launchApp({
+    ...(await createPhone()),
+    apiUrl: `http://127.0.0.1:${server.address().port}`,
+  });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  await Promise.all([once(server, 'request'), signIn(createEmail())]);
+  server.close();
+
+  await jest.advanceTimersByTimeAsync(14_000);
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeBusy();
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(await screen.findByRole('button', { name: 'Retry' }, { timeout: 500 })).toBeOnTheScreen();
+});
+
+test('a reinstall deletes the session that the keychain kept', async () => {
+  const phone = await createPhone(await createAccount('Anna'));
+  await clearStorage(phone.storage);
+
+  await launchApp(phone);
+
+  expect(await screen.findByLabelText('Password')).toBeVisible();
+  expect(await phone.keychain.readSecret()).toBeNull();
+});
+
+test('a corrupt keychain item leads to Sign-in', async () => {
+  const phone = await createPhone(await createAccount('Anna'));
+  await phone.keychain.writeSecret('{"accessToken":');
+
+  await launchApp(phone);
+
+  expect(await screen.findByLabelText('Password')).toBeVisible();
+});
+
+test('a revoked session leaves no copy of the record on the phone', async () => {
+  const owner = await createOwner();
+  await saveRows(owner, { itemCode: 'lunch', valueText: 'Pea soup' });
+  const phone = await launchInCircle(owner, 'Records');
+  await screen.findByText('Lunch');
+  await phone.sharing.shareFile({ name: 'Ruth.csv' });
+
+  await deleteSession(owner.client);
+  await screen.findByLabelText('Password');
+
+  await waitFor(async () => expect(await dumpStorage(phone)).not.toMatch(/Ruth|Pea soup/));
+  expect(phone.sharing.getSharedFiles()).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { cleanupAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { openSessionStore } from '@/store/sessionStore';
 
 import { createStandInServices, type StandInServices } from '../../dev/standIns/services';
 import { openTab, pressButton } from './interactions';
@@ -22,7 +23,7 @@ export async function createPhone(account?: Account): Promise<Phone> {
   openProxies.push(proxy);
   const services = createStandInServices(proxy.url);
   if (account) {
-    await services.keychain.writeSecret(JSON.stringify(account.session));
+    await (await openSessionStore(services)).getState().saveSession(account.session);
   }
   return {
     ...services,

@@ -9,8 +9,8 @@ import { useAsyncResource } from './useAsyncResource';
 const SessionContext = createContext<SessionStore | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-  const { keychain } = useServices();
-  const store = useAsyncResource(useCallback(() => openSessionStore(keychain), [keychain]));
+  const services = useServices();
+  const store = useAsyncResource(useCallback(() => openSessionStore(services), [services]));
   return store && <SessionContext value={store}>{children}</SessionContext>;
 }
 

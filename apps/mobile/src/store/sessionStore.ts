@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { SessionResponse, UserResponse } from '@/services/api/types';
-import type { Keychain } from '@/services/keychain/types';
+import { parseStoredJson } from '@/services/storage/parseStoredJson';
+import type { AppServices } from '@/services/types';
+
+// The iOS keychain outlasts an uninstall, and storage does not.
+const HAS_SESSION_KEY = 'v1:hasSession';
 
 interface SessionState {
   session: SessionResponse | null;
@@ -12,13 +16,17 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export async function openSessionStore(keychain: Keychain): Promise<SessionStore> {
+export async function openSessionStore({ keychain, storage }: AppServices): Promise<SessionStore> {
+  if (!(await storage.getItem(HAS_SESSION_KEY))) {
+    await keychain.deleteSecret();
+  }
   const secret = await keychain.readSecret();
   return createStore<SessionState>((set, get) => ({
-    session: secret ? (JSON.parse(secret) as SessionResponse) : null,
+    session: parseStoredJson<SessionResponse>(secret),
     saveSession: async (session) => {
       set({ session });
       await keychain.writeSecret(JSON.stringify(session));
+      await storage.setItem(HAS_SESSION_KEY, 'true');
     },
     saveUser: async (user) => {
       const { session, saveSession } = get();
@@ -28,7 +36,7 @@ export async function openSessionStore(keychain: Keychain): Promise<SessionStore
     },
     clearSession: async () => {
       set({ session: null });
-      await keychain.deleteSecret();
+      await Promise.all([keychain.deleteSecret(), storage.removeItem(HAS_SESSION_KEY)]);
     },
   }));
 }

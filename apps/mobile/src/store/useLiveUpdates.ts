@@ -1,4 +1,3 @@
-import type { QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,6 +6,7 @@ import { openRealtimeConnection, type RealtimeConnection } from '@/services/real
 import { getStaleKeys } from '@/services/realtime/staleKeys';
 import { useServices } from '@/services/ServicesContext';
 
+import { createCoalescedRefetch } from './coalescedRefetch';
 import { useUserStores } from './UserProvider';
 
 /** Keeps queries current: on socket events, on reconnection and on return to the foreground. */
@@ -16,26 +16,22 @@ export function useLiveUpdates(circleIds: string[]): void {
   const [connection, setConnection] = useState<RealtimeConnection | null>(null);
 
   useEffect(() => {
-    async function refetchQueries(queryKey?: QueryKey): Promise<void> {
-      // Invalidation alone would reuse a first fetch that started before the change.
-      await queryClient.cancelQueries({ queryKey, type: 'active' });
-      await queryClient.invalidateQueries({ queryKey });
-    }
-
+    const refetchQueries = createCoalescedRefetch(queryClient);
     const newConnection = openRealtimeConnection({
       apiUrl,
       getAccessToken: () => getSession()?.accessToken,
       // Any request refreshes an expired token, or signs out if the session was revoked.
       renewAccessToken: () => getProfile(apiClient),
-      onEvent: (event) => getStaleKeys(event).forEach((key) => void refetchQueries(key)),
-      onResync: () => void refetchQueries(),
+      onEvent: (event) => getStaleKeys(event).forEach((key) => refetchQueries(key)),
+      onResync: () => refetchQueries(),
     });
     setConnection(newConnection);
 
     function resumeSync(): void {
       outbox.flush();
       newConnection.reconnect();
-      void refetchQueries();
+      // A request on the previous connection would delay its query until it timed out.
+      void queryClient.cancelQueries({ type: 'active' }).then(() => refetchQueries());
     }
 
     const unsubscribeFromNetwork = network.subscribe(() => network.getIsOnline() && resumeSync());

@@ -3,7 +3,11 @@ import type { StoreApi } from 'zustand';
 
 import { createAuthenticatedClient } from '@/services/api/client';
 import type { ApiClient, SessionResponse } from '@/services/api/types';
-import { clearStorage, createScopedStorage } from '@/services/storage/scopedStorage';
+import {
+  clearStorage,
+  createScopedStorage,
+  ignoreWriteFailures,
+} from '@/services/storage/scopedStorage';
 import type { KeyValueStorage } from '@/services/storage/types';
 import type { AppServices } from '@/services/types';
 
@@ -36,7 +40,9 @@ export async function openUserStores(
   userId: string
 ): Promise<UserStores> {
   const storage = createScopedStorage(services.storage, `v1:${userId}`);
-  const cacheStorage = createScopedStorage(storage, 'cache');
+  // On a full disk, everything but the outbox goes on working from memory.
+  const bestEffortStorage = ignoreWriteFailures(storage);
+  const cacheStorage = createScopedStorage(bestEffortStorage, 'cache');
   const queryStorage = createScopedStorage(cacheStorage, 'queries');
   const queryClient = createQueryClient();
 
@@ -52,12 +58,16 @@ export async function openUserStores(
         await sessionStore.getState().saveSession(session);
       }
     },
-    // A forced sign-out drops the cached record, and keeps what exists only on this phone.
+    // A forced sign-out drops every copy of the record, and keeps what exists only on this phone.
     onRefreshRejected: async () => {
       if (getSession()) {
         close();
-        await clearStorage(cacheStorage);
-        await sessionStore.getState().clearSession();
+        await Promise.all([
+          sessionStore.getState().clearSession(),
+          clearStorage(cacheStorage),
+          services.sharing.clearSharedFiles(),
+          services.notifications.cancelAll(),
+        ]);
       }
     },
   });
@@ -68,8 +78,8 @@ export async function openUserStores(
 
   const [outbox, preferences, unsavedInput] = await Promise.all([
     Outbox.open(createScopedStorage(storage, 'outbox'), (item) => sendRequest(apiClient, item)),
-    openPersistedStore(storage, 'preferences', DEFAULT_PREFERENCES),
-    openUnsavedInput(storage),
+    openPersistedStore(bestEffortStorage, 'preferences', DEFAULT_PREFERENCES),
+    openUnsavedInput(bestEffortStorage),
     restoreQueries(queryClient, queryStorage),
   ]);
   const stopPersistingQueries = persistQueries(queryClient, queryStorage);

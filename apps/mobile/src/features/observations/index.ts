@@ -3,7 +3,7 @@ export { ReadingRow } from './components/ReadingRow';
 export { SeverityBadge } from './components/SeverityBadge';
 export { useAuthorName } from './hooks/useAuthorName';
 export { useObservation, type ReadingDetail } from './hooks/useObservation';
-export { useRecordCache } from './hooks/useRecordCache';
+export { useRecordCache, useRecordCacheSync } from './hooks/useRecordCache';
 export { useReadingText } from './hooks/useReadingText';
 export { usePrimeMessage, useSourceMessage } from './hooks/useSourceMessage';
 export { getObservationIds, groupReadings, type ObservationValues, type Reading } from './readings';

@@ -1,5 +1,10 @@
 import { createMemoryStorage } from '../../../dev/standIns/storage';
-import { applySyncResponse, readRecordCache, writeSyncResponse } from './recordCache';
+import {
+  applySyncResponse,
+  buildLocalSyncResponse,
+  readRecordCache,
+  writeSyncResponse,
+} from './recordCache';
 
 const NEWER_DAY = { date: '2027-01-02', checksum: '2', observations: [{ id: 'newer' }] };
 const OLDER_DAY = { date: '2027-01-01', checksum: '1', observations: [{ id: 'older' }] };
@@ -25,4 +30,15 @@ describe.each([
 
 test('a phone that never synced has no cache', async () => {
   expect(await readRecordCache(createMemoryStorage())).toBeUndefined();
+});
+
+test.each([
+  ['joins its day', { id: 'saved', localDate: '2027-01-01' }, [['newer'], ['saved', 'older']]],
+  ['starts a day', { id: 'saved', localDate: '2027-01-03' }, [['saved'], ['newer'], ['older']]],
+  ['is not repeated', { id: 'newer', localDate: '2027-01-02' }, [['newer'], ['older']]],
+  ['before firstDate is omitted', { id: 'saved', localDate: '2026-10-04' }, [['newer'], ['older']]],
+])('a delivered observation %s', (_description, observation, expectedIds) => {
+  const { days } = applySyncResponse(CACHE, buildLocalSyncResponse(CACHE, [observation]));
+
+  expect(days.map((day) => day.observations.map(({ id }) => id))).toEqual(expectedIds);
 });

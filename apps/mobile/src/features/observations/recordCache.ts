@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/localization';
-import type { ObservationResponse, SyncRequest, SyncResponse } from '@/services/api/types';
+import type { ObservationResponse, SyncDay, SyncRequest, SyncResponse } from '@/services/api/types';
 import { createScopedStorage, readAllValues } from '@/services/storage/scopedStorage';
 import type { KeyValueStorage } from '@/services/storage/types';
 
@@ -37,6 +37,36 @@ export function applySyncResponse(
       observations: day.observations ?? cachedObservations.get(day.date) ?? [],
     })),
   };
+}
+
+/** Returns the sync response that would add `observations` to `cache`. */
+export function buildLocalSyncResponse(
+  { firstDate, days }: RecordCache,
+  observations: ObservationResponse[]
+): SyncResponse {
+  const dates = new Set([
+    ...days.map((day) => day.date),
+    ...observations.map((row) => row.localDate),
+  ]);
+
+  function buildDay(date: LocalDate): SyncDay {
+    const cachedDay = days.find((day) => day.date === date);
+    const cachedRows = cachedDay?.observations ?? [];
+    const newRows = observations.filter(
+      (row) => row.localDate === date && !cachedRows.some(({ id }) => id === row.id)
+    );
+    if (cachedDay && newRows.length === 0) {
+      return { ...cachedDay, observations: null };
+    }
+    const rows = [...newRows, ...cachedRows].sort(
+      (first, second) => Date.parse(second.observedAt) - Date.parse(first.observedAt)
+    );
+    // An empty checksum makes the next sync replace the day.
+    return { date, checksum: '', observations: rows };
+  }
+
+  const cachedDates = [...dates].filter((date) => date >= firstDate);
+  return { firstDate, days: cachedDates.sort().reverse().map(buildDay) };
 }
 
 /** Returns undefined if no sync has completed on this phone. */

@@ -1,10 +1,15 @@
-import axios, { HttpStatusCode, isAxiosError, type InternalAxiosRequestConfig } from 'axios';
+import axios, {
+  HttpStatusCode,
+  isAxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import { refreshSession } from './endpoints/auth';
-import { ApiError, convertToApiError, getErrorCode } from './errors';
+import { ApiError, convertToApiError, getErrorCode, hasMediaType } from './errors';
 import type { ApiClient, Problem, SessionResponse } from './types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface SessionSource {
   /** Returns null once the client's user is no longer signed in. */
@@ -15,7 +20,7 @@ export interface SessionSource {
 
 export function createPublicClient(baseURL: string): ApiClient {
   const client = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
-  client.interceptors.response.use(undefined, throwApiError);
+  client.interceptors.response.use(rejectHtmlPage, throwApiError);
   return client;
 }
 
@@ -67,8 +72,16 @@ export function createAuthenticatedClient(baseURL: string, source: SessionSource
   const client = axios.create({ baseURL, timeout: REQUEST_TIMEOUT_MS });
   client.interceptors.request.use(authorizeRequest);
   client.interceptors.response.use(undefined, retryAfterRefresh);
-  client.interceptors.response.use(undefined, throwApiError);
+  client.interceptors.response.use(rejectHtmlPage, throwApiError);
   return client;
+}
+
+// A captive portal or a maintenance page can answer 200, which must not acknowledge a save.
+function rejectHtmlPage(response: AxiosResponse): AxiosResponse {
+  if (hasMediaType(response, 'text/html')) {
+    throw new ApiError('network_error');
+  }
+  return response;
 }
 
 function throwApiError(error: unknown): never {

@@ -1,4 +1,4 @@
-import { HttpStatusCode, type AxiosError } from 'axios';
+import { HttpStatusCode, type AxiosError, type AxiosResponse } from 'axios';
 
 import type { FieldError, Problem } from './types';
 
@@ -12,7 +12,7 @@ const RETRYABLE_CLIENT_STATUSES: number[] = [
 export class ApiError extends Error {
   constructor(
     readonly code: string,
-    /** Undefined if no response arrived. */
+    /** Undefined if no response arrived from the server. */
     readonly status?: number,
     readonly fieldErrors: FieldError[] = []
   ) {
@@ -22,7 +22,11 @@ export class ApiError extends Error {
 }
 
 export function convertToApiError({ response }: AxiosError<Partial<Problem> | null>): ApiError {
-  if (!response) {
+  // A proxy's error says nothing about the request, except that a body can exceed its size limit.
+  const isConclusive =
+    hasMediaType(response, 'application/problem+json') ||
+    response?.status === HttpStatusCode.PayloadTooLarge;
+  if (!response || !isConclusive) {
     return new ApiError('network_error');
   }
   const { status, data } = response;
@@ -43,6 +47,7 @@ export function isRejection(error: unknown): error is ApiError {
   );
 }
 
-export function hasStatus(error: unknown, status: number): boolean {
-  return error instanceof ApiError && error.status === status;
+export function hasMediaType(response: AxiosResponse | undefined, mediaType: string): boolean {
+  const contentType = response?.headers['content-type'];
+  return typeof contentType === 'string' && contentType.startsWith(mediaType);
 }

@@ -1,3 +1,4 @@
+import { parseStoredJson } from './parseStoredJson';
 import type { KeyValueStorage } from './types';
 
 /** Returns the part of `storage` whose keys start with `scope`. */
@@ -14,10 +15,14 @@ export function createScopedStorage(storage: KeyValueStorage, scope: string): Ke
   };
 }
 
+export function ignoreWriteFailures(storage: KeyValueStorage): KeyValueStorage {
+  return { ...storage, setItem: (key, value) => storage.setItem(key, value).catch(() => {}) };
+}
+
 export async function readAllValues<Value>(storage: KeyValueStorage): Promise<Value[]> {
   const keys = await storage.getAllKeys();
   const jsonValues = await Promise.all(keys.map((key) => storage.getItem(key)));
-  return jsonValues.filter((json) => json !== null).map((json) => JSON.parse(json) as Value);
+  return jsonValues.map(parseStoredJson<Value>).filter((value) => value !== null);
 }
 
 export async function clearStorage(storage: KeyValueStorage): Promise<void> {

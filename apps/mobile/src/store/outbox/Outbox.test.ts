@@ -52,3 +52,33 @@ test('an item that cannot be written to disk is not reported as queued', async (
   await expect(outbox.enqueue(SAVE)).rejects.toThrow('Disk full');
   expect(outbox.findItem(SAVE.id)).toBeUndefined();
 });
+
+test('a corrupt item does not hide the others', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('corrupt', '{"id":');
+  await storage.setItem(SAVE.id, JSON.stringify(SAVE));
+
+  const outbox = await Outbox.open(storage, jest.fn());
+
+  expect(outbox.store.getState().items).toEqual([SAVE]);
+});
+
+test('an item that replaces one in flight is sent too', async () => {
+  const sendRequest = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
+
+  await sendItems(sendRequest, SAVE, { ...SAVE, kind: 'discard' });
+
+  expect(sendRequest.mock.calls.map(([{ kind }]) => kind)).toEqual(['save', 'discard']);
+});
+
+test('a rejection does not restore an item that was removed in flight', async () => {
+  const outbox = await Outbox.open(createMemoryStorage(), async () => {
+    await outbox.removeItem(SAVE.id);
+    throw new ApiError('circle_not_found', 404);
+  });
+
+  await outbox.enqueue(SAVE);
+  await jest.runAllTimersAsync();
+
+  expect(outbox.findItem(SAVE.id)).toBeUndefined();
+});

@@ -5,7 +5,7 @@ import { readAllValues } from '@/services/storage/scopedStorage';
 import type { KeyValueStorage } from '@/services/storage/types';
 
 import { SerialWorker } from './SerialWorker';
-import type { Delivery, OutboxItem, OutboxRequest } from './types';
+import type { Delivery, OutboxItem, OutboxRejection, OutboxRequest } from './types';
 
 type SendRequest = (request: OutboxRequest) => Promise<Delivery>;
 type DeliveryListener = (delivery: Delivery) => void;
@@ -42,7 +42,7 @@ export class Outbox {
     ];
   }
 
-  /** Resolves once `request` is on disk. It replaces a rejected item with the same id. */
+  /** Resolves once `request` is on disk. It replaces any item with the same id. */
   async enqueue(request: OutboxRequest): Promise<void> {
     this.lastSequence += 1;
     await this.writeItem({ ...request, sequence: this.lastSequence, rejection: undefined });
@@ -100,20 +100,27 @@ export class Outbox {
   }
 
   private async deliverItem(item: OutboxItem): Promise<void> {
-    let delivery: Delivery;
+    const rejection = await this.sendItem(item);
+    // An item that was replaced or removed meanwhile is not affected by the old response.
+    if (this.findItem(item.id) === item) {
+      await (rejection ? this.writeItem({ ...item, rejection }) : this.removeItem(item.id));
+    }
+  }
+
+  /** Returns the server's reason if it refuses `item`, and throws if `item` must be retried. */
+  private async sendItem(item: OutboxItem): Promise<OutboxRejection | null> {
     try {
-      delivery = await this.sendRequest(item);
+      const delivery = await this.sendRequest(item);
+      this.store.setState({ isRetrying: false });
+      this.deliveryListeners.forEach((listener) => listener(delivery));
+      return null;
     } catch (error) {
       this.store.setState({ isRetrying: !isRejection(error) });
-      if (!isRejection(error)) {
-        throw error;
+      if (isRejection(error)) {
+        return { code: error.code, fieldErrors: error.fieldErrors };
       }
-      const rejection = { code: error.code, fieldErrors: error.fieldErrors };
-      return this.writeItem({ ...item, rejection });
+      throw error;
     }
-    this.store.setState({ isRetrying: false });
-    this.deliveryListeners.forEach((listener) => listener(delivery));
-    await this.removeItem(item.id);
   }
 
   private async writeItem(item: OutboxItem): Promise<void> {

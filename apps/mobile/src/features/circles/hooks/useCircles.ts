@@ -13,9 +13,12 @@ export function useCircles(): UseQueryResult<CircleSummary[]> {
   const { sharing } = useServices();
   return useQuery({
     queryKey: CIRCLE_LIST_KEY,
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       const circles = await listCircles(stores.apiClient);
-      await clearRevokedData(circles, stores, sharing);
+      // A superseded response can lack a circle that the user has joined since.
+      if (!signal.aborted) {
+        await clearRevokedData(circles, stores, sharing);
+      }
       return circles;
     },
     meta: { isPersisted: true },

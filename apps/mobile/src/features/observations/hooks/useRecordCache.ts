@@ -1,12 +1,18 @@
-import { useQuery, type QueryFunctionContext, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryFunctionContext,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useCircle } from '@/features/circles';
 import { syncObservations } from '@/services/api/endpoints/observations';
 import { getResourceKey } from '@/services/api/queryKeys';
-import { useUserStores, type UserStores } from '@/store';
+import { useDeliveryListener, useUserStores, type UserStores } from '@/store';
 
 import {
   applySyncResponse,
+  buildLocalSyncResponse,
   buildSyncRequest,
   readRecordCache,
   writeSyncResponse,
@@ -18,11 +24,32 @@ export function useRecordCache(): UseQueryResult<RecordCache> {
   const stores = useUserStores();
   const circleId = useCircle().id;
   return useQuery({
-    queryKey: getResourceKey(circleId, 'observations', 'cache'),
+    queryKey: getRecordCacheKey(circleId),
     queryFn: (context) => syncRecordCache(stores, circleId, context),
     // `applySyncResponse` already reuses unchanged observations.
     structuralSharing: false,
   });
+}
+
+/** Keeps the stored record current, whether or not Records is open. */
+export function useRecordCacheSync(): void {
+  const { queryClient, getCircleCache } = useUserStores();
+  const circleId = useCircle().id;
+  useRecordCache();
+
+  // A delivered save leaves the outbox at once, and the connection can drop before the next sync.
+  useDeliveryListener((delivery) => {
+    const cache = queryClient.getQueryData<RecordCache>(getRecordCacheKey(circleId));
+    if (cache && delivery.kind === 'save' && delivery.circleId === circleId) {
+      const response = buildLocalSyncResponse(cache, delivery.response.observations);
+      queryClient.setQueryData(getRecordCacheKey(circleId), applySyncResponse(cache, response));
+      void writeSyncResponse(getCircleCache(circleId), response);
+    }
+  });
+}
+
+function getRecordCacheKey(circleId: string): QueryKey {
+  return getResourceKey(circleId, 'observations', 'cache');
 }
 
 // A sync is aborted at sign-out and on loss of access, after which it must store nothing.
