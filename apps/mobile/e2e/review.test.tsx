@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import * as rowCardModule from '@/features/review/components/RowCard';
 import { deleteSession } from '@/services/api/endpoints/auth';
 import { listMessages } from '@/services/api/endpoints/messages';
+import { saveObservations } from '@/services/api/endpoints/observations';
 
 import { enterReading, sendMessage, signIn } from './support/flows';
 import { enterText, openTab, pressButton, pressControl } from './support/interactions';
@@ -25,7 +26,9 @@ async function changeWeight(numberText) {
 }
 
 async function getMessage({ client, circleId }) {
-  return (await listMessages(client, circleId, null)).items.find(({ sender }) => sender === 'user');
+  return (await listMessages(client, circleId, { limit: 2 })).items.find(
+    ({ sender }) => sender === 'user'
+  );
 }
 
 test('a message becomes a meal, a mood and a weight to review', async () => {
@@ -102,6 +105,59 @@ test('pressing Save all twice saves each row once', async () => {
   await screen.findByText('3 observations saved');
 
   expect(await listSavedRows(owner)).toHaveLength(3);
+});
+
+test('rows keep their own values through removals and additions', async () => {
+  const { owner } = await openReview();
+  await changeWeight('714');
+  await pressButton('Save all');
+  await pressButton(/^Breakfast · /);
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Remove' })[0]);
+  await enterText('Reading', '70.5');
+  await pressButton('Add an observation');
+  await pressButton('Blood pressure');
+  await enterText('Top number', '130');
+  await pressButton(/^Confusion · /);
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Remove' })[0]);
+  await enterText('Bottom number', '80');
+  await pressButton('Add an observation');
+  await pressButton('Fall');
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+
+  await pressButton('Save all');
+  await screen.findByText('2 observations saved');
+
+  const rows = await listSavedRows(owner);
+  expect(Object.fromEntries(rows.map((row) => [row.itemCode, row.valueNumber]))).toEqual({
+    weight: 70.5,
+    blood_pressure_systolic: 130,
+    blood_pressure_diastolic: 80,
+  });
+});
+
+test('a review closes when another phone saves its message', async () => {
+  const { owner } = await openReview();
+  const { id: sourceMessageId, review } = await getMessage(owner);
+
+  await saveObservations(owner.client, owner.circleId, {
+    sourceMessageId,
+    observations: review.drafts,
+  });
+
+  expect(await screen.findByText('Already reviewed')).toBeVisible();
+});
+
+test('a keystroke that arrives during a save does not bring the saved row back', async () => {
+  await launchInCircle(await createOwner(), 'Records');
+  await enterReading('Heart rate', '72');
+  await pressButton('Save all');
+  // An iPhone applies a pending autocorrection when its keyboard closes.
+  screen.getByLabelText('Details (optional)').props.onChangeText('resting');
+  await screen.findByText('1 observation saved');
+
+  await pressButton('Add an entry');
+
+  expect(screen.queryByLabelText('Reading')).toBeNull();
 });
 
 test('edits survive a restart', async () => {

@@ -1,4 +1,8 @@
+import { findCatalogItem, SYSTOLIC_CODE } from '@/features/catalog';
+import { groupReadings } from '@/features/observations';
+
 import { buildSaveRequest, createMessageDraft, mergeDrafts } from './reviewDraft';
+import { createRow } from './rows';
 
 function buildDraft(...itemCodes) {
   const drafts = itemCodes.map((itemCode) => ({ id: `${itemCode}-id`, itemCode }));
@@ -34,4 +38,16 @@ test('rows of a late extraction join the rows that were added manually', () => {
   const { rows } = mergeDrafts(buildDraft('fall'), storedDraft);
 
   expect(rows.map((row) => row.itemCode)).toEqual(['fall', 'cough']);
+});
+
+test('blood pressures with the same time keep their own bottom numbers', () => {
+  const rows = ['', '95', '80'].map((diastolicText) => ({
+    ...createRow(findCatalogItem(SYSTOLIC_CODE)),
+    observedAt: '2027-01-01T08:00:00Z',
+    diastolicText,
+  }));
+
+  const readings = groupReadings(buildSaveRequest({ ...buildDraft(), rows }).observations);
+
+  expect(readings.map(({ diastolic }) => diastolic?.valueNumber)).toEqual([undefined, 95, 80]);
 });

@@ -22,10 +22,14 @@ export function createManualDraft(): ReviewDraft {
   return { saveId: createUuid(), messageId: null, extractedIds: [], rows: [], shareMessage: false };
 }
 
+export function getMessageSaveId(messageId: string): string {
+  return `review:${messageId}`;
+}
+
 export function createMessageDraft({ id, review }: MessageResponse): ReviewDraft {
   const rows = convertToUnsavedRows(review?.drafts ?? []);
   return {
-    saveId: `review:${id}`,
+    saveId: getMessageSaveId(id),
     messageId: id,
     extractedIds: rows.map((row) => row.id),
     rows,
@@ -76,8 +80,24 @@ export function buildSaveRequest({
   return {
     sourceMessageId: messageId,
     shareMessage: shareMessage && isMessageShareable(rows, extractedIds),
-    observations: rows.flatMap(convertToObservations),
+    observations: separateBloodPressures(rows).flatMap(convertToObservations),
   };
+}
+
+/** Moves each repeated blood pressure one second later, because only its time pairs its halves. */
+function separateBloodPressures(rows: Row[]): Row[] {
+  const usedTimestamps = new Set<number>();
+  return rows.map((row) => {
+    if (row.itemCode !== SYSTOLIC_CODE) {
+      return row;
+    }
+    let timestamp = Date.parse(row.observedAt);
+    while (usedTimestamps.has(timestamp)) {
+      timestamp += 1_000;
+    }
+    usedTimestamps.add(timestamp);
+    return { ...row, observedAt: new Date(timestamp).toISOString() };
+  });
 }
 
 function convertToUnsavedRows(observations: ObservationValues[]): Row[] {

@@ -48,6 +48,27 @@ test('changing between meals keeps the portion', () => {
   expect(changeItem(row, findCatalogItem('lunch')).numberText).toBe('50');
 });
 
+test('a portion does not become an oxygen saturation', () => {
+  const row = buildRow('breakfast', { numberText: '50', unit: '%' });
+
+  expect(changeItem(row, findCatalogItem('oxygen_saturation')).numberText).toBe('');
+});
+
+test('an absent symptom stays absent when it changes to another symptom', () => {
+  const row = buildRow('pain', { severity: 'none' });
+
+  expect(changeItem(row, findCatalogItem('chest_pain')).severity).toBe('none');
+});
+
+test('changing to the other item keeps the category and the severity', () => {
+  const row = buildRow('fall', { severity: 'severe' });
+
+  expect(changeItem(row, findCatalogItem('other'))).toMatchObject({
+    category: 'incident',
+    severity: 'severe',
+  });
+});
+
 test.each([
   ['cough', 'mild'],
   ['fall', 'mild'],

@@ -4,6 +4,7 @@ import {
   DIASTOLIC_CODE,
   findCatalogItem,
   findPreferredUnit,
+  OTHER_CODE,
   SYSTOLIC_CODE,
 } from '@/features/catalog';
 import { isDoseCode } from '@/features/medications';
@@ -50,24 +51,31 @@ export function convertToRow(reading: Reading<ObservationValues>): Row {
 export function createRow(item: CatalogItem): Row {
   const { code: itemCode, category } = item;
   const observedAt = new Date().toISOString();
-  return changeItem(convertToRow({ id: createUuid(), itemCode, category, observedAt }), item);
+  return {
+    ...convertToRow({ id: createUuid(), itemCode, category, observedAt }),
+    diastolicId: createDiastolicId(item),
+    severity: isProblem(item) ? 'mild' : 'none',
+  };
 }
 
 /** Returns `row` for another item, without the values that mean something else there. */
 export function changeItem(row: Row, item: CatalogItem): Row {
-  const keepsUnit = item.units.some(({ symbol }) => symbol === row.unit);
-  const isProblem = item.kind === 'symptom' || item.category === 'incident';
-  const problemSeverity = row.severity === 'none' ? 'mild' : row.severity;
+  const isSameKind = item.kind === findCatalogItem(row.itemCode)?.kind;
+  const isOther = item.code === OTHER_CODE;
+  const keepsUnit = isSameKind && item.units.some(({ symbol }) => symbol === row.unit);
+  // For a symptom, "none" means "not present", which must not become "mild".
+  const problemSeverity = row.severity === 'none' && !isSameKind ? 'mild' : row.severity;
+  const itemSeverity = isProblem(item) ? problemSeverity : 'none';
   return {
     ...row,
     itemCode: item.code,
-    category: item.category,
+    category: isOther ? row.category : item.category,
     unit: keepsUnit ? row.unit : null,
     numberText: keepsUnit ? row.numberText : '',
-    diastolicId: item.code === SYSTOLIC_CODE ? createUuid() : null,
+    diastolicId: createDiastolicId(item),
     diastolicText: '',
     adlLevel: item.kind === 'adl' ? row.adlLevel : null,
-    severity: isProblem ? problemSeverity : 'none',
+    severity: isOther ? row.severity : itemSeverity,
     medicationId: isDoseCode(item.code) ? row.medicationId : null,
   };
 }
@@ -105,6 +113,14 @@ export function findTextReading(
   return findCatalogItem(itemCode)?.textReadings.find(
     (textReading) => textReading === text?.trim().toUpperCase()
   );
+}
+
+function isProblem({ kind, category }: CatalogItem): boolean {
+  return kind === 'symptom' || category === 'incident';
+}
+
+function createDiastolicId({ code }: CatalogItem): string | null {
+  return code === SYSTOLIC_CODE ? createUuid() : null;
 }
 
 function readNumber(text: string): number | null {

@@ -29,6 +29,7 @@ test.each([
 
 test.each([
   ['heart_rate', { numberText: '251' }, 'Out of range. Enter 20 to 250 bpm.'],
+  ['fluid_intake', { numberText: '7000' }, 'Out of range. Enter 0 to 6,000 ml.'],
   ['heart_rate', {}, 'Enter the reading.'],
   ['temperature', { numberText: '98.6' }, 'Out of range. Enter 30 to 44 °C.'],
   ['weight', { numberText: '7..1' }, 'Enter just the number, like 71.4.'],

@@ -68,7 +68,7 @@ function findNumberError(
     case 'valid':
       return (
         (parsedNumber.value < unit.min || parsedNumber.value > unit.max) &&
-        t('errors.outOfRange', { min: unit.min, max: unit.max, unit: unit.symbol })
+        t('errors.outOfRange', { min: unit.min, max: unit.max, symbol: unit.symbol })
       );
   }
 }

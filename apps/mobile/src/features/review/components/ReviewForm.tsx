@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { MAX_ROWS_PER_SAVE } from '@/services/api/limits';
+import type { MessageResponse } from '@/services/api/types';
 import { useCurrentUser } from '@/store';
 import { spacing } from '@/theme';
 
@@ -20,6 +21,7 @@ import { useReviewActions } from '../hooks/useReviewActions';
 import { useReviewDraft } from '../hooks/useReviewDraft';
 import type { ReviewDraft } from '../reviewDraft';
 import { addDefaultUnit, convertToObservations, createRow, type RowsFormValues } from '../rows';
+import { ClosedReview } from './ClosedReview';
 import { ItemPicker } from './ItemPicker';
 import { ReviewFooter } from './ReviewFooter';
 import { RowCard } from './RowCard';
@@ -28,19 +30,19 @@ import { ShareSwitch } from './ShareSwitch';
 interface ReviewFormProps {
   draftName: string;
   createDraft: () => ReviewDraft;
-  messageText?: string;
+  message?: MessageResponse;
 }
 
-export function ReviewForm({ draftName, createDraft, messageText }: ReviewFormProps): ReactElement {
+export function ReviewForm({ draftName, createDraft, message }: ReviewFormProps): ReactElement {
   const { t } = useTranslation('review');
   const { personName } = useCircle();
   const user = useCurrentUser();
   const { showErrorMessage } = useToast();
   const draftStore = useReviewDraft(draftName, createDraft);
   const { form, initialDraft } = draftStore;
-  const { isPending, saveDraft, discardDraft } = useReviewActions(draftStore);
+  const { isPending, hasAttemptedSave, saveDraft, discardDraft } = useReviewActions(draftStore);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
-  const [isPickerOpen, setIsPickerOpen] = useState(fields.length === 0 && !messageText);
+  const [isPickerOpen, setIsPickerOpen] = useState(fields.length === 0 && !message);
   const scrollRef = useRef<ScrollView>(null);
   const rowOffsets = useRef<number[]>([]);
 
@@ -58,6 +60,10 @@ export function ReviewForm({ draftName, createDraft, messageText }: ReviewFormPr
     scrollRef.current?.scrollTo({ y: rowOffsets.current[firstIndex] });
   }
 
+  // Once another phone has saved these rows, the server would ignore the edits made here.
+  if (message && message.review?.status !== 'open' && !hasAttemptedSave) {
+    return <ClosedReview />;
+  }
   return (
     <Screen
       scrollRef={scrollRef}
@@ -72,8 +78,8 @@ export function ReviewForm({ draftName, createDraft, messageText }: ReviewFormPr
       }
     >
       <View style={[styles.content, isPending && styles.locked]}>
-        {messageText && initialDraft.extractedIds.length === 0 ? (
-          <Notice icon="format-quote-open" message={messageText} />
+        {message && initialDraft.extractedIds.length === 0 ? (
+          <Notice icon="format-quote-open" message={message.text} />
         ) : null}
         {fields.map((field, index) => (
           <RowCard

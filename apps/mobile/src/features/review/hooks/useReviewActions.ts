@@ -15,11 +15,17 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
 
 interface ReviewActions {
   isPending: boolean;
+  hasAttemptedSave: boolean;
   saveDraft: () => void;
   discardDraft: () => void;
 }
 
-export function useReviewActions({ form, getDraft, removeDraft }: ReviewDraftStore): ReviewActions {
+export function useReviewActions({
+  form,
+  getDraft,
+  removeDraft,
+  reopenDraft,
+}: ReviewDraftStore): ReviewActions {
   const { t } = useTranslation('review');
   const { outbox } = useUserStores();
   const circleId = useCircle().id;
@@ -53,6 +59,7 @@ export function useReviewActions({ form, getDraft, removeDraft }: ReviewDraftSto
     await outbox.waitForAttempt(draft.saveId, ACKNOWLEDGEMENT_TIMEOUT_MS);
     const unsentItem = outbox.findItem(draft.saveId);
     if (unsentItem?.rejection) {
+      reopenDraft();
       showRejection(unsentItem.rejection);
     } else {
       toast.showSuccess(unsentItem ? t('queued') : t('saved', { count: draft.rows.length }));
@@ -73,6 +80,7 @@ export function useReviewActions({ form, getDraft, removeDraft }: ReviewDraftSto
   const discard = useMutation({ mutationFn: discardDraft, onError: toast.showError });
   return {
     isPending: save.isPending || discard.isPending,
+    hasAttemptedSave: !save.isIdle,
     saveDraft: () => save.mutate(),
     discardDraft: () => discard.mutate(),
   };

@@ -11,7 +11,10 @@ export interface ReviewDraftStore {
   initialDraft: ReviewDraft;
   getDraft: () => ReviewDraft;
   setShareMessage: (shareMessage: boolean) => void;
+  /** Also stops storing changes: the server ignores a later save of rows with the same ids. */
   removeDraft: () => void;
+  /** Stores changes again, under the id by which a rejected save is reopened. */
+  reopenDraft: () => void;
 }
 
 /** Holds a review's form, and writes each change to the phone under `draftName`. */
@@ -20,19 +23,23 @@ export function useReviewDraft(
   createDraft: () => ReviewDraft
 ): ReviewDraftStore {
   const { unsavedInput } = useUserStores();
-  const storageKey = `${useCircle().id}:${draftName}`;
+  const circleId = useCircle().id;
+  const getInputKey = (name: string): string => `${circleId}:${name}`;
   const [initialDraft] = useState(() =>
-    mergeDrafts(createDraft(), unsavedInput.readInput<ReviewDraft>(storageKey))
+    mergeDrafts(createDraft(), unsavedInput.readInput<ReviewDraft>(getInputKey(draftName)))
   );
   const form = useRowsForm(initialDraft.rows, { isSaved: false });
   const shareMessageRef = useRef(initialDraft.shareMessage);
+  const inputKeyRef = useRef<string | null>(getInputKey(draftName));
 
   function getDraft(): ReviewDraft {
     return { ...initialDraft, rows: form.getValues('rows'), shareMessage: shareMessageRef.current };
   }
 
   function storeDraft(): void {
-    unsavedInput.writeInput(storageKey, getDraft());
+    if (inputKeyRef.current) {
+      unsavedInput.writeInput(inputKeyRef.current, getDraft());
+    }
   }
 
   useEffect(() => form.subscribe({ formState: { values: true }, callback: storeDraft }));
@@ -47,6 +54,14 @@ export function useReviewDraft(
       shareMessageRef.current = shareMessage;
       storeDraft();
     },
-    removeDraft: () => unsavedInput.removeInput(storageKey),
+    removeDraft: () => {
+      if (inputKeyRef.current) {
+        unsavedInput.removeInput(inputKeyRef.current);
+        inputKeyRef.current = null;
+      }
+    },
+    reopenDraft: () => {
+      inputKeyRef.current = getInputKey(initialDraft.saveId);
+    },
   };
 }
