@@ -6,12 +6,16 @@ import { useServices } from '@/services/ServicesContext';
 
 import { Button, EmptyState, Screen } from './ui';
 
-export function ErrorBoundary({ children }: PropsWithChildren): ReactElement {
+export function ErrorBoundary({
+  onReset,
+  children,
+}: PropsWithChildren<{ onReset?: () => void }>): ReactElement {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
   return (
     <ReactErrorBoundary
       onError={(error) => crashReporter.reportError(error as Error)}
+      onReset={onReset}
       fallbackRender={({ resetErrorBoundary }) => (
         <Screen>
           <EmptyState

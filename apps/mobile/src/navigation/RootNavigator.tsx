@@ -4,10 +4,9 @@ import { useStore } from 'zustand';
 import { UserProvider, useSessionStore } from '@/store';
 
 import { AuthStack } from './AuthStack';
-import { BackgroundTasks } from './BackgroundTasks';
 import { InviteRedirect, usePendingInvite } from './inviteLinks';
-import { MainStack } from './MainStack';
 import { ProfileSetupStack } from './ProfileSetupStack';
+import { SignedInApp } from './SignedInApp';
 import { ThemedContainer } from './ThemedContainer';
 
 export function RootNavigator(): ReactElement {
@@ -25,8 +24,7 @@ export function RootNavigator(): ReactElement {
     <UserProvider key={user.id} user={user}>
       {user.displayName ? (
         <ThemedContainer key="main">
-          <MainStack />
-          <BackgroundTasks />
+          <SignedInApp />
           <InviteRedirect {...pendingInvite} />
         </ThemedContainer>
       ) : (

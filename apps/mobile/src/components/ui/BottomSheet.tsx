@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { ToastOutlet } from './toast/ToastOutlet';
 
@@ -39,12 +40,17 @@ export function BottomSheet({
   const dragGesture = usePanGesture({
     runOnJS: true,
     onUpdate: ({ translationY }) => dragOffset.set(Math.max(translationY, 0)),
-    onDeactivate: ({ translationY }) =>
-      translationY > DISMISS_DISTANCE ? onClose() : dragOffset.set(withTiming(0)),
+    onDeactivate: ({ translationY }) => {
+      // `onClose` can ask a question and leave the sheet open.
+      dragOffset.set(withTiming(0));
+      if (translationY > DISMISS_DISTANCE) {
+        onClose();
+      }
+    },
   });
 
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <ModalLayer onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
           <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={onClose} />
@@ -74,7 +80,7 @@ export function BottomSheet({
         </KeyboardAvoidingView>
         <ToastOutlet />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -58,6 +58,7 @@ export const useFieldStyles = createThemedStyles((colors) =>
       borderColor: colors.controlBorder,
       borderRadius: radius.control,
     },
+    focusedControl: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     invalidControl: { borderColor: colors.danger, borderWidth: 2 },
   })
 );

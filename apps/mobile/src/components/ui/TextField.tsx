@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, spacing, typography, useColors } from '@/theme';
@@ -22,13 +22,22 @@ export function TextField({
   icon,
   trailing,
   inputStyle,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
-      <View style={[fieldStyles.control, !!error && fieldStyles.invalidControl]}>
+      <View
+        style={[
+          fieldStyles.control,
+          isFocused && fieldStyles.focusedControl,
+          !!error && fieldStyles.invalidControl,
+        ]}
+      >
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
@@ -37,6 +46,14 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           style={[styles.input, { color: colors.text }, inputStyle]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
           {...inputProps}
         />
         {trailing}
