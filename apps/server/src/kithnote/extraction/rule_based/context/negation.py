@@ -10,7 +10,7 @@ from kithnote.extraction.rule_based.context.lists import (
 )
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
-from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
+from kithnote.extraction.rule_based.parsing.types import Match, Message
 
 
 def find_negation(message: Message, mention: Match) -> Match | None:
@@ -22,7 +22,7 @@ def find_negation(message: Message, mention: Match) -> Match | None:
         denies = _denies_preceding if cue.label == "after" else _denies_following
         if cue.start not in used_indexes and denies(message, cue, mention):
             return cue
-    return _find_list_negation(message, clause)
+    return _find_list_negation(message, mention)
 
 
 def _denies_following(message: Message, cue: Match, mention: Match) -> bool:
@@ -87,13 +87,19 @@ def _is_in_compound_subject(message: Message, cue: Match, mention: Match) -> boo
     )
 
 
-def _find_list_negation(message: Message, clause: Clause) -> Match | None:
+def _find_list_negation(message: Message, mention: Match) -> Match | None:
     """Unlike "denies pain, nausea" and "no pain, nausea or cough", "no pain, tired" denies one."""
+    clause = message.get_clause(mention)
     head = find_list_head(message, clause)
-    if head is None:
+    if head is None or _follows_list(message, mention):
         return None
-    if is_disjunction(message, clause):
-        return next(reversed(head.get_cues("negation", "before_list", "before")), None)
-    if "noted" in message.words[clause.start : clause.end]:
-        return None
-    return next(reversed(head.get_cues("negation", "before_list")), None)
+    labels = ["before_list", "before"] if is_disjunction(message, clause) else ["before_list"]
+    return next(reversed(head.get_cues("negation", *labels)), None)
+
+
+def _follows_list(message: Message, mention: Match) -> bool:
+    """A list's last "or" reaches as far as a "no": not to the meal in "or cough ate lunch"."""
+    for index in reversed(range(message.get_clause(mention).start, mention.start)):
+        if message.words[index] == "or":
+            return not _denies_following(message, Match("negation", "before", (index,)), mention)
+    return False

@@ -54,7 +54,8 @@ state_adjective: confused, tired, drowsy, lethargic, agitated, anxious, restless
   forgetful, smiling, swollen
 statement_word: $be, $have, $pronoun, $seem, $degree, $past_verb, $number, $subordinator, i, just,
   only, still, some, a, mild, slight, complains, reports, endorses, positive, +, continues, present,
-  $state_adjective, $simple_past_verb
+  $state_adjective, $simple_past_verb, once, twice, noted
+disjunct_word: $state_adjective, a, feeling, being, having
 
 # Times
 narrative_verb: was, were, had, got, went, took, gave, fell, did, slid, slipped, tripped, hit,

@@ -75,7 +75,7 @@ negation:
     - no complaints|concerns|worries about, done with, no return|recurrence of
   before_list:
     - deny*, negative|neg for, no complaints|signs|reports|evidence|symptoms of, no complains of
-    - deny* being in
+    - deny* being in, negatives
   after:
     - gone (away), went away, resolved, cleared (up), stopped, subsided, disappeared, passed, none
     - denied, negative, absent, free, nil, broke, lifted, healed (up), not present|noted, no

@@ -15,6 +15,7 @@ statement:
     - hysterical, acting out
     - pluck*|pick*|fiddle* at|with the|$possessive
       bedclothes|covers|bedding|sheets|blanket|blankets|buttons|catheter|bandage
+    - shouting|yelling|screaming in|during|through the night
   aggression:
     - aggressive, aggression, combative, is|was|got|became|getting|turned violent, lash* out
     - belligerent

@@ -19,7 +19,7 @@ statement:
     - no puff|breath, breathy, breathe* ($degree) heavy|heavily|hard|fast|quickly|rapidly
     - $get puffed, run*|ran out of breath|air|puff|wind, hard time breathing
     - respirations + labored|laboured|shallow|rapid, nasal <flaring>, retractions
-    - short of puff|wind|air
+    - short of puff|wind|air, stop* and breathe|pant|puff
   orthopnea:
     - orthopnea, orthopnoea, pnd, not lie|lay|sleep (down) flat, extra|more|$number pillows
     - extra|another|third pillow, sleep*|slept ... propped|upright, sleep*|slept sitting up
@@ -47,11 +47,12 @@ statement:
   sputum:
     - $sputum, phlegmy, expectorate*, productive|prod|wet|chesty|junky|loose cough, pink foam|froth
     - bring*|brought|hack* up ... gunk|stuff|crud|green|yellow, pink frothy|foamy, frothy pink
-    - green|yellow|brown|thick gunk|stuff|crud|goo, chest + congested|congestion
+    - chest + congested|congestion
     - cough*|hawk*|spit* up ... gunk|stuff|crud|muck|goo|junk|green|yellow
     - green|yellow|brown muck|junk, gunk|crud|muck|junk|stuff in|on $possessive chest|lungs|throat
     - gunk|crud|muck|stuff coming up, cough ... wet|productive|loose|junky|rattly, gurgle*
-    - chest ... full|junky|wet, cough* stuff|something up
+    - chest ... full|junky|wet, cough* stuff|something up, green|yellow|brown|thick gunk|crud
+    - green|yellow|brown|thick stuff|goo coming|up
   hemoptysis:
     - hemoptysis, haemoptysis, cough*|spit*|spat ... blood
     - $sputum + blood|bloody|bloodstained|rusty, blood ... when $pronoun cough*
@@ -106,7 +107,7 @@ statement:
     - heart|pulse|heartbeat $feel|$be $abnormal|uneven|jumpy|irregular
     - heart ... banging|beating hard|quick|quickly, extra|missed|skipped beat|bpm
     - heart ... $nagging, afib ... back|again|$nagging, a fib ... back|again|$nagging
-    - heart ... doing (something) $abnormal, tachycardia
+    - heart ... doing (something) $abnormal, tachycardia, heart ... $number miles|mph
   leg_swelling:
     - $leg|$foot|ankle|ankles + $swollen, cankles, pitting (edema), peripheral|dependent edema
     - $leg|$foot|ankle|ankles + pitting edema
@@ -147,6 +148,7 @@ statement:
     - head ... floaty|woolly|whoosh*, thought $pronoun (was) (going) (to|would) faint
     - close to fainting, spinning sensation|feeling, head ... whirling|reeling, head $link light
     - light in the head, head $go funny|light|round|fuzzy
+    - episode|episodes|spell|spells|attacks of spinning
   cold_extremities:
     - hand|hands|feet|foot|fingers|toes|extremities + cold|icy|ice|freezing|frozen|cool|icicles
 

@@ -48,6 +48,7 @@ statement:
     - not (seem) (to) know what to do with, not (seem) (to) know how to
     - not know|tell|state|give (me) the date|president
     - oriented to self|person|name (and) (place) only, cam (is) positive, reorient*, coming or going
+    - not $get (a|any|much) sense|sensible
   memory_lapse:
     - forgetful, forgetfulness, forgot, forget, forgets, forgetting, forgotten, amnesia
     - slipped ... mind, not remember|recall|remembering, no memory|recollection, misplace*

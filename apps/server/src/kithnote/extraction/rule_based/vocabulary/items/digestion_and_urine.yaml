@@ -150,6 +150,8 @@ statement:
     - has|had|needs to go (again) every, up ... every ... to $urinate
     - up ... $often ... to $urinate|$toilet
     - up (a) $often (at|in|during) (the) night to (go) (to) (the) $urinate|$toilet
+    - up every ... to|for (a|the) $urinate|$toilet, frequency|urgency $comma|and burning
+    - burning $comma|and frequency|urgency
   painful_urination:
     - dysuria, $pain|burn*|sting*|stung (to|on|with|when|while|during) ($pronoun) $urinate
     - burning (sensation|feeling) on|with|when|while|during ($pronoun) $urinate
@@ -157,6 +159,7 @@ statement:
     - $urinate is|was ($degree) painful, $urinate ... razor|razors|glass|fire
     - wince*|cry*|yelp* (out) when $pronoun $urinate, burning down there
     - $urine + stings|stinging|burns|burning, $toilet ... and $say it burns|stings
+    - frequency|urgency $comma|and burning, burning $comma|and frequency|urgency
   blood_in_urine:
     - hematuria, haematuria, $urine|$urinate + blood|bloody|pink|red|clots|pinkish
     - cloudy|dark ... blood in it, $urine ... cranberry|rose|wine|rusty

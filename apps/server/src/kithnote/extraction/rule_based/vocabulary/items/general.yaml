@@ -37,7 +37,7 @@ statement:
     - $unable (to) stand|standing (up) for, legs ... $keep giving, limp as
     - strength ... fading|less|down|worse, not (as) strong (as)
     - $unable (to) hold|lift (up) a|the|$possessive brush|hairbrush|toothbrush|book|phone|kettle
-    - off $possessive legs
+    - off $possessive legs, $keep dropping $possessive, clumsy
   fever:
     - fever, fevers, feverish, febrile, pyrexia, pyrexial, burning up, hot|warm to (the) touch
     - running|has|had|got|spiked|spiking a (slight|high|bit) (of) (a) temperature, high temperature
@@ -57,6 +57,7 @@ statement:
     - $pronoun is|was (always|so|just) freezing|frozen|cold, not warm up, $be still cold|freezing
     - complain* of|about (being|the) cold, $say $pronoun is|was cold|freezing
     - cold ... under ... blanket|blankets, bundled up ... cold|freezing, a chill, the shivers
+    - and then freezing|cold
   sweating:
     - sweat*, sweaty, clammy, diaphoretic, diaphoresis, perspire*, perspiration, hot flash*|flush*
     - soaked|drenched|wet|dripping ... with|in sweat

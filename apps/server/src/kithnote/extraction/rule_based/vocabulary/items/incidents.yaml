@@ -42,6 +42,7 @@ statement:
     - start* to go|tip|topple|slide (down|over), nearly|almost lost|slid|ended|took
     - had to catch|grab $object, managed to catch|grab|steady $object|$reflexive
     - $joint|$leg ... nearly|almost gave|buckled, nearly|almost tip*|topple*|keel*|goes over
+    - had|kept (a) (good) hold|grip of|on $object
   head_injury:
     - hit|hitting|bump*|bang*|knock*|struck|cracked|smacked|whacked|bashed|bonked|smashed ... $head
     - head injury|strike|trauma|wound, concussion, concussed, goose egg, head hit|struck|bounced
@@ -253,4 +254,4 @@ ignored:
     - $equipment|$seat|ceiling|shelf|roof|table|fence|lung|vein|plan|plans (has|just) collapsed
     - got lost ... $toilet|bedroom|kitchen|house|hall|hallway|conversation
     - falls on a $weekday|weekend, knows|knew|aware (that) $pronoun is in (the) hospital
-    - since|after|with|on|despite the extra $medication
+    - since|after|with|on|despite the extra $medication, but admitted to

@@ -51,7 +51,7 @@ statement:
     - not let me give ... $medication, would not take ~ $purpose $medication
     - clamp*|shut|closed $possessive mouth|lips ... $medication, said no to ~ $medication
     - push* ~ $medication away, not get $object|$person to take|swallow ~ $medication
-    - not get ~ $medication into|down, not open $possessive mouth for
+    - not get ~ $medication into|down, not open $possessive mouth for ~ $medication
   medication_error:
     - wrong|double|extra|duplicate ($day_part) $medication, double dosed|dosing, overdose*
     - $give|$take|had|got ... wrong|double|extra ($day_part) $medication
@@ -71,6 +71,7 @@ statement:
     - doubled up ... $medication, $take (both) $number day (worth) (of) $medication
     - $take $weekday $medication ... too|already|instead
     - $take (her|his) $spouse|$relative $medication
+    - $give|$take|got|had someone|somebody else $medication
   medication_change:
     - increase*|decrease*|upped|lower*|raise*|reduce*|doubled|halved|adjust*|taper*|switch* ...
       $medication
@@ -78,8 +79,6 @@ statement:
     - started|starting|cut|cutting ($object|$person) (back|down) on|taking ~ $medication
     - $medication ...
       increased|decreased|upped|lowered|raised|reduced|doubled|halved|adjusted|switched
-    - $medication ($link) (been)
-      changed|stopped|discontinued|started|added|change|changes|increase|cut
     - start*|on|gave|got|has|trying (a|the) new $medication, prescribed
     - put $object|$person on ... $medication, put ... $medication up|down
     - took|taken|taking|weaning|came|coming ($object|$person) off ... $medication
@@ -93,3 +92,6 @@ statement:
     - higher|lower|bigger|smaller dose, wants|told ... to stop|hold|double|halve ~ $medication
     - off the $named_medication now, finish* ... course, called in ~ $medication
     - swapped ... $medication, new $medication for|from|today|called
+    - $medication ($link) (been) stopped|discontinued|started|added|increase|cut
+    - $named_medication|medication|dose|pills|tablets|antibiotic|inhaler ($link) (been)
+      changed|change|changes

@@ -55,8 +55,7 @@ statement:
     - $hardly says|saying|speaks|talks (a) (word), checked out
     - gave|given up on ($possessive) (puzzles|knitting|reading|crossword|everything)
     - not (even) want to go out|anywhere, nothing interests, no enthusiasm|initiative
-    - not leave $possessive room, not come out of $possessive room
-    - $pronoun|$person $link ($link) (a) ($degree) quiet today|and, would not do anything
+    - not leave $possessive room, not come out of $possessive room, would not do anything
     - staring blankly, blank stare, turned ... face to the wall, not bother* with anything
     - not been|got|gotten out of bed all, affect ... flat|blunted, not want to get up|dressed
     - not want to ... see anyone|anybody, would not get up $sentence_end|$comma|today|and|or
@@ -68,6 +67,7 @@ statement:
     - not participate*, $make no effort, not care anymore|what|if
     - would not talk|speak to anyone|anybody|me|us, would not come to the table|dining|activities
     - lies|lying|lay|sits|sitting (there) facing|staring, just lies|lying|lay there
+    - $pronoun|$person $be|$seem|has ($link) (a) quiet today|and
   loneliness:
     - lonely, lonelier, loneliness, lonesome, $feel (so|all|very) alone|isolated|abandoned|forgotten
     - nobody (ever) visits|comes|calls|cares (round|over|by), $feel all on $possessive own, misses

@@ -121,10 +121,11 @@ statement:
     - paralyzed|paralysed on|down $possessive|the|unilateral, flaccid
     - left|right side|arm|leg|hand ... stopped|quit working|moving
     - left|right side|arm|leg|hand ... gave|given out|up
+    - strength|grip ... decreased|reduced|less|diminished ... left|right
   drooling:
     - drool*, dribbling, slobber*, sialorrhea, saliva ... running|dripping|pooling, excess saliva
     - pillow|chin|shirt|bib ... wet|soaked with|from spit|saliva|drool
-    - spit ... running|dripping ... chin|mouth, dribbles
+    - spit ... running|dripping ... chin|mouth, dribbles, $keep wiping $possessive mouth|chin
   vision_change:
     - blurry, blurred, blurriness, double vision, seeing|sees double|spots|floaters|halos|flashes
     - diplopia

@@ -78,6 +78,7 @@ statement:
     - not (had|eaten) anything (to) (eat) since|all|for, not had anything to eat
     - not fussed|keen about|on|with food|eating, off $possessive tucker|grub|feed
     - not want nothing to eat, no energy or appetite, no appetite or energy
+    - not open $possessive mouth for|to $meal|eat
   swallowing_difficulty:
     - dysphagia, $trouble|not ... swallow|swallowing
     - swallow|swallowing ... $trouble|worse|effort|delayed
@@ -132,7 +133,7 @@ statement:
     - poor|low fluid intake, $refuse (to) drink|fluids|water|drinks, $hardly (had) anything to drink
     - $hardly any fluids|water, skin ... not bounce|spring back
     - turgor ... tented|tenting|poor|decreased|reduced, mucosa + dry|tacky, tented skin
-    - not touch*|had|drunk a drop
+    - not touch*|had|drunk a drop, $hardly|not had a thing|drop|sip to drink
 
 ignored:
   times_of_day:

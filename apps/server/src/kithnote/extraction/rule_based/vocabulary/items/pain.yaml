@@ -8,7 +8,7 @@ statement:
     - they hurt|tender, it|they $be ($degree) tender, $say it hurt, yelp*, whimper*
     - $say ... hurt $sentence_end|$comma, $arm|rib|ribs|jaw|groin|body|muscles ... $nagging|killing
     - $unable (to) get|getting comfortable, guarding, shooting|stabbing|gnawing feeling|sensation
-    - cry* out when|if|every|$sentence_end
+    - cry* out when|if|every|$sentence_end, stitch in $possessive side
   headache:
     - headache, headaches, headachy, migraine, migraines, cephalgia, $head + $pain
     - head ... pounding|splitting|thumping|banging, pounding|splitting|thumping|bad head, of ha

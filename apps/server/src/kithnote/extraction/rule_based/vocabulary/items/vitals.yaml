@@ -3,6 +3,7 @@ topic:
     - pulse (rate), heart (rate), heartrate, heartbeat, hr, p, pr, apical, tachycardic, tachy, brady
     - ticker, rhythm ... rate, rate (of|is|was) $number ($comma|and) regular|irregular
     - sinus tach|brady|rhythm, palpitations|afib|fib|flutter|tachycardia (with) (a) rate
+    - heart|cardiac ... $comma|and ($determiner) rate
   blood_pressure_systolic:
     - bp, pressure, systolic, sbp, top (number), cuff, upper number
   blood_pressure_diastolic:
@@ -16,6 +17,7 @@ topic:
   respiratory_rate:
     - respirations, rr, resp, breaths, r $number, breathing (at|about) $number
     - breathing (at|about) $number times a|per minute
+    - breathing|respiratory|lungs ... $comma|and ($determiner) rate
   blood_glucose:
     - sugar, glucose, bg, bgl, bs, bsl, cbg, fsbs, fsbg, fbs, fbg, rbs, fs, gluc, glucometer, meter
     - fingerstick, finger stick|prick, accucheck, accu chek|check, dexcom, libre, cgm, fasting
