@@ -18,6 +18,9 @@ from sqlalchemy.orm import DeclarativeBase, registry
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
+# JIT compilation and parallel workers take longer to start than a query on one circle takes to run.
+_SESSION_OPTIONS = "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -59,7 +62,7 @@ def parse_database_url(database_url: str) -> URL:
 def create_database_engine(database_url: str, **engine_options: Any) -> AsyncEngine:  # noqa: ANN401
     return create_async_engine(
         parse_database_url(database_url),
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        connect_args={"options": _SESSION_OPTIONS, "connect_timeout": 5},
         pool_pre_ping=True,
         # Parameters contain health text, which must not reach logs through exceptions.
         hide_parameters=True,

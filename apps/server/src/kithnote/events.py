@@ -4,10 +4,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EVENT_CHANNEL = "kithnote_events"
+
+_NOTIFY = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
 
 
 class EventName(StrEnum):
@@ -45,4 +47,4 @@ class Event(BaseModel):
 
 async def publish_event(session: AsyncSession, event: Event) -> None:
     """Publish `event` if and when `session` commits. The payload holds about 190 ids."""
-    await session.execute(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))
+    await session.execute(_NOTIFY, {"payload": event.model_dump_json()})

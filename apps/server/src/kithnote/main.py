@@ -20,7 +20,9 @@ from kithnote.routers import ROUTERS
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     engine = create_database_engine(settings.database_url, pool_size=15, max_overflow=0)
-    rate_limit_engine = create_database_engine(settings.database_url, pool_size=2, max_overflow=0)
+    rate_limit_engine = create_database_engine(
+        settings.database_url, pool_size=2, max_overflow=0, isolation_level="AUTOCOMMIT"
+    )
     # A separate pool keeps requests responsive while all phones reconnect after a restart.
     realtime_engine = create_database_engine(
         settings.database_url, pool_size=2, max_overflow=0, isolation_level="AUTOCOMMIT"

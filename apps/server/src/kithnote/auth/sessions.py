@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import delete, or_, select
+from sqlalchemy import bindparam, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.auth.models import AuthSession
@@ -18,6 +18,8 @@ from kithnote.users.models import User
 from kithnote.users.schemas import UserResponse
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
+
+SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
 
 
 async def start_auth_session(
@@ -35,9 +37,7 @@ async def start_auth_session(
 
 
 async def get_authenticated_user(session: AsyncSession, claims: AccessClaims) -> User:
-    user = await session.scalar(
-        select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id)
-    )
+    user = await session.scalar(SESSION_USER, {"auth_session_id": claims.auth_session_id})
     if user is None:
         raise AuthenticationError("session_revoked", "The access token's session was revoked.")
     return user

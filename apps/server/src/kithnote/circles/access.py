@@ -4,12 +4,35 @@ from dataclasses import dataclass
 from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Boolean, ColumnElement, and_, not_, or_, select, type_coerce
+from sqlalchemy import Boolean, ColumnElement, Uuid, and_, bindparam, not_, or_, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kithnote.auth.sessions import SESSION_USER, get_authenticated_user
+from kithnote.auth.tokens import AccessClaims
 from kithnote.circles.models import Circle, Membership, Role
 from kithnote.errors import ForbiddenError, NotFoundError
 from kithnote.users.models import User
+
+_IS_MEMBER_OF_CIRCLE = and_(Circle.id == bindparam("circle_id"), Membership.circle_id == Circle.id)
+_USER_ACCESS = (
+    select(Circle, Membership)
+    .where(_IS_MEMBER_OF_CIRCLE, Membership.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+_SESSION_ACCESS = SESSION_USER.add_columns(Circle, Membership).where(
+    _IS_MEMBER_OF_CIRCLE, Membership.user_id == User.id
+)
+
+
+class BoundMembership:
+    """The membership in a statement that is built once and run with `build_parameters`.
+
+    Building a statement takes longer than PostgreSQL takes to run it.
+    """
+
+    circle_id = bindparam("access_circle_id", type_=Uuid())
+    user_id = bindparam("access_user_id", type_=Uuid())
+    sensitive_access = bindparam("access_sensitive", type_=Boolean())
 
 
 @dataclass(frozen=True)
@@ -19,6 +42,18 @@ class CircleAccess:
     user: User
     circle: Circle
     membership: Membership
+
+    def build_parameters(self, **other_parameters: object) -> dict[str, object]:
+        return {
+            "access_circle_id": self.membership.circle_id,
+            "access_user_id": self.membership.user_id,
+            "access_sensitive": self.membership.sensitive_access,
+            "access_time_zone": self.circle.time_zone,
+            **other_parameters,
+        }
+
+
+AnyMembership = Membership | type[Membership] | type[BoundMembership]
 
 
 class ProtectedRecord(Protocol):
@@ -30,7 +65,7 @@ class ProtectedRecord(Protocol):
 
 
 def is_visible_to(
-    record: ProtectedRecord | type[ProtectedRecord], membership: Membership | type[Membership]
+    record: ProtectedRecord | type[ProtectedRecord], membership: AnyMembership
 ) -> ColumnElement[bool]:
     """Return the SQL predicate that decides visibility for every query and socket event.
 
@@ -47,13 +82,20 @@ def is_visible_to(
     )
 
 
+async def authenticate_member(
+    session: AsyncSession, claims: AccessClaims, circle_id: UUID
+) -> CircleAccess:
+    """Check the auth session and the membership in one query."""
+    parameters = {"auth_session_id": claims.auth_session_id, "circle_id": circle_id}
+    if row := (await session.execute(_SESSION_ACCESS, parameters)).first():
+        return CircleAccess(*row)
+    # The separate checks raise the error of whichever one failed.
+    user = await get_authenticated_user(session, claims)
+    return await get_circle_access(session, user, circle_id)
+
+
 async def get_circle_access(session: AsyncSession, user: User, circle_id: UUID) -> CircleAccess:
-    result = await session.execute(
-        select(Circle, Membership)
-        .join(Membership, Membership.circle_id == Circle.id)
-        .where(Circle.id == circle_id, Membership.user_id == user.id)
-        .execution_options(populate_existing=True)
-    )
+    result = await session.execute(_USER_ACCESS, {"circle_id": circle_id, "user_id": user.id})
     row = result.first()
     if row is None:
         raise NotFoundError("circle_not_found", "circle_id is not one of the user's circles.")

@@ -3,17 +3,22 @@ from uuid import UUID
 
 from fastapi import Depends
 
-from kithnote.auth.dependencies import CurrentUser
-from kithnote.circles.access import CircleAccess, get_circle_access, require_role
+from kithnote.auth.dependencies import CurrentClaims
+from kithnote.circles.access import (
+    CircleAccess,
+    authenticate_member,
+    get_circle_access,
+    require_role,
+)
 from kithnote.circles.models import Role
 from kithnote.circles.service import lock_circle
 from kithnote.http.dependencies import DatabaseSession
 
 
 async def get_member_access(
-    circle_id: UUID, user: CurrentUser, session: DatabaseSession
+    circle_id: UUID, claims: CurrentClaims, session: DatabaseSession
 ) -> CircleAccess:
-    return await get_circle_access(session, user, circle_id)
+    return await authenticate_member(session, claims, circle_id)
 
 
 MemberAccess = Annotated[CircleAccess, Depends(get_member_access)]

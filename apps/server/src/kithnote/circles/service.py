@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,10 @@ from kithnote.events import Event, EventName, publish_event
 from kithnote.users.models import User
 
 MAX_OWNED_CIRCLE_COUNT = 50
+
+_CIRCLE_LOCK = (
+    select(Circle.id).where(Circle.id == bindparam("circle_id")).with_for_update(key_share=True)
+)
 
 
 async def create_circle(session: AsyncSession, owner: User, fields: CircleCreate) -> CircleAccess:
@@ -83,8 +87,6 @@ async def count_members(session: AsyncSession, circle_id: UUID) -> int:
 
 async def lock_circle(session: AsyncSession, circle_id: UUID) -> None:
     """Serialize writes to one circle until `session` commits."""
-    locked_id = await session.scalar(
-        select(Circle.id).where(Circle.id == circle_id).with_for_update(key_share=True)
-    )
+    locked_id = await session.scalar(_CIRCLE_LOCK, {"circle_id": circle_id})
     if locked_id is None:
         raise NotFoundError("circle_not_found", "circle_id was deleted during the request.")

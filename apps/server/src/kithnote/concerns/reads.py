@@ -2,12 +2,12 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, and_, case, or_, select
+from sqlalchemy import RowMapping, Select, and_, bindparam, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.enums import Severity
 from kithnote.catalog.service import ITEMS_BY_CODE
-from kithnote.circles.access import CircleAccess, is_visible_to
+from kithnote.circles.access import BoundMembership, CircleAccess, is_visible_to
 from kithnote.concerns.enums import ConcernStatus
 from kithnote.concerns.evidence import Evidence
 from kithnote.concerns.models import Concern
@@ -35,23 +35,26 @@ _IS_RESOLVED_BY_MEMBER = or_(
 )
 _ACKNOWLEDGED_BY_NAME = case((_IS_ACKNOWLEDGED, select_display_name(Concern.acknowledged_by_id)))
 _RESOLVED_BY_NAME = case((_IS_RESOLVED_BY_MEMBER, select_display_name(Concern.resolved_by_id)))
-_CONCERNS_WITH_NAMES: ConcernSelect = select(
+VISIBLE_CONCERNS: ConcernSelect = select(
     *Concern.__table__.columns,
     _ACKNOWLEDGED_BY_NAME.label("acknowledged_by_name"),
     _RESOLVED_BY_NAME.label("resolved_by_name"),
-)
+).where(is_visible_to(Concern, BoundMembership))
 _SEVERITY_RANK = case(*[(Concern.severity == severity, severity.rank) for severity in Severity])
-
-
-def select_concerns(access: CircleAccess) -> ConcernSelect:
-    """Select the concerns that the member may see, for `fetch_concerns`."""
-    return _CONCERNS_WITH_NAMES.where(is_visible_to(Concern, access.membership))
+_UNRESOLVED_CONCERNS = (
+    VISIBLE_CONCERNS.where(Concern.status.in_([ConcernStatus.OPEN, ConcernStatus.ACKNOWLEDGED]))
+    .order_by(_SEVERITY_RANK.desc(), Concern.observed_at.desc(), Concern.rule, Concern.id)
+    .limit(MAX_CONCERN_COUNT)
+)
+_CITING_CONCERNS = _UNRESOLVED_CONCERNS.where(
+    Concern.observation_ids.overlap(bindparam("cited_ids"))
+)
 
 
 async def fetch_concerns(
-    session: AsyncSession, access: CircleAccess, statement: ConcernSelect
+    session: AsyncSession, access: CircleAccess, statement: ConcernSelect, **parameters: object
 ) -> list[ConcernResponse]:
-    result = await session.execute(statement)
+    result = await session.execute(statement, access.build_parameters(**parameters))
     return [_build_response(access, row) for row in result.mappings()]
 
 
@@ -59,21 +62,15 @@ async def list_unresolved_concerns(
     session: AsyncSession, access: CircleAccess, observation_ids: list[UUID] | None = None
 ) -> list[ConcernResponse]:
     """Return open and acknowledged concerns, the most severe first and then the newest."""
-    statement = (
-        select_concerns(access)
-        .where(Concern.status.in_([ConcernStatus.OPEN, ConcernStatus.ACKNOWLEDGED]))
-        .order_by(_SEVERITY_RANK.desc(), Concern.observed_at.desc(), Concern.rule, Concern.id)
-        .limit(MAX_CONCERN_COUNT)
-    )
-    if observation_ids is not None:
-        statement = statement.where(Concern.observation_ids.overlap(observation_ids))
-    return await fetch_concerns(session, access, statement)
+    if observation_ids is None:
+        return await fetch_concerns(session, access, _UNRESOLVED_CONCERNS)
+    return await fetch_concerns(session, access, _CITING_CONCERNS, cited_ids=observation_ids)
 
 
 async def list_concerns(
     session: AsyncSession, access: CircleAccess, query: ConcernQuery
 ) -> Page[ConcernResponse]:
-    statement = select_concerns(access)
+    statement = VISIBLE_CONCERNS
     if query.status:
         statement = statement.where(Concern.status.in_(query.status))
     if query.observation_id:
@@ -88,10 +85,8 @@ async def get_concerns(
     session: AsyncSession, access: CircleAccess, concern_ids: Collection[UUID]
 ) -> list[ConcernResponse]:
     """Return every one of `concern_ids`. A hidden one raises the same error as a missing one."""
-    statement = (
-        select_concerns(access)
-        .where(Concern.id.in_(concern_ids))
-        .order_by(Concern.observed_at.desc(), Concern.id.desc())
+    statement = VISIBLE_CONCERNS.where(Concern.id.in_(concern_ids)).order_by(
+        Concern.observed_at.desc(), Concern.id.desc()
     )
     responses = await fetch_concerns(session, access, statement)
     if len(responses) < len(set(concern_ids)):

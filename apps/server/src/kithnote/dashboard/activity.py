@@ -6,18 +6,17 @@ from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import CircleAccess, is_visible_to
+from kithnote.circles.access import BoundMembership, CircleAccess, is_visible_to
 from kithnote.circles.models import Membership
 from kithnote.concerns.models import Concern
-from kithnote.concerns.reads import fetch_concerns, select_concerns
+from kithnote.concerns.reads import VISIBLE_CONCERNS, fetch_concerns
 from kithnote.concerns.schemas import MAX_CONCERN_COUNT
 from kithnote.dashboard.models import ActivityCursor
 from kithnote.dashboard.queries import ENTRY_COUNT
 from kithnote.dashboard.schemas import ActivityResponse, ActivitySummary
 from kithnote.database import get_current_time
 from kithnote.observations.models import Observation
-from kithnote.observations.queries import fetch_responses, is_in_record_of, select_responses
-from kithnote.trends.parameters import IS_READER
+from kithnote.observations.queries import IS_IN_RECORD, RESPONSES, fetch_responses
 from kithnote.users.service import select_display_name
 
 # Bounds the cost for a member who never marks anything seen.
@@ -25,23 +24,21 @@ ACTIVITY_WINDOW = timedelta(days=30)
 MAX_OBSERVATION_COUNT = 200
 
 _CURSOR_TIME = select(ActivityCursor.seen_until).where(
-    ActivityCursor.circle_id == bindparam("circle_id"),
-    ActivityCursor.user_id == bindparam("user_id"),
+    ActivityCursor.circle_id == BoundMembership.circle_id,
+    ActivityCursor.user_id == BoundMembership.user_id,
 )
-_SEEN_UNTIL = func.greatest(_CURSOR_TIME.scalar_subquery(), Membership.joined_at)
+_SEEN_UNTIL = func.greatest(_CURSOR_TIME.scalar_subquery(), bindparam("joined_at"))
 
 _IS_UNSEEN_OBSERVATION = and_(
-    IS_READER,
-    is_in_record_of(Membership),
-    Observation.author_id.is_distinct_from(Membership.user_id),
+    IS_IN_RECORD,
+    Observation.author_id.is_distinct_from(BoundMembership.user_id),
     # By time of saving, so that an entry synced late from an offline phone still counts.
     Observation.created_at > _SEEN_UNTIL,
     Observation.observed_at > bindparam("window_start"),
 )
 _IS_UNSEEN_CONCERN = and_(
-    IS_READER,
-    is_visible_to(Concern, Membership),
-    Concern.updated_by_id.is_distinct_from(Membership.user_id),
+    is_visible_to(Concern, BoundMembership),
+    Concern.updated_by_id.is_distinct_from(BoundMembership.user_id),
     Concern.updated_at > _SEEN_UNTIL,
     Concern.updated_at > bindparam("window_start"),
 )
@@ -57,10 +54,20 @@ _TOTALS_BY_AUTHOR = (
     .order_by(ENTRY_COUNT.desc(), "name")
 )
 _CONCERN_TOTALS = select(func.count(), func.max(Concern.updated_at)).where(_IS_UNSEEN_CONCERN)
+_UNSEEN_OBSERVATIONS = (
+    RESPONSES.where(_IS_UNSEEN_OBSERVATION)
+    .order_by(Observation.observed_at.desc(), Observation.id.desc())
+    .limit(MAX_OBSERVATION_COUNT + 1)
+)
+_UNSEEN_CONCERNS = (
+    VISIBLE_CONCERNS.where(_IS_UNSEEN_CONCERN)
+    .order_by(Concern.updated_at.desc(), Concern.id)
+    .limit(MAX_CONCERN_COUNT)
+)
 
 
-async def summarize_activity(session: AsyncSession, membership: Membership) -> ActivitySummary:
-    parameters = _build_parameters(membership)
+async def summarize_activity(session: AsyncSession, access: CircleAccess) -> ActivitySummary:
+    parameters = _build_parameters(access)
     authors = (await session.execute(_TOTALS_BY_AUTHOR, parameters)).all()
     concern_count, concern_changed_at = (await session.execute(_CONCERN_TOTALS, parameters)).one()
     change_times = [concern_changed_at, *(author.latest_at for author in authors)]
@@ -74,25 +81,10 @@ async def summarize_activity(session: AsyncSession, membership: Membership) -> A
 
 async def get_activity(session: AsyncSession, access: CircleAccess) -> ActivityResponse:
     # The summary is read first, so that its `latest_at` covers nothing that the lists lack.
-    summary = await summarize_activity(session, access.membership)
-    parameters = _build_parameters(access.membership)
-    observations = await fetch_responses(
-        session,
-        select_responses(access)
-        .where(_IS_UNSEEN_OBSERVATION)
-        .order_by(Observation.observed_at.desc(), Observation.id.desc())
-        .limit(MAX_OBSERVATION_COUNT + 1)
-        .params(parameters),
-    )
-    concerns = await fetch_concerns(
-        session,
-        access,
-        select_concerns(access)
-        .where(_IS_UNSEEN_CONCERN)
-        .order_by(Concern.updated_at.desc(), Concern.id)
-        .limit(MAX_CONCERN_COUNT)
-        .params(parameters),
-    )
+    summary = await summarize_activity(session, access)
+    parameters = _build_parameters(access)
+    observations = await fetch_responses(session, _UNSEEN_OBSERVATIONS, parameters)
+    concerns = await fetch_concerns(session, access, _UNSEEN_CONCERNS, **parameters)
     return ActivityResponse(
         summary=summary,
         observations=observations[:MAX_OBSERVATION_COUNT],
@@ -119,9 +111,7 @@ async def mark_activity_seen(
     )
 
 
-def _build_parameters(membership: Membership) -> dict[str, object]:
-    return {
-        "circle_id": membership.circle_id,
-        "user_id": membership.user_id,
-        "window_start": get_current_time() - ACTIVITY_WINDOW,
-    }
+def _build_parameters(access: CircleAccess) -> dict[str, object]:
+    return access.build_parameters(
+        joined_at=access.membership.joined_at, window_start=get_current_time() - ACTIVITY_WINDOW
+    )

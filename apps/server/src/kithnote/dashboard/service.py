@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess
-from kithnote.concerns.enums import ConcernStatus
+from kithnote.concerns.enums import ConcernRule, ConcernStatus
 from kithnote.concerns.reads import list_unresolved_concerns
 from kithnote.concerns.schemas import ConcernResponse
 from kithnote.dashboard.activity import summarize_activity
@@ -15,6 +15,9 @@ from kithnote.local_time import get_range_ending_today
 from kithnote.observations.models import Observation
 from kithnote.observations.queries import is_in_record_of
 from kithnote.trends.service import list_trends
+
+# Their titles are "Low …" or "High …", and the two call for different next steps.
+_DIRECTIONAL_RULES = (ConcernRule.GLUCOSE, ConcernRule.VITAL_OUT_OF_RANGE)
 
 
 async def get_dashboard(
@@ -26,7 +29,7 @@ async def get_dashboard(
         has_entries=bool(trends) or await _has_entries(session, access),
         today=await summarize_today(session, access),
         concern_groups=_group_concerns(await list_unresolved_concerns(session, access)),
-        activity_summary=await summarize_activity(session, access.membership),
+        activity_summary=await summarize_activity(session, access),
         range_days=range_days,
         trends=trends,
     )
@@ -38,10 +41,11 @@ async def _has_entries(session: AsyncSession, access: CircleAccess) -> bool:
 
 
 def _group_concerns(concerns: Sequence[ConcernResponse]) -> list[ConcernGroup]:
-    """Group `concerns` by rule and item, keeping their order."""
+    """Group `concerns` by rule, item and a reading's direction, keeping their order."""
     groups = defaultdict(list)
     for concern in concerns:
-        groups[concern.rule, concern.item_code].append(concern)
+        direction_title = concern.title if concern.rule in _DIRECTIONAL_RULES else None
+        groups[concern.rule, concern.item_code, direction_title].append(concern)
     return [
         ConcernGroup(
             concern=group[0],

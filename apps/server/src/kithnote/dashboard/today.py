@@ -12,8 +12,8 @@ from kithnote.dashboard.queries import ENTRY_COUNT
 from kithnote.dashboard.schemas import CategoryCount, TodaySummary
 from kithnote.local_time import get_range_ending_today
 from kithnote.observations.models import Observation
+from kithnote.observations.queries import IS_IN_RECORD, IS_OBSERVED_FROM_START_TO_END
 from kithnote.trends.charts import list_daily_item_codes
-from kithnote.trends.parameters import IS_READABLE_IN_RANGE, build_parameters
 
 
 @dataclass(frozen=True)
@@ -37,15 +37,15 @@ _TOPICS_BY_DAILY_ITEM = {
 
 _TOTALS_BY_CATEGORY = (
     select(Observation.category, ENTRY_COUNT, func.array_agg(Observation.item_code))
-    .where(IS_READABLE_IN_RANGE)
+    .where(IS_IN_RECORD, IS_OBSERVED_FROM_START_TO_END)
     .group_by(Observation.category)
 )
 
 
 async def summarize_today(session: AsyncSession, access: CircleAccess) -> TodaySummary:
     today = get_range_ending_today(1, access.circle.zone_info)
-    result = await session.execute(_TOTALS_BY_CATEGORY, build_parameters(access.membership, today))
-    rows = result.all()
+    parameters = access.build_parameters(start=today.start, end=today.end)
+    rows = (await session.execute(_TOTALS_BY_CATEGORY, parameters)).all()
     entry_counts = {category: entry_count for category, entry_count, _ in rows}
     logged_codes = {item_code for _, _, item_codes in rows for item_code in item_codes}
     topics = [_get_topic(code) for code in list_daily_item_codes(access.circle.conditions)]

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.models import Circle
@@ -15,15 +15,16 @@ from kithnote.medications.schemas import AllergyCreate, MedicationCreate, Medica
 MAX_MEDICATION_COUNT = 200
 MAX_ALLERGY_COUNT = 50
 
+_LISTED_MEDICATIONS = (
+    select(Medication)
+    .where(Medication.circle_id == bindparam("circle_id"), Medication.removed_at.is_(None))
+    .order_by(func.lower(Medication.name), Medication.created_at)
+)
+
 
 async def list_medications(session: AsyncSession, circle: Circle) -> list[Medication]:
     """Return the listed medications by name, including stopped and upcoming ones."""
-    statement = (
-        select(Medication)
-        .where(Medication.circle_id == circle.id, Medication.removed_at.is_(None))
-        .order_by(func.lower(Medication.name), Medication.created_at)
-    )
-    return list(await session.scalars(statement))
+    return list(await session.scalars(_LISTED_MEDICATIONS, {"circle_id": circle.id}))
 
 
 async def list_active_medications(session: AsyncSession, circle: Circle) -> list[Medication]:

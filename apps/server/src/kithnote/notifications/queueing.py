@@ -1,19 +1,36 @@
 """Who is notified of a write. Notifications and mails commit with that write."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
-from itertools import compress
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Boolean, Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import CircleAccess, ProtectedRecord, is_visible_to
+from kithnote.circles.access import BoundMembership, CircleAccess, ProtectedRecord, is_visible_to
 from kithnote.circles.models import Membership
 from kithnote.mail.service import queue_mail
 from kithnote.notifications.models import Notification, NotificationKind
 from kithnote.notifications.wording import format_title
 from kithnote.users.models import User
+
+
+class _BoundRecord:
+    circle_id = BoundMembership.circle_id
+    author_id = bindparam("author_id", type_=Uuid())
+    sensitive = bindparam("sensitive", type_=Boolean())
+
+
+_RECIPIENTS = (
+    select(User)
+    .join(Membership, Membership.user_id == User.id)
+    .where(
+        is_visible_to(_BoundRecord, Membership),
+        Membership.user_id != BoundMembership.user_id,
+        Membership.is_muted.is_(False),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -27,7 +44,7 @@ class Topic:
     @property
     def visibility_key(self) -> tuple[bool, UUID | None]:
         """Equal for topics of one circle that the same members may see."""
-        return (self.record.sensitive, self.record.author_id)
+        return (True, self.record.author_id) if self.record.sensitive else (False, None)
 
 
 @dataclass(frozen=True)
@@ -65,22 +82,15 @@ async def _list_recipients(
     session: AsyncSession, access: CircleAccess, topics: Sequence[Topic]
 ) -> list[tuple[User, list[Topic]]]:
     """Return the other unmuted members, each with the topics that they may see."""
-    records_by_key = {topic.visibility_key: topic.record for topic in topics}
-    rows = await session.execute(
-        select(User, *[is_visible_to(record, Membership) for record in records_by_key.values()])
-        .join(Membership, Membership.user_id == User.id)
-        .where(
-            Membership.circle_id == access.circle.id,
-            Membership.user_id != access.user.id,
-            Membership.is_muted.is_(False),
-        )
-    )
-    recipients = []
-    for user, *visibility_flags in rows:
-        visible_keys = set(compress(records_by_key, visibility_flags))
-        visible_topics = [topic for topic in topics if topic.visibility_key in visible_keys]
-        recipients.append((user, visible_topics))
-    return recipients
+    visible_keys_by_user = defaultdict(set)
+    for sensitive, author_id in {topic.visibility_key for topic in topics}:
+        parameters = access.build_parameters(sensitive=sensitive, author_id=author_id)
+        for user in await session.scalars(_RECIPIENTS, parameters):
+            visible_keys_by_user[user].add((sensitive, author_id))
+    return [
+        (user, [topic for topic in topics if topic.visibility_key in visible_keys])
+        for user, visible_keys in visible_keys_by_user.items()
+    ]
 
 
 def _is_enabled(user: User, kind: NotificationKind) -> bool:

@@ -1,13 +1,12 @@
 """SQL building blocks for reading observations."""
 
-from datetime import date
+from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import ColumnElement, Date, Select, and_, case, cast, func, select
+from sqlalchemy import ColumnElement, Date, Select, and_, bindparam, case, cast, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import CircleAccess, is_visible_to
-from kithnote.circles.models import Circle, Membership
+from kithnote.circles.access import AnyMembership, BoundMembership, CircleAccess, is_visible_to
 from kithnote.local_time import DateRange
 from kithnote.messages.models import ChatMessage
 from kithnote.messages.service import is_message_readable_by
@@ -18,21 +17,43 @@ from kithnote.users.service import select_display_name
 
 ResponseSelect = Select[*tuple[Any, ...]]
 
-# NULL unless `select_responses` joined a source message that the member may read.
-READABLE_SOURCE_TEXT = case((ChatMessage.id.is_not(None), Observation.source_text))
+LOCAL_DATE = cast(func.timezone(bindparam("access_time_zone"), Observation.observed_at), Date)
+
+# With LIMIT, each message is looked up by id. A plain join can read all messages of the circle.
+READABLE_SOURCE_MESSAGE = (
+    select(ChatMessage.id, ChatMessage.text)
+    .where(ChatMessage.id == Observation.source_message_id, is_message_readable_by(BoundMembership))  # type: ignore[arg-type]
+    .limit(1)
+    .lateral()
+)
+READABLE_SOURCE_TEXT = case((READABLE_SOURCE_MESSAGE.c.id.is_not(None), Observation.source_text))
 
 _UNRESTRICTED_COLUMNS = [
     column
     for column in Observation.__table__.columns
     if column.name not in ("source_message_id", "source_text")
 ]
+# The columns of `ObservationResponse`. Each use adds its filter on observations.
+RESPONSES: ResponseSelect = select(
+    *_UNRESTRICTED_COLUMNS,
+    READABLE_SOURCE_MESSAGE.c.id.label("source_message_id"),
+    READABLE_SOURCE_TEXT.label("source_text"),
+    select_display_name(Observation.author_id).label("author_name"),
+    LOCAL_DATE.label("local_date"),
+).outerjoin_from(Observation, READABLE_SOURCE_MESSAGE, true())
 
 
-def is_in_record_of(membership: Membership | type[Membership]) -> ColumnElement[bool]:
+def is_in_record_of(membership: AnyMembership) -> ColumnElement[bool]:
     """Select the saved observations that `membership` may see."""
     return and_(
         Observation.status == ObservationStatus.SAVED, is_visible_to(Observation, membership)
     )
+
+
+IS_IN_RECORD = is_in_record_of(BoundMembership)
+IS_OBSERVED_FROM_START_TO_END = and_(
+    Observation.observed_at >= bindparam("start"), Observation.observed_at < bindparam("end")
+)
 
 
 def is_observed_within(date_range: DateRange) -> ColumnElement[bool]:
@@ -53,34 +74,20 @@ def is_same_reading_as(observation: Observation) -> ColumnElement[bool]:
     )
 
 
-def select_local_date(circle: Circle) -> ColumnElement[date]:
-    return cast(func.timezone(circle.time_zone, Observation.observed_at), Date).label("local_date")
-
-
 def select_responses(access: CircleAccess) -> ResponseSelect:
-    """Select the columns of `ObservationResponse`. The caller adds the filter on observations."""
-    return select(
-        *_UNRESTRICTED_COLUMNS,
-        ChatMessage.id.label("source_message_id"),
-        READABLE_SOURCE_TEXT.label("source_text"),
-        select_display_name(Observation.author_id).label("author_name"),
-        select_local_date(access.circle),
-    ).outerjoin_from(
-        Observation,
-        ChatMessage,
-        and_(
-            ChatMessage.id == Observation.source_message_id,
-            is_message_readable_by(access.membership),
-        ),
-    )
+    return RESPONSES.params(access.build_parameters())
 
 
 def select_record(access: CircleAccess) -> ResponseSelect:
-    return select_responses(access).where(is_in_record_of(access.membership))
+    return RESPONSES.where(IS_IN_RECORD).params(access.build_parameters())
 
 
 async def fetch_responses(
-    session: AsyncSession, statement: ResponseSelect
+    session: AsyncSession, statement: ResponseSelect, parameters: Mapping[str, object] | None = None
 ) -> list[ObservationResponse]:
-    result = await session.execute(statement)
-    return [ObservationResponse.model_validate(dict(row)) for row in result.mappings()]
+    result = await session.execute(statement, parameters)
+    names = list(result.keys())
+    return [
+        ObservationResponse.model_validate(dict(zip(names, row, strict=True)))
+        for row in result.all()
+    ]

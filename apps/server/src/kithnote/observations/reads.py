@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.service import search_item_codes
@@ -9,17 +9,21 @@ from kithnote.circles.access import CircleAccess
 from kithnote.circles.models import Circle
 from kithnote.errors import NotFoundError
 from kithnote.local_time import get_day_end, get_day_start
-from kithnote.messages.models import ChatMessage
 from kithnote.observations.models import Observation
 from kithnote.observations.queries import (
+    IS_IN_RECORD,
+    READABLE_SOURCE_MESSAGE,
     READABLE_SOURCE_TEXT,
+    RESPONSES,
     fetch_responses,
-    is_in_record_of,
     is_same_reading_as,
     select_record,
 )
 from kithnote.observations.schemas import ObservationDetail, ObservationQuery, ObservationResponse
 from kithnote.pagination import Page, build_page, paginate_statement
+
+_OBSERVATION_BY_ID = select(Observation).where(Observation.id == bindparam("id"), IS_IN_RECORD)
+_RESPONSES_BY_ID = RESPONSES.where(Observation.id.in_(bindparam("ids")), IS_IN_RECORD)
 
 
 async def get_observation(
@@ -27,9 +31,7 @@ async def get_observation(
 ) -> Observation:
     """Return a saved observation. A hidden one raises the same error as a missing one."""
     observation = await session.scalar(
-        select(Observation).where(
-            Observation.id == observation_id, is_in_record_of(access.membership)
-        )
+        _OBSERVATION_BY_ID, access.build_parameters(id=observation_id)
     )
     if observation is None:
         raise NotFoundError("observation_not_found", "observation_id is not in this circle.")
@@ -43,7 +45,9 @@ async def get_observation_detail(
     statement = select_record(access).where(is_same_reading_as(observation))
     return ObservationDetail(
         observations=await fetch_responses(session, statement),
-        source_message_text=await session.scalar(statement.with_only_columns(ChatMessage.text)),
+        source_message_text=await session.scalar(
+            statement.with_only_columns(READABLE_SOURCE_MESSAGE.c.text)
+        ),
     )
 
 
@@ -52,7 +56,7 @@ async def list_observations_by_id(
 ) -> list[ObservationResponse]:
     """Return the saved, visible observations among `observation_ids`, in that order."""
     responses = await fetch_responses(
-        session, select_record(access).where(Observation.id.in_(observation_ids))
+        session, _RESPONSES_BY_ID, access.build_parameters(ids=observation_ids)
     )
     return sorted(responses, key=lambda response: observation_ids.index(response.id))
 

@@ -10,9 +10,9 @@ from kithnote.circles.access import CircleAccess
 from kithnote.local_time import DateRange, get_range_ending_today
 from kithnote.observations.models import Observation
 from kithnote.observations.queries import (
+    LOCAL_DATE,
     fetch_responses,
     is_observed_within,
-    select_local_date,
     select_record,
 )
 from kithnote.observations.schemas import ObservationResponse, SyncDay, SyncResponse
@@ -59,7 +59,7 @@ async def _load_days(
         select_record(access)
         .where(
             is_observed_within(DateRange(min(dates), max(dates), access.circle.zone_info)),
-            select_local_date(access.circle).in_(dates),
+            LOCAL_DATE.in_(dates),
         )
         .order_by(Observation.observed_at.desc(), Observation.id.desc())
     )

@@ -18,6 +18,13 @@ from kithnote.observations.queries import is_in_record_of, is_same_reading_as
 from kithnote.observations.reads import get_observation
 from kithnote.observations.schemas import ObservationCreate, ObservationFields
 
+_INSERT_NEW_ROWS = (
+    insert(Observation)
+    .on_conflict_do_nothing()
+    .returning(Observation)
+    .execution_options(render_nulls=True)
+)
+
 
 async def insert_observations(
     session: AsyncSession,
@@ -46,8 +53,7 @@ async def insert_observations(
         }
         for row, medication_name in zip(rows, medication_names, strict=True)
     ]
-    statement = insert(Observation).on_conflict_do_nothing().returning(Observation)
-    inserted = list(await session.scalars(statement.execution_options(render_nulls=True), values))
+    inserted = list(await session.scalars(_INSERT_NEW_ROWS, values))
     if len(inserted) < len(rows):
         await _require_own_ids(session, access, [row.id for row in rows])
     return inserted

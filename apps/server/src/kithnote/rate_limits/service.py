@@ -4,13 +4,29 @@ from datetime import timedelta
 from math import ceil
 
 from pydantic import SecretStr
-from sqlalchemy import case
+from sqlalchemy import bindparam, case
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from kithnote.database import get_current_time
 from kithnote.errors import RateLimitError
 from kithnote.rate_limits.models import RateLimitCounter
+
+_IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+_COUNT_REQUEST = (
+    insert(RateLimitCounter)
+    .values(request_count=1, expires_at=bindparam("window_end"))
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key_hash],
+        set_={
+            "request_count": case((_IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
+            "expires_at": case(
+                (_IS_EXPIRED, bindparam("window_end")), else_=RateLimitCounter.expires_at
+            ),
+        },
+    )
+    .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
+)
 
 
 @dataclass(frozen=True)
@@ -37,28 +53,13 @@ class RateLimiter:
         """Count one request by `subject`, and raise `RateLimitError` if it exceeds `limit`."""
         now = get_current_time()
         counter_key = f"{limit.name}:{subject}".encode()
-        is_expired = RateLimitCounter.expires_at <= now
-        statement = (
-            insert(RateLimitCounter)
-            .values(
-                key_hash=hmac.digest(self._hash_key, counter_key, "sha256").hex(),
-                request_count=1,
-                expires_at=now + limit.window,
-            )
-            .on_conflict_do_update(
-                index_elements=[RateLimitCounter.key_hash],
-                set_={
-                    "request_count": case(
-                        (is_expired, 1), else_=RateLimitCounter.request_count + 1
-                    ),
-                    "expires_at": case(
-                        (is_expired, now + limit.window), else_=RateLimitCounter.expires_at
-                    ),
-                },
-            )
-            .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
-        )
+        parameters = {
+            "key_hash": hmac.digest(self._hash_key, counter_key, "sha256").hex(),
+            "now": now,
+            "window_end": now + limit.window,
+        }
         async with self._engine.begin() as connection:
-            request_count, expires_at = (await connection.execute(statement)).one()
+            result = await connection.execute(_COUNT_REQUEST, parameters)
+        request_count, expires_at = result.one()
         if request_count > limit.max_request_count * self._multiplier:
             raise RateLimitError(ceil((expires_at - now).total_seconds()))

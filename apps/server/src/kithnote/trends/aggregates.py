@@ -14,8 +14,8 @@ from kithnote.catalog.service import CATALOG
 from kithnote.circles.access import CircleAccess
 from kithnote.local_time import DateRange
 from kithnote.observations.models import Observation
+from kithnote.observations.queries import IS_IN_RECORD, IS_OBSERVED_FROM_START_TO_END, LOCAL_DATE
 from kithnote.trends.charts import CHARTS, SYMPTOMS
-from kithnote.trends.parameters import IS_READABLE_IN_RANGE, LOCAL_DATE, build_parameters
 
 
 class DailyAggregate(NamedTuple):
@@ -61,7 +61,7 @@ def _select_readings(*extra_filters: ColumnElement[bool]) -> CTE:
             Observation.observed_at,
             Observation.created_at,
         )
-        .where(IS_READABLE_IN_RANGE, *extra_filters)
+        .where(IS_IN_RECORD, IS_OBSERVED_FROM_START_TO_END, *extra_filters)
         .cte()
         # Otherwise every aggregate evaluates the expressions again.
         .prefix_with("MATERIALIZED")
@@ -107,7 +107,8 @@ async def load_daily_aggregates(
 ) -> dict[str, list[DailyAggregate]]:
     """Return by series code the days that have data visible to the member, oldest first."""
     statement = _select_aggregates(*extra_filters) if extra_filters else _UNFILTERED_AGGREGATES
-    result = await session.execute(statement, build_parameters(access.membership, date_range))
+    parameters = access.build_parameters(start=date_range.start, end=date_range.end)
+    result = await session.execute(statement, parameters)
     aggregates_by_series = defaultdict(list)
     for series_code, *columns in result.all():
         aggregates_by_series[series_code].append(DailyAggregate(*columns))

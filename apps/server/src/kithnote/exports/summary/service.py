@@ -4,7 +4,7 @@ from datetime import timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.concerns.models import Concern
-from kithnote.concerns.reads import fetch_concerns, select_concerns
+from kithnote.concerns.reads import VISIBLE_CONCERNS, fetch_concerns
 from kithnote.concerns.schemas import ConcernResponse
 from kithnote.exports.record import ExportScope, stream_entries
 from kithnote.exports.summary import header, tables
@@ -70,7 +70,7 @@ async def _load_period(session: AsyncSession, scope: ExportScope, date_range: Da
 async def _load_concerns(
     session: AsyncSession, scope: ExportScope, date_range: DateRange
 ) -> list[ConcernResponse]:
-    statement = select_concerns(scope.access).where(
+    statement = VISIBLE_CONCERNS.where(
         scope.is_included(Concern),
         Concern.observed_at >= date_range.start,
         Concern.observed_at < date_range.end,
