@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import event
 
 from tests.factories.dashboard import save_daily_values
@@ -83,6 +84,18 @@ async def test_concerns_are_grouped_by_rule_and_item_with_the_most_severe_first(
         ("oxygen_saturation", 1),
         ("heart_rate", 2),
     ]
+
+
+@pytest.mark.parametrize(
+    ("item_code", "high_value", "low_value"), [("blood_glucose", 420, 62), ("heart_rate", 140, 45)]
+)
+async def test_low_reading_is_not_grouped_under_a_more_severe_high_one(
+    owner, item_code, high_value, low_value
+):
+    await save_observation(owner, item_code, high_value, observedAt=format_time_ago(days=1))
+    await save_observation(owner, item_code, low_value)
+    groups = (await owner.get_json("dashboard"))["concernGroups"]
+    assert [group["concern"]["title"].split()[0] for group in groups] == ["High", "Low"]
 
 
 async def test_hidden_entries_change_nothing(members):
