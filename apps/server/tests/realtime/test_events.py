@@ -1,5 +1,5 @@
 from kithnote.circles.models import Role
-from kithnote.events import EventName
+from kithnote.events import Event, EventName, publish_event
 from tests.factories.observations import save_observation
 from tests.factories.sockets import commit_event, serve_sockets_in_subprocess
 
@@ -48,6 +48,25 @@ async def test_sensitive_event_reaches_a_member_with_access(sockets, members, ow
     observation = await save_observation(owner, "heart_rate", 72, sensitive=True)
 
     assert await socket.drain_events() == [build_saved_event(owner, observation)]
+
+
+async def test_events_of_one_commit_keep_their_order_and_own_audiences(
+    sockets, session_factory, viewer
+):
+    socket = await sockets.connect_member(viewer)
+    sensitive_flags = {
+        EventName.OBSERVATION_SAVED: False,
+        EventName.CONCERN_OPENED: True,
+        EventName.NOTE_CHANGED: False,
+    }
+
+    async with session_factory.begin() as session:
+        for name, sensitive in sensitive_flags.items():
+            event = Event(name=name, circle_id=viewer.circle_id, sensitive=sensitive)
+            await publish_event(session, event)
+
+    names = [name for name, _ in await socket.drain_events()]
+    assert names == ["observation:saved", "note:changed"]
 
 
 async def test_sensitive_event_reaches_its_author(sockets, contributor):

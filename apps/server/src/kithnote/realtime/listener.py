@@ -40,13 +40,19 @@ async def _forward_events(
                 await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(EVENT_CHANNEL)))
                 first_attempt_done.set()
                 await server.resync_sockets()
-                async for notification in connection.notifies():
-                    await server.dispatch_event(Event.model_validate_json(notification.payload))
+                while True:
+                    await server.dispatch_events(await _receive_events(connection))
         except Exception as error:
             # Any failure loses events, and the resync after reconnecting recovers from all of them.
             logger.warning("event_listener_failed", reason=repr(error))
             first_attempt_done.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+async def _receive_events(connection: AsyncConnection) -> list[Event]:
+    """Wait for an event, and return it with all others that one read from the socket yields."""
+    notifications = connection.notifies(stop_after=1)
+    return [Event.model_validate_json(notification.payload) async for notification in notifications]
 
 
 async def _open_connection(database_url: str) -> AsyncConnection:

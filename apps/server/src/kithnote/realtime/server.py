@@ -5,7 +5,7 @@ A client connects with `auth: {token}`; a refusal's message is an error code. It
 each `EventName` with `{circleId, ids}`, and `resync` when it may have missed events.
 """
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 
 import socketio  # type: ignore[import-untyped]
@@ -14,11 +14,11 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from kithnote.auth.sessions import get_authenticated_user
 from kithnote.auth.tokens import AccessClaims, decode_access_token
-from kithnote.circles.access import get_circle_access
+from kithnote.circles.access import authenticate_member
 from kithnote.database import SessionFactory
 from kithnote.errors import AppError
 from kithnote.events import Event, EventName
-from kithnote.realtime.audience import select_active_sessions, select_audience
+from kithnote.realtime.audience import Delivery, filter_permitted_deliveries, select_active_sessions
 from kithnote.realtime.schemas import EventPayload, Handshake, JoinRequest
 
 SOCKET_PATH = "/socket.io"
@@ -43,16 +43,19 @@ class RealtimeServer:
         self._server.on("circle:join", self._handle_join)
         self.asgi_app = socketio.ASGIApp(self._server, socketio_path=None)
 
-    async def dispatch_event(self, event: Event) -> None:
-        """Emit `event` to those of this process's sockets that may receive it."""
-        room = f"user:{event.user_id}" if event.user_id else f"circle:{event.circle_id}"
-        sockets = self._get_room_sockets(room)
-        if not sockets:
-            return
-        if event.name == EventName.SESSION_REVOKED:
-            await self._close_revoked_sockets(sockets)
-        else:
-            await self._emit_to_audience(event, sockets)
+    async def dispatch_events(self, events: Sequence[Event]) -> None:
+        """Emit `events`, in order, to those of this process's sockets that may receive them."""
+        deliveries: list[Delivery] = []
+        for event in events:
+            room = f"user:{event.user_id}" if event.user_id else f"circle:{event.circle_id}"
+            sockets = self._get_room_sockets(room)
+            if event.name != EventName.SESSION_REVOKED:
+                for socket_id, claims in sockets.items():
+                    deliveries.append(Delivery(event, socket_id, claims.auth_session_id))
+            elif sockets:
+                await self._close_revoked_sockets(sockets)
+        if deliveries:
+            await self._emit_permitted_deliveries(deliveries)
 
     async def resync_sockets(self) -> None:
         """Make up for missed events: apply revocations, and tell every other phone to refetch."""
@@ -83,8 +86,7 @@ class RealtimeServer:
             with _convert_to_app_error():
                 circle_id = JoinRequest.model_validate(request).circle_id
                 async with self._session_factory() as session:
-                    user = await get_authenticated_user(session, claims)
-                    await get_circle_access(session, user, circle_id)
+                    await authenticate_member(session, claims, circle_id)
         except AppError as error:
             return {"ok": False, "code": error.code}
         # The socket may have closed during the queries.
@@ -98,14 +100,12 @@ class RealtimeServer:
             for socket_id, _ in self._server.manager.get_participants("/", room)
         }
 
-    async def _emit_to_audience(self, event: Event, sockets: dict[str, AccessClaims]) -> None:
-        auth_session_ids = {claims.auth_session_id for claims in sockets.values()}
+    async def _emit_permitted_deliveries(self, deliveries: Sequence[Delivery]) -> None:
         async with self._session_factory() as session:
-            audience = set(await session.scalars(select_audience(event, auth_session_ids)))
-        payload = EventPayload.model_validate(event).model_dump(mode="json", by_alias=True)
-        for socket_id, claims in sockets.items():
-            if claims.auth_session_id in audience:
-                await self._server.emit(event.name, payload, to=socket_id)
+            permitted_deliveries = await filter_permitted_deliveries(session, deliveries)
+        for event, socket_id, _ in permitted_deliveries:
+            payload = EventPayload.model_validate(event).model_dump(mode="json", by_alias=True)
+            await self._server.emit(event.name, payload, to=socket_id)
 
     async def _close_revoked_sockets(self, sockets: dict[str, AccessClaims]) -> None:
         auth_session_ids = {claims.auth_session_id for claims in sockets.values()}
