@@ -40,14 +40,18 @@ class Concern(Base):
     """A serialized `Evidence` object."""
     observed_at: Mapped[datetime]
     sensitive: Mapped[bool]
-    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    author_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     """Set only on a sensitive concern that uses no other author's sensitive observation."""
     status: Mapped[ConcernStatus]
     acknowledged_by_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL")
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     acknowledged_at: Mapped[datetime | None]
-    resolved_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    resolved_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     resolved_at: Mapped[datetime | None]
     resolution_note: Mapped[str | None]
     resolution_reason: Mapped[ResolutionReason | None]
@@ -56,7 +60,9 @@ class Concern(Base):
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )
-    updated_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    updated_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     """The member whose write or action last changed the concern."""
 
     @property

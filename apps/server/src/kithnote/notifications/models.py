@@ -36,13 +36,17 @@ class Notification(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     circle_id: Mapped[UUID]
     user_id: Mapped[UUID] = mapped_column(index=True)
-    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     """The member whose write caused the notification."""
     kind: Mapped[NotificationKind]
     observation_ids: Mapped[list[UUID]]
     """A tap opens the first of these that the recipient can still see."""
     sensitive: Mapped[bool]
-    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    author_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     """With `sensitive`, the topic's visibility: a concern can be sensitive on its own."""
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_current_time, index=True)

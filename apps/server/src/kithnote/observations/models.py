@@ -25,6 +25,7 @@ class Observation(Base):
     __table_args__ = (
         Index(None, "circle_id", "observed_at", "id"),
         Index(None, "circle_id", "item_code", "observed_at"),
+        Index(None, "circle_id", "category", "observed_at", "id"),
         Index(
             None,
             "medication_id",

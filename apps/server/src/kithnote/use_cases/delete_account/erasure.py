@@ -36,9 +36,12 @@ async def _erase_message_quotes(session: AsyncSession, user_id: UUID) -> None:
 
 async def _erase_answers_naming_user(session: AsyncSession, user_id: UUID) -> None:
     """An answer with links names the authors of its entries, under the names that they had then."""
-    circle_ids = union(
-        select(Membership.circle_id).where(Membership.user_id == user_id),
-        select(Observation.circle_id).where(Observation.author_id == user_id),
+    # As a subquery, this makes PostgreSQL scan the messages of all circles.
+    circle_ids = await session.scalars(
+        union(
+            select(Membership.circle_id).where(Membership.user_id == user_id),
+            select(Observation.circle_id).where(Observation.author_id == user_id),
+        )
     )
     # A purged entry's author is unknown, so only entries that are provably another's count.
     other_authors_entry_count = select(func.count()).where(
@@ -48,7 +51,7 @@ async def _erase_answers_naming_user(session: AsyncSession, user_id: UUID) -> No
     await session.execute(
         update(ChatMessage)
         .where(
-            ChatMessage.circle_id.in_(circle_ids),
+            ChatMessage.circle_id.in_(circle_ids.all()),
             ChatMessage.links != [],
             func.cardinality(ChatMessage.cited_observation_ids)
             > other_authors_entry_count.scalar_subquery(),
