@@ -390,6 +390,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_author_id"), "notifications", ["author_id"], unique=False
+    )
     op.create_index(
         op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
     )
@@ -480,6 +484,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_observations")),
     )
     op.create_index(op.f("ix_observations_author_id"), "observations", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_observations_circle_id_category_observed_at_id"),
+        "observations",
+        ["circle_id", "category", "observed_at", "id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_observations_circle_id_item_code_observed_at"),
         "observations",
@@ -646,6 +656,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_concerns")),
     )
     op.create_index(
+        op.f("ix_concerns_acknowledged_by_id"), "concerns", ["acknowledged_by_id"], unique=False
+    )
+    op.create_index(op.f("ix_concerns_author_id"), "concerns", ["author_id"], unique=False)
+    op.create_index(
         op.f("ix_concerns_circle_id_observed_at_id"),
         "concerns",
         ["circle_id", "observed_at", "id"],
@@ -671,6 +685,10 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
     )
+    op.create_index(
+        op.f("ix_concerns_resolved_by_id"), "concerns", ["resolved_by_id"], unique=False
+    )
+    op.create_index(op.f("ix_concerns_updated_by_id"), "concerns", ["updated_by_id"], unique=False)
     op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -728,6 +746,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notes_concern_id"), table_name="notes")
     op.drop_index(op.f("ix_notes_author_id"), table_name="notes")
     op.drop_table("notes")
+    op.drop_index(op.f("ix_concerns_updated_by_id"), table_name="concerns")
+    op.drop_index(op.f("ix_concerns_resolved_by_id"), table_name="concerns")
     op.drop_index(
         op.f("ix_concerns_observation_ids"),
         table_name="concerns",
@@ -738,6 +758,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_concerns_circle_id_updated_at"), table_name="concerns")
     op.drop_index(op.f("ix_concerns_circle_id_status"), table_name="concerns")
     op.drop_index(op.f("ix_concerns_circle_id_observed_at_id"), table_name="concerns")
+    op.drop_index(op.f("ix_concerns_author_id"), table_name="concerns")
+    op.drop_index(op.f("ix_concerns_acknowledged_by_id"), table_name="concerns")
     op.drop_table("concerns")
     op.drop_index(op.f("ix_attachments_observation_id"), table_name="attachments")
     op.drop_table("attachments")
@@ -756,11 +778,16 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_observations_circle_id_item_code_observed_at"), table_name="observations"
     )
+    op.drop_index(
+        op.f("ix_observations_circle_id_category_observed_at_id"), table_name="observations"
+    )
     op.drop_index(op.f("ix_observations_author_id"), table_name="observations")
     op.drop_table("observations")
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_next_attempt_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_author_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("activity_cursors")
     op.drop_index(op.f("ix_outgoing_mails_next_attempt_at"), table_name="outgoing_mails")
