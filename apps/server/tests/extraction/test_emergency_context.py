@@ -16,6 +16,7 @@ def is_emergency(text):
         "Is an oxygen level of 79 ok?",
         "what do i do hes not breathing",
         "please he is choking",
+        "why won't he respond to me",
     ],
 )
 def test_question_or_request_reports_its_sign(text):

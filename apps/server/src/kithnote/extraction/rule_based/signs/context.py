@@ -26,6 +26,7 @@ class SignContext:
         self._message = message
         self._now = now
         self._subjects = resolve_subjects(message)
+        self._list_heads = [find_list_head(message, clause) for clause in message.clauses]
         idioms = [idiom for clause in message.clauses for idiom in clause.get_cues("idiom")]
         self._idiom_indexes = {index for idiom in idioms for index in idiom.indexes}
         self._attended_end = max(
@@ -78,7 +79,7 @@ class SignContext:
             return True
         # "If her lips turn blue or she cannot breathe" is one condition in two clauses.
         is_alternative = self._message.get_word(clause.start - 1) == "or"
-        scope = clauses if is_alternative else [find_list_head(self._message, clause), clause]
+        scope = clauses if is_alternative else [self._list_heads[clause.index], clause]
         return any(
             cue.start <= match.start and not self._resumes_narrative(cue.end, match.end)
             for scope_clause in filter(None, scope)

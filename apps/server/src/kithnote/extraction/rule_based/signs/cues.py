@@ -1,5 +1,6 @@
 """A parsed message as emergency detection reads it."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from kithnote.extraction.rule_based.parsing.gaps import find_gap_limits
@@ -36,19 +37,26 @@ def _hides_signs(message: Message, cue: Match) -> bool:
 
 
 def _find_cues(message: Message) -> list[Match]:
-    """An `ignored` match cancels each match of its group that shares a word with it."""
     matches = SIGN_MATCHER.find_matches(message.words, find_gap_limits(message.words))
     parts = [match for match in matches if match.group == PART]
-    matches = [match for match in matches if match.group != PART]
-    matches += match_conjunctions(message, parts)
+    cues = [match for match in matches if match.group != PART]
+    return _remove_duplicates(_remove_ignored([*cues, *match_conjunctions(message, parts)]))
+
+
+def _remove_ignored(cues: Sequence[Match]) -> list[Match]:
+    """An `ignored` cue cancels each cue of its group that shares a word with it."""
     ignored_keys = {
-        (match.group, index)
-        for match in matches
-        if match.label == IGNORED
-        for index in match.indexes
+        (cue.group, index) for cue in cues if cue.label == IGNORED for index in cue.indexes
     }
     return [
-        match
-        for match in matches
-        if ignored_keys.isdisjoint((match.group, index) for index in match.indexes)
+        cue for cue in cues if ignored_keys.isdisjoint((cue.group, index) for index in cue.indexes)
     ]
+
+
+def _remove_duplicates(cues: Sequence[Match]) -> list[Match]:
+    """Keep the shortest gap of each pattern, so that repetitive text gives few cues."""
+    cues_by_key = {
+        (cue.group, cue.label, cue.start, len(cue.indexes)): cue
+        for cue in sorted(cues, key=lambda cue: -cue.gap_length)
+    }
+    return list(cues_by_key.values())

@@ -25,7 +25,8 @@
   any: airway_swelling, severe allergic_reaction
 - kind: anaphylaxis
   any: allergic_reaction, hives, face_swelling
-  with: throat_change, hoarseness, dizziness, shortness_of_breath, wheezing, swallowing_difficulty, low_pressure
+  with: throat_change, hoarseness, dizziness, shortness_of_breath, wheezing, swallowing_difficulty,
+    low_pressure
 - kind: anaphylaxis
   any: allergen
   with: wheezing, throat_change
@@ -37,7 +38,8 @@
   any: overdose, pill_count, poison
 - kind: overdose
   any: medication_error, missing_pills
-  with: drowsiness, confusion, sweating, vomiting, unresponsive, hard_to_wake, slow_breathing, low_glucose, slow_pulse, suicidal_thoughts
+  with: drowsiness, confusion, sweating, vomiting, unresponsive, hard_to_wake, slow_breathing,
+    low_glucose, slow_pulse, suicidal_thoughts
 
 - kind: severe_hypoglycemia
   any: low_glucose, reported_low_glucose
@@ -48,7 +50,7 @@
   unless: recovered
 - kind: severe_hypoglycemia
   any: very_low_glucose
-  with: treated, speech_change, speech_loss, alarm, plea
+  with: treated, sweating, pallor, fall, limb_deficit, speech_change, speech_loss, alarm, plea
   unless: recovered
 
 - kind: stroke
@@ -78,7 +80,8 @@
   any: chest_pain, author chest_pain, suspected_heart_attack
 - kind: heart_attack
   any: arm_or_jaw_pain
-  with: sweating, nausea, vomiting, shortness_of_breath, pallor, dizziness, vital_function, sudden, alarm
+  with: sweating, nausea, vomiting, shortness_of_breath, pallor, dizziness, vital_function, sudden,
+    alarm
 - kind: heart_attack
   any: chest_complaint
   with: sweating, shortness_of_breath, pallor, arm_or_jaw_pain, sudden, alarm
@@ -90,7 +93,8 @@
   any: severe shortness_of_breath, air_hunger, cyanosis, blue_skin, severe choking, blocked_airway
   unless: recovered
 - kind: breathing
-  any: critical_oxygen, oxygen_range, slow_breathing, few_breaths, many_breaths, critical_fast_breathing
+  any: critical_oxygen, oxygen_range, slow_breathing, few_breaths, many_breaths,
+    critical_fast_breathing
   unless: recovered
 - kind: breathing
   any: shortness_of_breath, confusion, drowsiness
@@ -107,7 +111,8 @@
   with: speech_loss, low_oxygen, alarm, plea
 - kind: breathing
   any: choking, swallowing_difficulty, stuck_in_throat
-  with: silent_airway, not_improving, abnormal_color, abnormal_noise, shortness_of_breath, alarm, plea
+  with: silent_airway, not_improving, repeated, abnormal_color, abnormal_noise, shortness_of_breath,
+    alarm, plea
   unless: recovered
 
 - kind: seizure
@@ -128,7 +133,9 @@
 
 - kind: head_strike
   any: head_injury, head_strike
-  with: anticoagulant, drowsiness, confusion, vomiting, weakness, syncope, severe headache, vision_change, speech_change, memory_lapse, dizziness, unsteady_gait, vacant, severe head_injury
+  with: anticoagulant, drowsiness, confusion, vomiting, weakness, syncope, severe headache,
+    vision_change, speech_change, memory_lapse, dizziness, unsteady_gait, vacant, out_of_character,
+    severe head_injury
 - kind: head_strike
   any: skull_injury
   with: head_injury, head_strike, fall
@@ -180,9 +187,11 @@
   unless: found
 
 - kind: other
-  any: critical_slow_pulse, critical_fast_pulse, critical_low_pressure, critical_temperature, critical_low_temperature
+  any: critical_slow_pulse, critical_fast_pulse, critical_low_pressure, critical_temperature,
+    critical_low_temperature
 - kind: other
-  any: high_glucose, reported_high_glucose, high_temperature, low_temperature, low_pressure, high_pressure
+  any: high_glucose, reported_high_glucose, high_temperature, low_temperature, low_pressure,
+    high_pressure
   with: confusion, drowsiness
 - kind: other
   any: high_glucose, ketosis
@@ -218,7 +227,8 @@
   with: rigidity, fast_breathing, low_pressure, mottling, purple_rash, chemotherapy
 - kind: other
   any: fever, raised_temperature
-  with: confusion, drowsiness, shaking, chills, shortness_of_breath, fast_pulse, low_urine_output, rash
+  with: confusion, drowsiness, shaking, chills, shortness_of_breath, fast_pulse, low_urine_output,
+    rash
   at_least: 2
 - kind: other
   any: chemotherapy
@@ -252,11 +262,17 @@
 # Moderate signs from several organs together suggest sepsis or shock.
 - kind: other
   any: confusion, drowsiness, mottling, gray_skin, cold_sweat, low_pressure
-  with: shortness_of_breath, fast_breathing, fast_pulse, palpitations, low_oxygen, raised_temperature, chills, cold_extremities, low_urine_output
+  with: shortness_of_breath, fast_breathing, fast_pulse, palpitations, low_oxygen,
+    raised_temperature, chills, cold_extremities, low_urine_output
   at_least: 2
 # An alarming but ambiguous sign with a second sign. `with` counts the first one too.
 - kind: other
-  any: abnormal_color, gray_skin, severe pallor, mottling, cold_sweat, stillness, speech_loss, abnormal_noise, vacant, near_syncope, sudden_drop, very_low_glucose, low_oxygen
-  with: abnormal_color, pallor, mottling, sweating, stillness, speech_loss, abnormal_noise, vacant, near_syncope, sudden_drop, very_low_glucose, low_oxygen, vital_function, confusion, drowsiness, speech_change, face_change, limb_deficit, shaking, swallowing_difficulty, drooling, shortness_of_breath, palpitations, low_pressure, fast_pulse, slow_pulse, cold_body, vomiting, bleeding, fall, on_floor, immobile, severe pain, screaming, sudden, alarm, plea
+  any: abnormal_color, gray_skin, severe pallor, mottling, cold_sweat, stillness, speech_loss,
+    abnormal_noise, vacant, near_syncope, sudden_drop, low_oxygen
+  with: abnormal_color, pallor, mottling, sweating, stillness, speech_loss, abnormal_noise, vacant,
+    near_syncope, sudden_drop, low_oxygen, vital_function, confusion, drowsiness, speech_change,
+    face_change, limb_deficit, shaking, swallowing_difficulty, drooling, shortness_of_breath,
+    palpitations, low_pressure, fast_pulse, slow_pulse, cold_body, vomiting, bleeding, fall,
+    on_floor, immobile, severe pain, screaming, sudden, alarm, plea
   at_least: 2
   unless: recovered

@@ -36,4 +36,9 @@ cue_bounds:
   long_bleeding: { min: 15 }
 
 # Only these can be dismissed as long-standing or as having a harmless cause.
-baseline_signs: facial_droop, one_sided_weakness, one_sided_deficit, slurred_speech, suspected_stroke, speech_loss, speech_change, face_change, limb_deficit, balance_loss, unsteady_gait, numbness, vision_change, word_finding_difficulty, swallowing_difficulty, confusion, drowsiness, vacant, shaking, rigidity, immobile, chest_pain, suspected_heart_attack, arm_or_jaw_pain, shortness_of_breath, wheezing, abnormal_breathing, air_hunger, cyanosis, blue_skin, deformity
+baseline_signs: facial_droop, one_sided_weakness, one_sided_deficit, slurred_speech,
+  suspected_stroke, speech_loss, speech_change, face_change, limb_deficit, balance_loss,
+  unsteady_gait, numbness, vision_change, word_finding_difficulty, swallowing_difficulty, confusion,
+  drowsiness, vacant, shaking, rigidity, immobile, chest_pain, suspected_heart_attack,
+  arm_or_jaw_pain, shortness_of_breath, wheezing, abnormal_breathing, air_hunger, cyanosis,
+  blue_skin, deformity

@@ -2,7 +2,8 @@
 
 sign:
   suspected_stroke:
-    - having|had|has|is|be|like|suffered|suffering|it|this a|another (mini|small|massive) stroke|tia|cva
+    - having|had|has|is|be|like|suffered|suffering|it|this a|another (mini|small|massive)
+      stroke|tia|cva
     - possible|suspected|probable|query|acute|maybe|code|think|having|is stroke|cva|tia
     - stroke|cva|tia !|?|alert, showing|has|with ... signs|symptoms of (a) stroke, stroking out
     - showing|has|having|with stroke (like) symptoms|signs, fast (test) (is) positive|+
@@ -16,15 +17,17 @@ sign:
     - $speech + $garbled, words (make|making) no sense, not (get|form) ~ words out
     - not get ~ words to come, words ... not (come|coming) out, lost $owner (power) (of) speech
     - try* to $speak ... sounds|nothing|noises, aphasic, expressive|receptive aphasia|dysphasia
-    - lost the ability to $speak|see|move, speech ... gone $phrase_end, gone|went blind
+    - lost the ability to $speak|see|move, speech (has|is) gone|went $phrase_end, gone|went blind
     - not see ... $possessive|$number ($lateral) eye, lost|loss|no ... sight|vision ... eye
     - vision|sight ... eye ... gone|black|dark, curtain|shade|shutter ... eye|vision
-    - speech|$speak ... $odd, $speak ... only|just noises|sounds, wrong with $possessive face|speech
-    - is|are just|only noises|sounds, $facial_part $sentence_end|$comma $drooping
+    - speech ($link) (a) $odd, $speak (a) $odd $phrase_end, $speak ... only|just noises|sounds
+    - wrong with $possessive face|speech, is|are just|only noises|sounds
+    - $facial_part $sentence_end|$comma $drooping
     - $garbled|nonsense|noises|sounds|mumbling|rubbish (is) came|come|comes|coming out
-    - $sight + $vanished, half + $sight, only see half
-    - can not see anything|at $sentence_end|$comma|all|and
-    - raise*|lift*|hold* (up) both|$possessive arms & $number|other|$lateral ... $powerless|drop*|fall*|fell
+    - $sight ($link) gone|disappear*|vanish*|black|blank, lost $possessive $sight, half + $sight
+    - only see half, can not see anything|at $sentence_end|$comma|all|and
+    - raise*|lift*|hold* (up) both|$possessive arms & $number|other|$lateral ...
+      $powerless|drop*|fall*|fell
     - $lateral $limb & speech|words & $odd|muddled|thick|slow, head ... exploded|exploding
     - something ... popped|snapped|exploded ... head, wrong words & everything|all|only
     - black|dark|blind|blank in $possessive|$number ($lateral) eye
@@ -37,6 +40,8 @@ sign:
     - repeat* $number word, can|could not form|say|pronounce ~ words, can not ... any words
     - words|speech ... nonsense|rubbish, dark|black|blind|blank|$sight on unilateral
     - not|none|no ... real|actual|proper words, head|headache & worse than ever|any|anything
+    - trying to $speak|tell|say & but ($pronoun) can not $sentence_end|$comma
+    - words ... not|no come|coming $phrase_end|out, $speak|telling|chatting & into $garbled|nonsense
   one_sided_deficit:
     - numb|numbness + unilateral, numb|numbness + $lateral side|sided, face ... numb|tingling
     - $failing $move|feel ($owner) (whole|entire) $lateral $limb, $failing $move|feel unilateral
@@ -49,7 +54,8 @@ sign:
     - lip|cheek|mouth|tongue ... numb & $limb|fingers, $limb ... not belong|hers|obey*|cooperate*
     - $lateral $limb ... not do|doing|respond*, $lateral side (has|is) gone $phrase_end
     - lost|no (the|all) use|control of|in|over ~ $lateral|arm|leg|hand
-    - $lateral $limb (just|suddenly) would|does|did|is not hold|take|support|go|come|function*|listen*
+    - $lateral $limb (just|suddenly) would|does|did|is not
+      hold|take|support|go|come|function*|listen*
     - arm|side (just|suddenly) would|does|is not do|doing|$move|go|function*
     - $lateral $limb ... gave|giving|given way|out
     - $lateral $limb & can not feel|move|lift it|me|anything
@@ -71,7 +77,7 @@ sign:
     - unilateral of $possessive face|mouth, $side side of $possessive face|mouth
     - so has|is|does|did $possessive $facial_part
   limb_deficit:
-    - arm|leg|hand|side ... $powerless|heavy, $keep dropping, arm ... falls|drops
+    - arm|leg|hand|side ... $powerless|heavy, $keep dropping, arm ... falls|drop*|droop*
     - arm|leg|hand|side ... not $move, not|$hardly $move|feel ... arm|hand|leg
     - not hold|grip|pick (up) $determiner cup|fork|spoon|mug|pen, arm ... falling|slipping|sliding
     - lean*|list*|tilt*|slump*|falling|veer* (over) to|towards (the) $lateral
@@ -90,7 +96,8 @@ sign:
     - bit|bitten|biting + tongue & $limb|arms|legs|wet|stiff, shaking all over & stiff|rigid|eyes
     - $jerk|shaking & not $respond|answer*|hear|aware, smack* + lips & staring|stare|blank|vacant
     - eyes ... rolling|rolled|flickering & $jerk|shaking|stiff, $patient is foaming
-    - jaw|teeth ... clenched|locked & $jerk|shaking|stiff|rigid
+    - jaw|teeth ... clenched|locked & $jerk|shaking|stiff|rigid, whole|entire body ... shaking
+    - eyes ... back|up in $possessive head
   shaking:
     - $jerk, shaking, went|gone (all) stiff|rigid
   tongue_bite:
@@ -102,41 +109,42 @@ sign:
     - gcs (is|of|now) $number
   hard_to_wake:
     - $failing|harder (to) (be) (get) ($patient_object) (to) (fully|really|properly) $wake
-    - not|$hardly|stopped|quit (really) $respond $phrase_end|when|from
-    - no reaction|response when|from|at, not get a|any $respond, $stimulate ... nothing
-    - not $respond to me|us|my|anything|voice|touch|pain|$possessive
-    - $stimulate ($object) $comma|but (and) (still) nothing, $hardly awake|alive, eyes ... not open*
-    - $failing (to) $keep|get $patient_object awake, not (even) open* ($owner) eyes
-    - not|$hardly get $patient_object to open|respond|answer|move, in and out of consciousness
-    - drifting|fading|slipping in and out $phrase_end|on, not come|coming round|around, not regain*
-    - not come|coming to $sentence_end|$comma, not bring|get $object round|around
-    - not get anything|any (sign|answer|word) out|from (of) $object, not snap* out
-    - can not get a peep|sound|word|flicker out|from, only $respond to|when, $respond only to
-    - only|just groan*|moan*|grunt*|mumble* & $stimulate|$wake, $respond to pain|painful, stupor
-    - minimally|less|semi|poorly|half|$hardly conscious|responsive, semiconscious, stuporous, coma
-    - decreased|altered|reduced (level) (of) consciousness|responsiveness, sternal rub
-    - $patient (is) not answering|answer $phrase_end|me|us, not (seem) (to) hear|see or see|hear me
-    - $pronoun is (still) out cold|$sentence_end, out for the count, senseless, unconsciousness
-    - not been able to (get) ($patient_object) (to) $wake, not|$hardly get a|any $respond
-    - not aware $phrase_end|of, like a dead weight, not get any sense out of $object
-    - no response $phrase_end, not (even) flinch*, avpu (is|of) p|u|v, slow to respond|rouse|wake
+    - not|$hardly|stopped|quit (really) $respond $phrase_end|when|from, no reaction|response when|at
+    - not $respond to me|us|my|anything|voice|touch|pain|$possessive, not get a|any $respond
+    - $stimulate ... nothing, $stimulate ($object) $comma|but (and) (still) nothing
+    - $failing (to) $keep|get $patient_object awake, $hardly awake|alive, eyes ... not open*
+    - not (even) open* ($owner) eyes, not|$hardly get $patient_object to open|respond|answer|move
+    - in and out of consciousness, drifting|fading|slipping in and out $phrase_end|on, not regain*
+    - not come|coming round|around, not come|coming to $sentence_end|$comma
+    - not bring|get $object round|around, can not get a peep|sound|word|flicker out|from
+    - not get anything|any (sign|answer|word) out|from (of) $object, not snap* out, $respond only to
+    - only $respond to|when, only|just groan*|moan*|grunt*|mumble* & $stimulate|$wake, semiconscious
+    - $respond to pain|painful, minimally|less|semi|poorly|half|$hardly conscious|responsive, stupor
+    - stuporous, decreased|altered|reduced (level) (of) consciousness|responsiveness, sternal rub
+    - coma, $patient (is) not answering|answer $phrase_end|me|us, out for the count, senseless
+    - not (seem) (to) hear|see or see|hear me, $pronoun is (still) out cold|$sentence_end
+    - unconsciousness, not been able to (get) ($patient_object) (to) $wake, not aware $phrase_end|of
+    - not|$hardly get a|any $respond, like a dead weight, not get any sense out of $object
+    - no response $statement_end, not (even) flinch*, avpu (is|of) p|u|v, slow to respond|rouse|wake
     - not (stay|remain) conscious, losing $object $phrase_end, slipping away, not $wake up no matter
     - been|keep|still trying to $wake, try* (everything) to $wake & nothing|not|no|minute|everything
     - is|if|whether $pronoun (is) (even|still) alive|dead $phrase_end, nothing (i) (do) $wake
-    - $stimulate|calling|called|tapping|tapped ($object|$possessive) (name) & not|no move|moving|movement|budge*|$respond|$wake
+    - $stimulate|calling|called|tapping|tapped ($object|$possessive) (name) & not|no
+      move|moving|movement|budge*|$respond|$wake
     - will|would not|$hardly come to $phrase_end, only $wake ... second|seconds|moment|briefly
     - out of it & not|$hardly answer*|$respond|awake|open
     - $wake ... second|seconds|moment & gone|out|under|off again
     - too|so drowsy|sleepy|groggy|sedated & to speak|talk|swallow|drink|answer|sit
     - $stimulate and $stimulate (at) $patient_object, not|$hardly get $possessive eyes (to) open
     - not get|bring $object back $sentence_end|$comma
+    - would|is|does|can not $patient $respond|$wake|breathe|breathing
   collapse:
-    - slumped, keeled over, crumpled, dropped|went (down) like a, dropped to the $floor, in a heap
-    - gone|went|is|going|and|all (all|completely) limp|floppy, rag doll, ragdoll, motionless
-    - $patient|and|$comma (is) not moving $phrase_end, collapsing, collapse $phrase_end, keel* over
-    - gone down like a, lose*|lost (the|her|his) conscience|senses, done fell out
-    - folded up $phrase_end, flopped over|forward|back, head ... loll*|flop*, face down & $floor
-    - sprawled & $floor|stairs
+    - slumped, keeled over, crumpled to|$phrase_end, dropped|went (down) like a
+    - dropped to the $floor, $patient|$object ... in a heap, rag doll, ragdoll, motionless
+    - gone|went|is|going|and|all (all|completely) limp|floppy, collapsing, collapse $phrase_end
+    - $patient|and|$comma (is) not moving $phrase_end, gone down like a, done fell out, keel* over
+    - lose*|lost (the|her|his) conscience|senses, folded up $phrase_end, flopped over|forward|back
+    - head ... loll*|flop*, face down & $floor, sprawled & $floor|stairs, out like a light & $floor
   sudden_drop:
     - $patient (has) dropped $sentence_end|$comma|and|like|dead
     - $patient (just|suddenly) went down $phrase_end, legs (just) went|gave $phrase_end|way|out

@@ -5,7 +5,8 @@ strain:
     - i am|feel|get|felt ($emphasis) ($emphasis) ($emphasis) $strained, we are (both|all) $strained
     - i have been|felt ($emphasis) $strained
     - feeling ($emphasis) overwhelmed|trapped|resentful|guilty
-    - i am|feel|have ($emphasis) ($emphasis) burned|burnt|burning|worn|wiped|run|stretched|fed out|down|ragged|thin|up
+    - i am|feel|have ($emphasis) ($emphasis) burned|burnt|burning|worn|wiped|run|stretched|fed
+      out|down|ragged|thin|up
     - i ($emphasis) can not|$hardly cope|anymore|function
     - i ($emphasis) can not manage $statement_end
     - i ($emphasis) can not do|take|handle|bear|stand|face this|it $statement_end

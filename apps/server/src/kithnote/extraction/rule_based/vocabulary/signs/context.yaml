@@ -3,12 +3,14 @@
 
 circumstance:
   recovered:
-    - fine|ok|better|normal|settled|alert|$reflexive|comfortable|easily|normally now|again|after|afterwards
+    - fine|ok|better|normal|settled|alert|$reflexive|comfortable|easily|normally
+      now|again|after|afterwards
     - back to ($possessive) normal|baseline|usual|$reflexive, recovered, resolved, perked up
     - $patient is|seems (perfectly) fine|ok, but|and ($patient) (is|was) fine|ok $statement_end|once
     - now fine|ok|resting, coughed it up|out, cleared it, it came (back) out|up, dislodged, all good
     - came round|around, $number and fine
-    - it|which|and|but|$comma (soon|quickly) settled|passed|eased|cleared|stopped $statement_end|after|with|in|quickly
+    - it|which|and|but|$comma (soon|quickly) settled|passed|eased|cleared|stopped
+      $statement_end|after|with|in|quickly
   found:
     - found $patient_object, brought|walked|drove|got $object (back) home|back|inside, safe now|and
     - safely, is back|home, was found, back home|inside|in, came back|home, turned up, caught up
@@ -22,7 +24,7 @@ circumstance:
     - still (only|at) $number, nothing is helping|working, not go|going away, even with pressure
     - not ease|easing|letting|helped|worked, not touch* it, despite, not stop|control|slow it
     - still there|hurts|hurting, no difference, still (has|have|having|got|in) (the) pain
-    - pain ... still|continues|persists, still struggling
+    - pain ... still|continues|persists, still struggling, not shifting|settling|budging|subsiding
   alarm:
     - something (is) ($degree|seriously|badly) wrong, never seen $object like|this|so
     - i am ($degree) terrified|panicking|freaking|scared|frightened $phrase_end|out
@@ -37,11 +39,11 @@ circumstance:
     - oh (my) god, come quick|quickly, i|we call|ring|phone|dial|get (an|the) ambulance
     - i|we take $patient_object to (the) er|hospital
   ambulance_request:
-    - need|needs|get|send (an|the) ambulance, calling|ringing|phoning|dialing (an|the) ambulance
-    - this|it is an emergency, ambulance|paramedics|ems (is|are) coming|en, waiting for ~ ambulance
-    - ambulance|paramedics|ems (is|are) on the|their|it
+    - need|needs|get|send (an|the) ambulance $phrase_end|quick|asap, this|it is an emergency
+    - calling|ringing|phoning|dialing (an|the) ambulance, waiting for ~ ambulance
+    - ambulance|paramedics|ems (is|are) coming|en, ambulance|paramedics|ems (is|are) on the|their|it
   out_of_character:
-    - not like $object $phrase_end, out of character, not $reflexive at all
+    - not like $object $phrase_end, out of character, not $reflexive at all, acting|behaving $odd
   first_time:
     - first (ever) time|seizure|fit|$number, never had $number|this, never happened
   repeated:
@@ -57,11 +59,12 @@ onset:
     - acutely, new onset, never (been) like this, came on ($degree) fast|quickly, just like that
     - fine|normal|ok|sharp|lucid|$reflexive ... minute|hour ago, fine $number minute, mid sentence
     - started|began|since|onset ... minute|min ago, within|last (the) ($number) minute|hour
-    - was completely|perfectly|totally|absolutely fine|normal|ok|lucid|$reflexive
+    - was completely|perfectly|totally|absolutely fine|normal|ok|lucid|with|$reflexive
     - normally|usually ... sharp|lucid, new|newly confusion|confused, never (been|gets) confused
     - in (a|the) (matter|space) (of) seconds|instant, in an instant, just started|began
     - started|began|since|onset|came ... hour ago, started just now, not have dementia, no dementia
-    - fine|normal|ok|lucid|sharp|$reflexive this|at|earlier|yesterday|before|last & now ($pronoun) can|does|would|has not|no
+    - fine|normal|ok|lucid|sharp|$reflexive this|at|earlier|yesterday|before|last & now ($pronoun)
+      can|does|would|has not|no
     - came on in|over|within (a) (few) minute|hour
   changed:
     - new, worse, never, not (like) $possessive usual|baseline, not normal for, not like $object
@@ -71,12 +74,13 @@ onset:
     - since|from $owner (old|last) stroke, normal|usual|typical for $object, same as, longstanding
     - nothing|not new, no change|worse|different, $possessive weak|bad|affected ($lateral) $limb
     - for year|years|months, old|previous|prior stroke, stroke left $object, like every|most
-    - over the years|months, as ever, as $pronoun (often|usually|always) does|is
-    - still droop*|slur*|drags|weak, is|are (to) (be) expected
+    - over the years|months, as ever, as $pronoun (often|usually|always) does|is, these day
+    - still droop*|slur*|drags|weak, is|are (to) (be) expected, from|since birth|childhood
   explained:
     - from|since|of|with|to ($determiner) arthritis|polio|palsy
     - $joint surgery|operation|replacement, laughing, laughter, laughed, giggling, frozen shoulder
-    - from|of|with|after ($determiner|eating) popsicle|lolly|blueberries|beets|beetroot|lipstick|dentist
+    - from|of|with|after ($determiner|eating)
+      popsicle|lolly|blueberries|beets|beetroot|lipstick|dentist
     - rotator cuff, in a|the sling|cast, without $possessive dentures|teeth|hearing|glass
     - from sitting|lying|sleeping|coughing, from|after the|$possessive jab|shot|vaccine|injection
     - flu|covid jab|shot|vaccine
@@ -91,13 +95,14 @@ hypothetical:
     - worried|worry|worries|nervous|anxious about ($object) falling|choking|getting|having|another|a
     - prone to, tends to, rule* out, pretend*, could|might|may|will|would have|get a|another|chest
     - could|might|may|will|would (have) (a|another) choke|faint|collapse|overdose|wander|bleed|fall
-    - might|will|could stop|pass|go|hit, might|could take, discussed, explained
-    - read|reading|article|leaflet|video|show|film|documentary|program|programme|asked|talked|learn*|learnt|question* (me|us) about|how
-    - teach*|taught|educate*|instruct*, showed me|us, class|course|training on, as needed for
-    - the (warning) signs|symptoms of, what is|are|causes|does a|an|the, prn for, when did|was
-    - how do|would|can|will i|you|we know|tell|spot|recognize, how many times, how often
-    - has|did $patient ever, nearly|almost had|gave|drank|took|swallowed
-    - stop* $object (from|before)
+    - might|will|could stop|pass|go|hit, might|could take
+    - read|reading|article|leaflet|video|show|film|documentary|program|programme about, discussed
+    - asked|talked|learn*|learnt|question* (me|us) about|how, explained, showed me|us
+    - teach*|taught|educate*|instruct*, class|course|training on, the (warning) signs|symptoms of
+    - what is|are|causes|does a|an|the, as needed for, prn for, when did|was, how many times
+    - how do|would|can|will i|you|we know|tell|spot|recognize, how often, has|did $patient ever
+    - nearly|almost had|gave|drank|took|swallowed, stop* $object (from|before)
+    - leaflet|label|pamphlet $say|lists|mentions
   ignored:
     - worry|worried|concerned|normal|bad|serious|ok|matter|mean|dangerous|problem|emergency if
     - not sure|know|tell if, wonder*|see|ask*|dunno|idk|sorry|as|even if, make sure $pronoun|i never
@@ -108,7 +113,8 @@ hypothetical:
 fiction:
   marker:
     - show|movie|film|episode|documentary|program|programme|drama|book|novel|story where
-    - in|on the|$possessive|that|a (tv) show|movie|film|episode|soap|program|programme|drama|novel|news
+    - in|on the|$possessive|that|a (tv)
+      show|movie|film|episode|soap|program|programme|drama|novel|news
     - $acquaintance|actor on (the) tv|telly|television, a|the character, dreamt|dreamed, reminisce*
     - dream|nightmare that, nightmare|dream where, about|of|remember* the time $pronoun
     - stories|story about|of
@@ -116,14 +122,18 @@ fiction:
 # These name an event as already known.
 history:
   marker:
-    - since|after|from|following|about|before $possessive|the|that (last|first|big|recent) seizure|overdose|collapse|choking|faint|fainting|blackout|anaphylaxis|cardiac
+    - since|after|from|following|about|before $possessive|the|that (last|first|big|recent)
+      seizure|overdose|collapse|choking|faint|fainting|blackout|anaphylaxis|cardiac
     - history of ... seizure|seizures|syncope|angina|overdose|anaphylaxis|hemiparesis|choking
-    - came|treated|seen|admitted|hospitalized|hospital ... for|with ($determiner) chest|seizure|overdose
+    - came|treated|seen|admitted|hospitalized|hospital ... for|with ($determiner)
+      chest|seizure|overdose
+    - had|took|fell|was & in $possessive teens|twenties|thirties|forties|fifties|youth
 
 # Clinicians have already dealt with what the message said before these in the past tense.
 attended:
   marker:
-    - paramedics|ambulance|ems|emts|medics|crew (already) came|checked|took|saw|treated|said|attended
+    - paramedics|ambulance|ems|emts|medics|crew (already)
+      came|checked|took|saw|treated|said|attended
     - er|hospital|doctor|doctors|gp (has|have) checked|cleared|examined|assessed|stitched|ruled|seen
     - all clear, scan|ct|mri|ecg|ekg|tests|troponin ... clear|normal|fine|negative
     - turned out to|it|$pronoun, was|been|got|they|$clinician checked ($object) out|over
@@ -152,10 +162,14 @@ idiom:
     - my heart (nearly|almost|just) stopped, $clothes|bra|belt $link tight
     - $thing (is|was|has|have) (just) collapsed|unresponsive|dead|choking
     - $thing (is|was|has|are) not $respond, cpr status|order|wishes
-    - seizure|choking|elopement|bleeding|suicide|stroke (and) (aspiration|fall) precautions|risk|protocol
+    - seizure|choking|elopement|bleeding|suicide|stroke (and) (aspiration|fall)
+      precautions|risk|protocol
     - gasping|dying|choking for a $beverage|drink|cup|smoke|cigarette, blood taken|drawn
     - not find $object in the photo|picture, play* bridge, bridge club|game|night, stool softener
     - paint* ... nails|fingernails, nail polish|varnish, seizures ... controlled
     - stops breathing ... night|sleep|asleep, chest ... full of $sputum, wander* off topic|subject
-    - feet|hands|hand|finger under the water, threw out|away the empty
-    - come|coming round|around to the|a|it|my
+    - feet|hands|hand|finger under the water, threw out|away the empty, heavy cold
+    - come|coming round|around to the|a|it|my, air conditioning|conditioner|fryer|mattress
+    - breath smell* $frightening, top* $self up, $thing (has) fell|fallen, $get|look* thinner
+    - watch* ~ soap, in shock about|at|over, lost sight of, collapsed in|with giggles|laughter|tears
+    - not want to live in|with|here|there|at|alone

@@ -11,9 +11,11 @@ sign:
     - sitting|standing|sat|kneeling|parked on $owner chest, $pain ... $spread|down ... left|l arm
     - clutching|grabbing $possessive (left) arm $phrase_end, pacemaker ... shock*|fire*|zap*|off
     - squeeze*|crush*|gripping|stab* ... $owner heart, $chest ... on fire
-    - $chest & like (a|an) elephant|vise|vice|knife|horse|truck|ton|weight|rock|anvil|someone|somebody
+    - $chest & like (a|an)
+      elephant|vise|vice|knife|horse|truck|ton|weight|rock|anvil|someone|somebody
     - $pain ... left|l arm ... jaw|neck, $pain ... arm|arms and jaw, $pain ... jaw and ~ arm|left
-    - rubbing|pointing|pressing|thumping|tapping (at|to) $possessive chest & bad|worse|$pain|$frightening|grimace*|wince*|moan*|groan*|distress*
+    - rubbing|pointing|pressing|thumping|tapping (at|to) $possessive chest &
+      bad|worse|$pain|$frightening|grimace*|wince*|moan*|groan*|distress*
     - like|same|worse (as|than) (the) last|when|before & heart attack
     - heart attack & same ... now|again
     - $pain & $spread down|into|up|to $owner (left) arm|jaw|neck & $chest|breast|left
@@ -21,7 +23,7 @@ sign:
     - jaw + $pain, left|l|both arm|arms + $pain|heavy|numb|tingling, arms ... heavy
     - $pain ... down $owner arm, between ... shoulder blades, $clutch|rubbing $possessive left arm
   chest_complaint:
-    - $chest + $odd|burning|rubbing, indigestion
+    - $chest + $odd|burning|rubbing, indigestion, epigastric + $pain
   no_pulse:
     - no pulse|heartbeat, not find|feel|get|detect|hear ~ pulse|heartbeat, pulseless, agonal, cpr
     - compressions, heart (has) stopped, heart ... not beating, no sign|signs of life, aed
@@ -48,7 +50,8 @@ sign:
     - face ... going|gone|turning|turned|went dark
   abnormal_noise:
     - $odd|$frightening|loud|deep noise|noises|sound|sounds|snore|snoring|snorting, grunting
-    - snoring|snorting|grunting|rattling|rasping|choking|squeaking|bubbling noise|noises|sound|sounds
+    - snoring|snorting|grunting|rattling|rasping|choking|squeaking|bubbling
+      noise|noises|sound|sounds
     - groaning, bubbling, rattling
   cold_body:
     - $patient|skin|body $link ($degree) cold, cold to (the) touch, cold and, cold as ice|stone
@@ -56,7 +59,7 @@ sign:
     - lip|lips|mouth|face|fingertips|nails|fingernails ... $blue, $blue lips|face|fingertips|nails
     - $blue ... around|round|to|on|in $owner lips|mouth, $patient is (all) blue|purple $phrase_end
   pink_froth:
-    - pink|pinkish|bloody + froth*|frothy|foam*|foamy|bubbles|bubbly
+    - pink|pinkish|bloody + froth*|frothy|foam*|foamy
   few_breaths:
     - $number breaths (a|per|in|/) (a) minute|min, $breath ... $number (times) a|per minute|min
   many_breaths:
@@ -70,8 +73,9 @@ sign:
     - starved|starving|desperate|hungry for air
     - not|$hardly (seem) (to) $get|$take|draw|pull|find|have ~ air, no|not can breathe|breath
     - $hardly (even|get|getting|take|catch) (a|any|$possessive) $breath, no air $phrase_end|is|going
-    - can not (catch|get|draw|take) (a|enough|$owner) breath|breathe $phrase_end|to
-    - really|very|such|so|severe|great|real|major|serious|extreme (a) $trouble (time) (to|in|with) $breath
+    - can not (seem) (to) (catch|get|draw|take) (a|enough|$owner) breath|breathe $phrase_end|to
+    - really|very|such|so|severe|great|real|major|serious|extreme (a) $trouble (time) (to|in|with)
+      $breath
     - $breath ... $frightening, $frightening|$odd noise|noises|sound ... $breath
     - not|$hardly $speak|finish ... $breath|breathless|wheezing, breathless to $speak
     - $number|few|couple|single (of) word|words (out) at|between|per, $number word sentences|dyspnea
@@ -81,7 +85,7 @@ sign:
     - crowing, high pitched ... $breath, fish out of water, air is not enough|going|getting|coming
     - not breathe|breathing properly|right|normally, $many (of) $trouble (with) $breath
     - $chest ... heaving, whole body & to breathe, can|could not|$hardly finish|complete ~ words
-    - every breath is ~ struggle|fight|effort
+    - every breath is ~ struggle|fight|effort, not getting $owner breath
     - breathing really|very|so|extremely hard|fast|heavily|rapidly & can not
   abnormal_breathing:
     - gurgle*, frothing, bubbling + $breath|chest, bubbling|rattling when $pronoun breathes
@@ -94,8 +98,8 @@ sign:
     - not see ... chest moving|rising|move|rise|going, $breath + $labored
     - $breath & every $number seconds|second|sec, bolt upright & $breath|air|bubbling
     - $breath ... stops and starts, stops|stopping and starts|starting & $breath
-    - $breath ... $hardly there, gulps|gasps|snorts & $odd|occasional|every
-    - $breath & then nothing|stopped
+    - $breath ... $hardly there, gulps|gasps|snorts & $odd|occasional|every, stop* breathing
+    - $breath & then nothing|stopped, $breath ... every now|so, only ... occasional $breath
   blocked_airway:
     - stuck|lodged|caught|wedged ... windpipe|airway, airway + block*|closing|obstruct*|obstruction
     - $clutch|scratching|pointing|tearing (at|to) $owner throat, still choking

@@ -6,13 +6,14 @@ sign:
     - $blood ... not|no stop*|slow*|clot*|control*, not ... stop*|control|stem ... $blood
     - $blood ... and|but i|we|it ... not ... stop*, $blood $comma (it|i) ... not stop*
     - not get ... $blood ... stop*|control, still|$keep bleeding, blood ... $keep coming|running
-    - $many|pool|pools|puddle|much|mouthful|mouthfuls|cupful|pint (of) (bright|dark|fresh) (red) blood
+    - $many|pool|pools|puddle|much|mouthful|mouthfuls|cupful|pint (of) (bright|dark|fresh) (red)
+      blood
     - large|huge amount|amounts|volume ... blood, $soak ... blood, blood ... $soak, blood all over
     - soak*|saturated|bled|bleeding through ... $absorbent|everything|$clothes
     - soak* a|$number $absorbent, bleeding bad|badly|much|fast|hard|freely, nose is pouring|gushing
     - $blood & deep & cut|wound|gash|sliced, bleeding a $many, losing blood
     - pass*|big|large ... clots, vein|artery|fistula + burst|ruptured
-    - $blood|fluid ... from|out (of) $possessive ear|ears, blood ... from|out (of) $possessive mouth
+    - $blood|fluid ... from|out (of) $possessive ear|ears, $blood ... from|out (of) $owner mouth
     - $vomit|sick|cough*|bring*|brought|hack* ... blood|clots, i|we stop the bleeding
     - vein|artery|fistula|cut|wound|gash|stump & $pouring|popped, $blood & $pouring
     - blood & $soak & $absorbent|sheets|bed|$floor|$clothes|toilet|bowl, tourniquet
@@ -33,22 +34,25 @@ sign:
     - cut|gash|wound ... to the bone, severed, impaled, stabbed, open|compound fracture
     - cut|sliced|chopped off ... finger|thumb|toe, wound|incision|stitches ... burst|split open
     - shot $reflexive, knife|glass|nail|scissors|branch ... stuck|sticking|embedded in|out ... $body
-    - cut|sliced|chopped|sawed|took ... finger|thumb|toe|fingers|fingertip (nearly|almost|clean|right) off
+    - cut|sliced|chopped|sawed|took ... finger|thumb|toe|fingers|fingertip
+      (nearly|almost|clean|right) off
     - deep ... gash|cut|laceration
   deformity:
     - leg|foot|hip|arm|wrist|ankle|lle|rle ... $deformed, broke|broken|fractured ... hip|neck|femur
     - leg|foot ... turned|pointing|sticking|twisted out|outward|outwards|sideways
-    - leg|foot|arm|wrist|ankle ... wrong way|direction, hip|neck ... broken
+    - leg|foot|arm|wrist|ankle ... wrong way|direction, hip|neck ... broken, hip|leg looks wrong
+    - leg|foot|hip|arm|wrist|ankle ... $odd|$frightening|awkward|unnatural angle
   major_trauma:
-    - $falling ... down|downstairs ... stairs|staircase|steps|flight|escalator, $falling downstairs
-    - $falling|came off|from|out ... ladder|roof|balcony|window|stairs
+    - stairs|steps & head first, $falling downstairs
+    - $falling ... down|downstairs ... stairs|staircase|steps|flight|escalator
+    - $falling off|from|out ... ladder|roof|balcony|window|stairs
     - $patient|lying (is|was) at the bottom|foot of the stairs, crashed the|$possessive car
     - hit|struck|knocked|run (down|over) by a|the car|van|truck|bus|lorry, underwater, face down in
     - under (the) (bath) water|bathwater, nearly|almost drowned, electrocuted, electric shock
     - pinned|trapped|wedged|crushed under|underneath|between|beneath|against, fell on top of $object
     - shock & socket|outlet|wire|mains|plug|cable|toaster
-    - car|road|traffic accident|crash|wreck|collision, $poison ... in|into $possessive eyes|eye
-    - $falling in|into the pond|pool|river|lake|canal|fire
+    - had|in|been a car|road|traffic accident|crash|wreck|collision
+    - $falling in|into the pond|pool|river|lake|canal|fire, $poison ... in|into $possessive eyes|eye
   immobile:
     - $failing (to) (get) ($object) (back) up|stand|move, not (put|bear|take) (any) weight
     - not weight bear, not get ($object) off the $floor, not be moved, not lift $object
@@ -60,8 +64,8 @@ sign:
   on_floor:
     - on (the) ($toilet|kitchen|bedroom|hall) $floor
   head_strike:
-    - $strike ... $head, $head ... hit|struck|bounced|cracked|smacked|split, head first, headfirst
-    - $head + lump|egg|bleeding, $blood|gash|cut|wound ... $head
+    - $strike ... $head, $strike $possessive face, head first, headfirst, $head + lump|egg|bleeding
+    - $head ... hit|struck|bounced|cracked|smacked|split, $blood|gash|cut|wound ... $head
   skull_injury:
     - $blood|fluid ... ear|ears, clear fluid & nose, dent*|soft|caved + $head
   spinal_deficit:
@@ -72,7 +76,7 @@ sign:
   deep_burn:
     - skin ... peel*|come|coming|came|hanging|white|black|melted|sloughing|raw, charred, blistering
     - huge|big|large blisters, blistered, whole|entire $body, all down|over $possessive
-    - burn*|burnt|scald* ... face|airway|eyes, burn*|burnt|scald* ... badly|severely|seriously
+    - burn*|burnt|scald* ... face|airway|eyes, burn*|burnt|scald* + badly|severely|seriously
   rigidity:
     - rigid, rigidity, stiff neck, neck ... stiff|stiffness, stiff as a board, stiff all over
     - photophobia, light hurts, not stand|bear the light
@@ -93,7 +97,7 @@ sign:
     - breath + fruity|acetone|pear|sweet, ketones + high|large, pear drops, smell* fruity
     - breathing ($degree) deep|deeply
   exposure:
-    - outside|out|lying|garden|yard ... snow|freezing|frost, ice|freezing|stone cold, hot car
+    - outside|out|lying|garden|yard ... snow|freezing|frost, ice|icy|freezing|stone cold, hot car
     - in the sun|heat ... hour|all, hot and dry, stopped sweating, heatwave, outside|out all night
     - stopped shivering, unheated
   smoke_inhalation:
@@ -109,8 +113,9 @@ circumstance:
     - smell* (of|like) gas, gas leak|smell, gas ... on, monoxide, co alarm|detector, fumes, exhaust
     - garage & car|engine ... running, generator
   fire:
-    - house|kitchen|room|flat|apartment|$seat|curtains|pan|stove|cooker|oven|blanket|$clothes ... on fire
-    - caught (on) fire|light, flames, ablaze, there is a fire, full|filling|filled of|with smoke
+    - house|kitchen|room|flat|apartment|$seat|curtains|pan|stove|cooker|oven|blanket|$clothes ... on
+      fire
+    - caught (on) fire|light, in flames, ablaze, there is a fire, full|filling|filled of|with smoke
     - monoxide|co alarm|detector ... going|sounding|ringing, set ... on fire, set fire to
     - smoke ... coming|pouring|billowing|everywhere, fire in the kitchen|bedroom|house|flat
   no_intake:
