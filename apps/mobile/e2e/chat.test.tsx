@@ -36,6 +36,16 @@ test('the card says when its observations are saved', async () => {
   expect(await screen.findByText('Saved in Ruth’s record')).toBeOnTheScreen();
 });
 
+test('an unsaved message that a later one has moved up gets a reminder', async () => {
+  const owner = await createOwner();
+  await postMessage(owner, 'She fell in the kitchen');
+  await postMessage(owner, 'Thanks');
+
+  await launchInCircle(owner, 'Chat');
+
+  expect(await screen.findByRole('button', { name: '1 not saved' })).toBeOnTheScreen();
+});
+
 test('a screen reader announces the reply', async () => {
   await launchInCircle(await createOwner(), 'Chat');
 

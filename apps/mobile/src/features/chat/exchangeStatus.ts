@@ -26,6 +26,13 @@ const STATUSES_WITHOUT_RESULT: ExchangeStatus['name'][] = [
   'extractionFailed',
   'expired',
 ];
+const STATUSES_AWAITING_REVIEW: ExchangeStatus['name'][] = [
+  'rejected',
+  'extractionFailed',
+  'unsaved',
+  'expired',
+  'saveRejected',
+];
 
 /** Combines the server's state of a message with what the outbox still holds for it. */
 export function getExchangeStatus(sources: ExchangeSources): ExchangeStatus {
@@ -49,6 +56,11 @@ export function getExchangeStatus(sources: ExchangeSources): ExchangeStatus {
   const storedStatus = getStoredStatus(storedMessage);
   const isAwaitingResult = queuedMessage && STATUSES_WITHOUT_RESULT.includes(storedStatus.name);
   return isAwaitingResult ? { name: 'queued' } : storedStatus;
+}
+
+/** Whether the message stays out of the record unless its author acts. */
+export function isAwaitingReview({ name }: ExchangeStatus): boolean {
+  return STATUSES_AWAITING_REVIEW.includes(name);
 }
 
 function getStoredStatus(message: MessageResponse): ExchangeStatus {

@@ -14,33 +14,36 @@ import type { Exchange } from '../thread';
 import { EmptyThread } from './EmptyThread';
 import { ExchangeRow } from './ExchangeRow';
 import { OlderMessagesButton } from './OlderMessagesButton';
-
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+import { UnsavedReminder } from './UnsavedReminder';
 
 export function Thread(): ReactElement {
   const latestQuery = useLatestMessages();
   const history = useMessageHistory();
   const exchanges = useThread(latestQuery.data?.items, history.messages);
-  const { listRef, handleLayout } = useThreadScroll(exchanges);
+  const { listRef, listProps, scrollToExchange } = useThreadScroll(exchanges);
   useReplyAnnouncements(exchanges);
 
   if (exchanges.length === 0) {
     return <QueryState query={latestQuery}>{() => <EmptyThread />}</QueryState>;
   }
   return (
-    <FlashList
-      ref={listRef}
-      data={exchanges}
-      keyExtractor={getExchangeKey}
-      renderItem={renderExchange}
-      ListHeaderComponent={history.hasOlderPage ? <OlderMessagesButton history={history} /> : null}
-      onLayout={handleLayout}
-      onStartReached={history.loadOlderPage}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <UnsavedReminder exchanges={exchanges} onShowExchange={scrollToExchange} />
+      <FlashList
+        ref={listRef}
+        {...listProps}
+        data={exchanges}
+        keyExtractor={getExchangeKey}
+        renderItem={renderExchange}
+        ListHeaderComponent={
+          history.hasOlderPage ? <OlderMessagesButton history={history} /> : null
+        }
+        onStartReached={history.loadOlderPage}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }
 
