@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import not_, select
+from sqlalchemy import bindparam, not_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.assistant.readings import load_readings, select_first_per_item
@@ -19,6 +19,19 @@ HISTORY_MESSAGE_COUNT = 10
 HISTORY_DURATION = timedelta(hours=24)
 MAX_SUMMARY_LENGTH = 2000
 SUMMARY_READING_COUNT = 40
+
+_HISTORY = (
+    select(ChatMessage.sender, ChatMessage.text, ChatMessage.asked_item_code)
+    .where(
+        ChatMessage.author_id == bindparam("author_id"),
+        ChatMessage.circle_id == bindparam("circle_id"),
+        ChatMessage.sent_at.between(bindparam("start"), bindparam("end")),
+        ChatMessage.id != bindparam("message_id"),
+        ChatMessage.reply_to_id.is_distinct_from(bindparam("message_id")),
+    )
+    .order_by(ChatMessage.sent_at.desc(), ChatMessage.created_at.desc())
+    .limit(HISTORY_MESSAGE_COUNT)
+)
 
 
 async def build_extraction_input(
@@ -61,18 +74,14 @@ async def _build_context_summary(
 
 
 async def _load_history(session: AsyncSession, message: ChatMessage) -> list[HistoryMessage]:
-    result = await session.execute(
-        select(ChatMessage.sender, ChatMessage.text, ChatMessage.asked_item_code)
-        .where(
-            ChatMessage.author_id == message.author_id,
-            ChatMessage.circle_id == message.circle_id,
-            ChatMessage.sent_at.between(message.sent_at - HISTORY_DURATION, message.sent_at),
-            ChatMessage.id != message.id,
-            ChatMessage.reply_to_id.is_distinct_from(message.id),
-        )
-        .order_by(ChatMessage.sent_at.desc(), ChatMessage.created_at.desc())
-        .limit(HISTORY_MESSAGE_COUNT)
-    )
+    parameters = {
+        "message_id": message.id,
+        "author_id": message.author_id,
+        "circle_id": message.circle_id,
+        "start": message.sent_at - HISTORY_DURATION,
+        "end": message.sent_at,
+    }
+    result = await session.execute(_HISTORY, parameters)
     return [
         HistoryMessage("user" if sender == Sender.USER else "assistant", text, asked_item_code)
         for sender, text, asked_item_code in reversed(result.all())

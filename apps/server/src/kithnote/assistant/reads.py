@@ -4,13 +4,13 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, any_, func, select
+from sqlalchemy import Row, Select, and_, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from kithnote.assistant.replies.reply import Reply
 from kithnote.assistant.schemas import ExchangeResponse, MessageResponse, MessageReview
-from kithnote.circles.access import CircleAccess
+from kithnote.circles.access import BoundMembership, CircleAccess
 from kithnote.circles.models import Circle
 from kithnote.errors import NotFoundError
 from kithnote.local_time import get_local_date
@@ -18,7 +18,7 @@ from kithnote.messages.models import ChatMessage, ReviewStatus, Sender
 from kithnote.messages.service import is_message_readable_by
 from kithnote.observations.drafts import list_drafts
 from kithnote.observations.models import Observation
-from kithnote.observations.queries import is_in_record_of
+from kithnote.observations.queries import IS_IN_RECORD
 from kithnote.observations.schemas import ObservationResponse
 from kithnote.pagination import Page, PageQuery, build_page, paginate_statement
 from kithnote.users.service import select_display_name
@@ -28,13 +28,29 @@ WITHDRAWN_REPLY_TEXT = "This reply used an entry that is no longer available."
 ExchangeSelect = Select[*tuple[Any, ...]]
 
 _ReplyMessage = aliased(ChatMessage, name="reply")
+_IS_OWN_REPLY = and_(
+    _ReplyMessage.reply_to_id == ChatMessage.id, ChatMessage.author_id == BoundMembership.user_id
+)
+_VISIBLE_CITATION_COUNT = select(func.count()).where(
+    Observation.id == any_(_ReplyMessage.cited_observation_ids), IS_IN_RECORD
+)
+_EXCHANGES: ExchangeSelect = (
+    select(
+        ChatMessage,
+        _ReplyMessage,
+        select_display_name(ChatMessage.author_id).label("author_name"),
+        _VISIBLE_CITATION_COUNT.label("visible_citation_count"),
+    )
+    .outerjoin_from(ChatMessage, _ReplyMessage, _IS_OWN_REPLY)
+    .where(is_message_readable_by(BoundMembership), ChatMessage.sender == Sender.USER)
+)
+_EXCHANGE_BY_ID = _EXCHANGES.where(ChatMessage.id == bindparam("message_id"))
 
 
 async def get_exchange(
     session: AsyncSession, access: CircleAccess, message_id: UUID
 ) -> ExchangeResponse:
-    statement = _select_exchanges(access).where(ChatMessage.id == message_id)
-    exchanges = await _fetch_exchanges(session, access, statement)
+    exchanges = await _fetch_exchanges(session, access, _EXCHANGE_BY_ID, message_id=message_id)
     if not exchanges:
         raise NotFoundError("message_not_found", "message_id is not in this circle.")
     return exchanges[0]
@@ -44,9 +60,7 @@ async def list_messages(
     session: AsyncSession, access: CircleAccess, query: PageQuery
 ) -> Page[MessageResponse]:
     """Page over user messages, so that nothing separates a message from its reply."""
-    statement = paginate_statement(
-        _select_exchanges(access), ChatMessage.sent_at, ChatMessage.id, query
-    )
+    statement = paginate_statement(_EXCHANGES, ChatMessage.sent_at, ChatMessage.id, query)
     page = build_page(
         await _fetch_exchanges(session, access, statement),
         query,
@@ -61,30 +75,10 @@ async def list_messages(
     return Page(items=messages, next_cursor=page.next_cursor)
 
 
-def _select_exchanges(access: CircleAccess) -> ExchangeSelect:
-    visible_citation_count = select(func.count()).where(
-        Observation.id == any_(_ReplyMessage.cited_observation_ids),
-        is_in_record_of(access.membership),
-    )
-    is_own_reply = and_(
-        _ReplyMessage.reply_to_id == ChatMessage.id, ChatMessage.author_id == access.user.id
-    )
-    return (
-        select(
-            ChatMessage,
-            _ReplyMessage,
-            select_display_name(ChatMessage.author_id).label("author_name"),
-            visible_citation_count.label("visible_citation_count"),
-        )
-        .outerjoin_from(ChatMessage, _ReplyMessage, is_own_reply)
-        .where(is_message_readable_by(access.membership), ChatMessage.sender == Sender.USER)
-    )
-
-
 async def _fetch_exchanges(
-    session: AsyncSession, access: CircleAccess, statement: ExchangeSelect
+    session: AsyncSession, access: CircleAccess, statement: ExchangeSelect, **parameters: object
 ) -> list[ExchangeResponse]:
-    rows = (await session.execute(statement)).all()
+    rows = (await session.execute(statement, access.build_parameters(**parameters))).all()
     draft_ids = [
         draft_id
         for row in rows

@@ -36,7 +36,8 @@ class ChatMessage(Base):
     __tablename__ = "chat_messages"
     __table_args__ = (
         Index(None, "circle_id", "sent_at", "id"),
-        Index(None, "author_id", "circle_id", "sent_at"),
+        # With circle_id added, the planner prefers this index to the primary key.
+        Index(None, "author_id"),
         Index(None, "next_attempt_at", postgresql_where=sql.text("next_attempt_at IS NOT NULL")),
         Index(
             "ix_chat_messages_awaiting_review",

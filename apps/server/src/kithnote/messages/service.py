@@ -1,19 +1,29 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import CircleAccess
-from kithnote.circles.models import Membership
+from kithnote.circles.access import AnyMembership, BoundMembership, CircleAccess
 from kithnote.errors import NotFoundError
 from kithnote.events import Event, EventName, publish_event
 from kithnote.messages.models import ChatMessage, ReviewStatus, Sender, SyncState
 
 MAX_MESSAGE_LENGTH = 8000
 
+_OWN_MESSAGE = (
+    select(ChatMessage)
+    .where(
+        ChatMessage.id == bindparam("message_id"),
+        ChatMessage.circle_id == BoundMembership.circle_id,
+        ChatMessage.author_id == BoundMembership.user_id,
+        ChatMessage.sender == Sender.USER,
+    )
+    .execution_options(populate_existing=True)
+)
 
-def is_message_readable_by(membership: Membership) -> ColumnElement[bool]:
+
+def is_message_readable_by(membership: AnyMembership) -> ColumnElement[bool]:
     """A message is private to its author until shared, whatever the reader's sensitive access."""
     return and_(
         ChatMessage.circle_id == membership.circle_id,
@@ -24,16 +34,7 @@ def is_message_readable_by(membership: Membership) -> ColumnElement[bool]:
 async def get_own_message(
     session: AsyncSession, access: CircleAccess, message_id: UUID
 ) -> ChatMessage:
-    message = await session.scalar(
-        select(ChatMessage)
-        .where(
-            ChatMessage.id == message_id,
-            ChatMessage.circle_id == access.circle.id,
-            ChatMessage.author_id == access.user.id,
-            ChatMessage.sender == Sender.USER,
-        )
-        .execution_options(populate_existing=True)
-    )
+    message = await session.scalar(_OWN_MESSAGE, access.build_parameters(message_id=message_id))
     if message is None:
         raise NotFoundError("message_not_found", "The user has no such message in this circle.")
     return message

@@ -3,39 +3,44 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete
+from sqlalchemy import ColumnElement, and_, bindparam, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import CircleAccess
+from kithnote.circles.access import BoundMembership, CircleAccess
 from kithnote.database import get_current_time
 from kithnote.observations.models import DRAFT_LIFETIME, Observation, ObservationStatus
-from kithnote.observations.queries import fetch_responses, select_responses
+from kithnote.observations.queries import RESPONSES, fetch_responses
 from kithnote.observations.schemas import ObservationResponse
+
+IS_OWN_DRAFT = and_(
+    Observation.circle_id == BoundMembership.circle_id,
+    Observation.author_id == BoundMembership.user_id,
+    Observation.status == ObservationStatus.DRAFT,
+)
+_IS_LISTED_DRAFT = and_(Observation.id.in_(bindparam("draft_ids")), IS_OWN_DRAFT)
+_UNEXPIRED_DRAFTS = RESPONSES.where(
+    _IS_LISTED_DRAFT, Observation.updated_at > bindparam("expired_until")
+)
+_DELETE_DRAFTS = (
+    delete(Observation).where(_IS_LISTED_DRAFT).execution_options(synchronize_session="fetch")
+)
 
 
 async def list_drafts(
     session: AsyncSession, access: CircleAccess, draft_ids: Collection[UUID]
 ) -> list[ObservationResponse]:
     """Return the unexpired drafts among `draft_ids`, whether or not the purge has run."""
-    statement = select_responses(access).where(
-        Observation.id.in_(draft_ids),
-        is_own_draft(access),
-        Observation.updated_at > get_current_time() - DRAFT_LIFETIME,
+    parameters = access.build_parameters(
+        draft_ids=list(draft_ids), expired_until=get_current_time() - DRAFT_LIFETIME
     )
-    return await fetch_responses(session, statement)
+    return await fetch_responses(session, _UNEXPIRED_DRAFTS, parameters)
 
 
 async def delete_drafts(
     session: AsyncSession, access: CircleAccess, draft_ids: Collection[UUID]
 ) -> None:
-    await session.execute(
-        delete(Observation).where(Observation.id.in_(draft_ids), is_own_draft(access))
-    )
+    await session.execute(_DELETE_DRAFTS, access.build_parameters(draft_ids=list(draft_ids)))
 
 
 def is_own_draft(access: CircleAccess) -> ColumnElement[bool]:
-    return and_(
-        Observation.circle_id == access.circle.id,
-        Observation.author_id == access.user.id,
-        Observation.status == ObservationStatus.DRAFT,
-    )
+    return IS_OWN_DRAFT.unique_params(access.build_parameters())
