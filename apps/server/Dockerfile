@@ -12,4 +12,5 @@ RUN useradd --uid 10001 kithnote && install --directory --owner kithnote --mode 
 COPY --from=build /app/.venv /app/.venv
 USER kithnote
 EXPOSE 8000
-CMD ["uvicorn", "kithnote.asgi:app", "--host", "0.0.0.0"]
+# Events are too small to compress, and a compressor costs memory for each socket.
+CMD ["uvicorn", "kithnote.asgi:app", "--host", "0.0.0.0", "--ws-per-message-deflate", "false"]
