@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import * as accountEndpoints from '@/services/api/endpoints/account';
 import { listCircles } from '@/services/api/endpoints/circles';
 import { listMembers } from '@/services/api/endpoints/members';
 import { getProfile } from '@/services/api/endpoints/profile';
+import { ApiError } from '@/services/api/errors';
 
 import { sendMessage } from './support/flows';
 import { enterText, pressButton, pressControl } from './support/interactions';
@@ -32,6 +34,13 @@ async function signOut() {
   await pressButton('Sign out');
   await pressButton('Sign out of this phone');
   await screen.findByLabelText('Password');
+}
+
+async function deleteAccount() {
+  await pressButton('Delete my account');
+  await screen.findByText('What stays');
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
 }
 
 test('a new name reaches the member list', async () => {
@@ -120,9 +129,10 @@ test.each([false, true])('signing out wipes the phone (offline: %s)', async (isO
     mimeType: 'text/csv',
     bytes: new ArrayBuffer(1),
   });
-  await phone.notifications.replaceDailyReminders([
-    { id: 'morning', title: 'Ruth', body: 'A dose is due', data: {}, firstTriggerAt: new Date() },
+  await phone.notifications.replaceReminders([
+    { id: 'morning', title: 'Ruth', body: 'A dose is due', data: {}, triggerAt: new Date() },
   ]);
+  const clearPickedPhotos = jest.spyOn(phone.photoPicker, 'clearPickedPhotos');
   if (isOffline) {
     phone.setAirplaneMode(true);
   }
@@ -132,7 +142,8 @@ test.each([false, true])('signing out wipes the phone (offline: %s)', async (isO
   await waitFor(async () => expect(await phone.storage.getAllKeys()).toEqual([]));
   expect(await phone.keychain.readSecret()).toBeNull();
   expect(phone.sharing.getSharedFiles()).toEqual([]);
-  expect(phone.notifications.getDailyReminders()).toEqual([]);
+  expect(clearPickedPhotos).toHaveBeenCalled();
+  expect(phone.notifications.getReminders()).toEqual([]);
 });
 
 test('signing out warns about an unsent message', async () => {
@@ -149,16 +160,34 @@ test('signing out warns about an unsent message', async () => {
 test('deleting an account keeps its entries under "Former member"', async () => {
   const contributor = await addMember(owner, 'Maria', 'contributor');
   await saveRows(contributor, { itemCode: 'cough' });
-  const phone = await launchInSettings(contributor);
-  await pressButton('Delete my account');
-  await screen.findByText('What stays');
+  await launchInSettings(contributor);
 
-  await pressButton('Delete my account');
-  await pressButton('Delete for good');
+  await deleteAccount();
 
   await screen.findByText('Your account is deleted');
   expect(await listSavedRows(owner)).toMatchObject([{ authorName: 'Former member' }]);
+});
+
+test('deleting an account wipes the phone', async () => {
+  const phone = await launchInSettings(owner);
+
+  await deleteAccount();
+
+  await screen.findByText('Your account is deleted');
   expect(await phone.storage.getAllKeys()).toEqual([]);
+});
+
+test('an account deletion whose response is lost still wipes the phone', async () => {
+  jest.spyOn(accountEndpoints, 'deleteAccount').mockImplementationOnce(async () => {
+    await owner.client.delete('/me');
+    throw new ApiError('network_error');
+  });
+  const phone = await launchInSettings(owner);
+
+  await deleteAccount();
+
+  await screen.findByLabelText('Password');
+  await waitFor(async () => expect(await phone.storage.getAllKeys()).toEqual([]));
 });
 
 test('the owner of a shared circle is sent to choose a new owner first', async () => {

@@ -24,6 +24,7 @@ export function createFakePhotoPicker(): FakePhotoPicker {
   let result: PhotoPickerResult | undefined;
   return {
     pickPhoto: () => Promise.resolve(result ?? { status: 'picked', photo: createSamplePhoto() }),
+    clearPickedPhotos: () => Promise.resolve(),
     setResult: (nextResult) => {
       result = nextResult;
     },

@@ -66,6 +66,7 @@ export async function openUserStores(
           sessionStore.getState().clearSession(),
           clearStorage(cacheStorage),
           services.sharing.clearSharedFiles(),
+          services.photoPicker.clearPickedPhotos(),
           services.notifications.cancelAll(),
         ]);
       }

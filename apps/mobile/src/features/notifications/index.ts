@@ -1,3 +1,4 @@
+export { NotificationPermissionNotice } from './components/NotificationPermissionNotice';
 export { NotificationPrompt } from './components/NotificationPrompt';
 export { useDeviceRegistration } from './hooks/useDeviceRegistration';
 export { useNotificationDelivery } from './hooks/useNotificationDelivery';

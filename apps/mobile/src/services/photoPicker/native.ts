@@ -1,8 +1,12 @@
 import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
 
 import type { PhotoPicker, PhotoPickerResult, PhotoSource } from './types';
+
+// The picker names each copy with a UUID, after a prefix on Android.
+const PICKED_FILE_PATTERN = /^(rn_image_picker_lib_temp_)?[\da-f-]{36}\./i;
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -36,4 +40,15 @@ async function pickPhoto(source: PhotoSource): Promise<PhotoPickerResult> {
   };
 }
 
-export const nativePhotoPicker: PhotoPicker = { pickPhoto };
+async function clearPickedPhotos(): Promise<void> {
+  const { CacheDir, DocumentDir } = BlobUtil.fs.dirs;
+  const directory = Platform.OS === 'ios' ? `${DocumentDir}/../tmp` : CacheDir;
+  const fileNames = await BlobUtil.fs.ls(directory);
+  await Promise.all(
+    fileNames
+      .filter((fileName) => PICKED_FILE_PATTERN.test(fileName))
+      .map((fileName) => BlobUtil.fs.unlink(`${directory}/${fileName}`))
+  );
+}
+
+export const nativePhotoPicker: PhotoPicker = { pickPhoto, clearPickedPhotos };

@@ -12,4 +12,6 @@ export type PhotoPickerResult =
 
 export interface PhotoPicker {
   pickPhoto: (source: PhotoSource) => Promise<PhotoPickerResult>;
+  /** Deletes the copies that `pickPhoto` left in the temporary directory. */
+  clearPickedPhotos: () => Promise<void>;
 }

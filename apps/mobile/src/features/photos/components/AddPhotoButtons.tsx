@@ -2,7 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AdaptiveRow, Button, Notice, useAnnouncement, useToast } from '@/components/ui';
+import {
+  AdaptiveRow,
+  Button,
+  Notice,
+  OpenSettingsButton,
+  useAnnouncement,
+  useToast,
+} from '@/components/ui';
 import type { PickedPhoto } from '@/services/photoPicker/types';
 import { useServices } from '@/services/ServicesContext';
 
@@ -12,7 +19,7 @@ export function AddPhotoButtons({
   onPick: (photo: PickedPhoto) => void;
 }): ReactElement {
   const { t } = useTranslation('photos');
-  const { photoPicker, permissions } = useServices();
+  const { photoPicker } = useServices();
   const picker = useMutation({
     mutationFn: photoPicker.pickPhoto,
     onSuccess: (result) => result.status === 'picked' && onPick(result.photo),
@@ -43,13 +50,7 @@ export function AddPhotoButtons({
       </AdaptiveRow>
       {problem && (
         <Notice icon="camera-off-outline" tone="warning" message={problem}>
-          {status === 'denied' && (
-            <Button
-              variant="secondary"
-              label={t('openSettings')}
-              onPress={permissions.openSettings}
-            />
-          )}
+          {status === 'denied' && <OpenSettingsButton />}
         </Notice>
       )}
     </>

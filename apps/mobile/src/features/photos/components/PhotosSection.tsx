@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, SectionHeading } from '@/components/ui';
 import { useCircle } from '@/features/circles';
+import { MAX_PHOTO_COUNT } from '@/services/api/limits';
 import type { ObservationResponse } from '@/services/api/types';
 import { useCurrentUser } from '@/store';
 import { spacing } from '@/theme';
@@ -14,8 +15,6 @@ import { usePhotoUploads } from '../hooks/usePhotoUploads';
 import { AddPhotoButtons } from './AddPhotoButtons';
 import { Thumbnail } from './Thumbnail';
 import { UploadCard } from './UploadCard';
-
-const MAX_PHOTO_COUNT = 10;
 
 interface PhotosSectionProps {
   observation: Pick<ObservationResponse, 'id' | 'authorId'>;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard, SectionHeading, SwitchRow } from '@/components/ui';
 import { CircleProvider, useCircles } from '@/features/circles';
+import { NotificationPermissionNotice } from '@/features/notifications';
 
 import { useProfileSetting } from '../hooks/useProfileSetting';
 import { MuteSwitch } from './MuteSwitch';
-import { PermissionNotice } from './PermissionNotice';
 
 export function NotificationsSection(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'notifications' });
@@ -17,7 +17,7 @@ export function NotificationsSection(): ReactElement {
   return (
     <>
       <SectionHeading title={t('title')} />
-      {(notifyConcerns.value || notifyEntries.value) && <PermissionNotice />}
+      {(notifyConcerns.value || notifyEntries.value) && <NotificationPermissionNotice />}
       <ListCard>
         <SwitchRow label={t('concerns')} description={t('concernsHint')} {...notifyConcerns} />
         <SwitchRow label={t('entries')} description={t('entriesHint')} {...notifyEntries} />

@@ -4,7 +4,7 @@ import { useSessionStore, useUserStores } from '@/store';
 
 /** Returns a function that ends the session on this phone and deletes all of the user's data. */
 export function useWipePhone(): () => Promise<void> {
-  const { notifications, sharing } = useServices();
+  const { notifications, photoPicker, sharing } = useServices();
   const stores = useUserStores();
   const sessionStore = useSessionStore();
 
@@ -15,6 +15,7 @@ export function useWipePhone(): () => Promise<void> {
     await Promise.all([
       clearStorage(stores.storage),
       sharing.clearSharedFiles(),
+      photoPicker.clearPickedPhotos(),
       notifications.cancelAll(),
     ]);
   };

@@ -1,32 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, QueryState, Screen, ScreenHeader, useToast } from '@/components/ui';
+import { Button, ConfirmSheet, QueryState, Screen, ScreenHeader } from '@/components/ui';
 import { useCircles } from '@/features/circles';
-import { deleteAccount } from '@/services/api/endpoints/account';
-import { useUserStores } from '@/store';
 
 import { OwnedCircleCard } from '../components/OwnedCircleCard';
 import { TopicCard } from '../components/TopicCard';
-import { useWipePhone } from '../hooks/useWipePhone';
+import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
-  const { apiClient } = useUserStores();
-  const toast = useToast();
-  const wipePhone = useWipePhone();
   const circlesQuery = useCircles();
   const ownedCircles = circlesQuery.data?.filter(({ role }) => role === 'owner') ?? [];
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: async () => {
-      await deleteAccount(apiClient);
-      await wipePhone();
-    },
-    onSuccess: () => toast.showSuccess(t('success')),
-    onError: toast.showError,
-  });
+  const deletion = useDeleteAccount();
 
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
