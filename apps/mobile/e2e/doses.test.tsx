@@ -73,6 +73,19 @@ test('recording the rest of a time of day skips the dose that was given', async 
   await waitForSavedRows(owner, [{ authorName: 'Anna' }, { authorName: 'Anna' }, { medicationId }]);
 });
 
+test('a collapsed time of day tells a given dose from a missed one', async () => {
+  const { owner, medicationId } = await createCircleWithLasix();
+  const aspirinId = await addMedication(owner, { name: 'Aspirin' });
+  await giveDoseAsMaria(owner, medicationId);
+  await saveRows(owner, { itemCode: 'medication_missed', medicationId: aspirinId });
+
+  await launchInCircle(owner);
+
+  expect(await screen.findByRole('button', { name: /^8:00 AM/ })).toHaveTextContent(
+    /Missed: Aspirin.*Given: Lasix/
+  );
+});
+
 test('a dose from another phone appears with who and when', async () => {
   const { owner, medicationId } = await createCircleWithLasix();
   await saveRows(owner, { itemCode: 'cough' });
@@ -167,6 +180,17 @@ test('a delivered dose stays in its slot when the schedule cannot be refetched',
   await restartApp(phone);
 
   expect(await screen.findByRole('button', { name: /^8:00 AM/ })).toHaveTextContent(/Given/);
+});
+
+test('a schedule that cannot be refetched warns that a dose may be missing', async () => {
+  const { owner, medicationId } = await createCircleWithLasix();
+  await launchInCircle(owner);
+  await screen.findByRole('button', { name: GIVEN_BUTTON });
+  jest.spyOn(endpoints, 'getDoseSchedule').mockRejectedValue(new ApiError('http_500', 500));
+
+  await giveDoseAsMaria(owner, medicationId);
+
+  expect(await screen.findByText(/Someone may have given a dose/)).toBeVisible();
 });
 
 test('a viewer sees a slot but cannot record it', async () => {

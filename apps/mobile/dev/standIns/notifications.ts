@@ -1,9 +1,5 @@
 import { createTapEmitter, type TapEmitter } from '@/services/notifications/tapEmitter';
-import type {
-  DailyReminder,
-  LocalNotification,
-  Notifications,
-} from '@/services/notifications/types';
+import type { Reminder, LocalNotification, Notifications } from '@/services/notifications/types';
 
 import { createFakePermission, type FakePermission } from './permissions';
 
@@ -11,13 +7,13 @@ import { createFakePermission, type FakePermission } from './permissions';
 export interface FakeNotifications extends Notifications, TapEmitter {
   permission: FakePermission;
   getDisplayedNotifications: () => LocalNotification[];
-  getDailyReminders: () => DailyReminder[];
+  getReminders: () => Reminder[];
 }
 
 export function createFakeNotifications(): FakeNotifications {
   const permission = createFakePermission();
   const notificationsById = new Map<string, LocalNotification>();
-  let dailyReminders: DailyReminder[] = [];
+  let scheduledReminders: Reminder[] = [];
   return {
     ...createTapEmitter(),
     platform: 'ios',
@@ -27,17 +23,17 @@ export function createFakeNotifications(): FakeNotifications {
       notificationsById.set(notification.id, notification);
       return Promise.resolve();
     },
-    replaceDailyReminders: (reminders) => {
-      dailyReminders = reminders;
+    replaceReminders: (reminders) => {
+      scheduledReminders = reminders;
       return Promise.resolve();
     },
     cancelAll: () => {
       notificationsById.clear();
-      dailyReminders = [];
+      scheduledReminders = [];
       return Promise.resolve();
     },
     permission,
     getDisplayedNotifications: () => [...notificationsById.values()],
-    getDailyReminders: () => dailyReminders,
+    getReminders: () => scheduledReminders,
   };
 }

@@ -44,21 +44,23 @@ test.each([
   expect(buildChecklist(10, '09:00', ...doses)?.slotGroups[0]?.status).toBe(expectedStatus);
 });
 
-test('a time of day is not given while one of its slots is empty', () => {
+test('a time of day is partly given while one of its slots is empty', () => {
   const schedule = buildSchedule({ outcome: 'given' });
   const { slots } = schedule.days[0]!;
   slots.push({ ...slots[0]!, medication: { id: 'aspirin', name: 'Aspirin', dose: '' } });
 
   const checklist = buildDoseChecklist(schedule, new Date(getJuneTime(10, '09:00')), TIME_ZONE);
 
-  expect(checklist?.slotGroups[0]?.status).toBe('unrecorded');
+  expect(checklist?.slotGroups[0]?.status).toBe('partlyGiven');
 });
 
 test.each([
   ['06:30', false],
   ['07:30', true],
-])('at %s, needsAttention of an empty 08:00 slot is %s', (time, expected) => {
-  expect(buildChecklist(10, time)?.slotGroups[0]?.needsAttention).toBe(expected);
+  ['20:30', true],
+  ['21:30', false],
+])('at %s, shouldExpand of an empty 08:00 slot is %s', (time, expected) => {
+  expect(buildChecklist(10, time)?.slotGroups[0]?.shouldExpand).toBe(expected);
 });
 
 test.each([null, 'removed'])('a dose with medicationId %s is listed by itself', (medicationId) => {

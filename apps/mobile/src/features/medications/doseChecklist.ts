@@ -19,6 +19,7 @@ const CARRY_OVER_HOURS = 6;
 const LEAD_TIME_HOURS = 1;
 
 export type SlotStatus = DoseOutcome | 'repeated' | 'unrecorded' | 'upcoming';
+export type GroupStatus = SlotStatus | 'partlyGiven';
 
 const STATUSES_BY_PRIORITY: SlotStatus[] = [
   'repeated',
@@ -34,9 +35,10 @@ export interface SlotGroup {
   slots: DoseSlot[];
   emptySlots: DoseSlot[];
   doses: Dose[];
-  /** `given` only if every slot is. */
-  status: SlotStatus;
-  needsAttention: boolean;
+  /** In the order of `slots`. */
+  slotStatuses: SlotStatus[];
+  status: GroupStatus;
+  shouldExpand: boolean;
 }
 
 export interface DoseChecklist {
@@ -78,19 +80,30 @@ export function buildDoseChecklist(
 }
 
 function groupSlots(schedule: Schedule, allSlots: DoseSlot[], now: Date): SlotGroup[] {
-  return [...new Set(allSlots.map((slot) => slot.scheduledAt))].map((scheduledAt) => {
+  const slotTimes = [...new Set(allSlots.map((slot) => slot.scheduledAt))];
+  const leadTimeEnd = moment(now).add(LEAD_TIME_HOURS, 'hours');
+  const currentSlotTime = slotTimes.filter((slotTime) => leadTimeEnd.isAfter(slotTime)).at(-1);
+
+  return slotTimes.map((scheduledAt) => {
     const slots = allSlots.filter((slot) => slot.scheduledAt === scheduledAt);
     const emptySlots = slots.filter((slot) => listTargetDoses(schedule, slot).length === 0);
     const doses = slots.flatMap((slot) => listTargetDoses(schedule, slot));
     const emptyStatus = moment(now).isBefore(scheduledAt) ? 'upcoming' : 'unrecorded';
-    const statuses = slots.map((slot) => findTargetStatus(schedule, slot, now) ?? emptyStatus);
-    const status =
-      STATUSES_BY_PRIORITY.find((candidate) => statuses.includes(candidate)) ?? 'given';
-    const isDue =
-      emptySlots.length > 0 && moment(now).add(LEAD_TIME_HOURS, 'hours').isAfter(scheduledAt);
-    const needsAttention = isDue || status === 'repeated' || doses.some((dose) => dose.syncState);
-    return { scheduledAt, slots, emptySlots, doses, status, needsAttention };
+    const slotStatuses = slots.map((slot) => findTargetStatus(schedule, slot, now) ?? emptyStatus);
+    const status = getGroupStatus(slotStatuses);
+    const isDue = emptySlots.length > 0 && scheduledAt === currentSlotTime;
+    const shouldExpand = isDue || status === 'repeated' || doses.some((dose) => dose.syncState);
+    return { scheduledAt, slots, emptySlots, doses, slotStatuses, status, shouldExpand };
   });
+}
+
+function getGroupStatus(slotStatuses: SlotStatus[]): GroupStatus {
+  const status = STATUSES_BY_PRIORITY.find((candidate) => slotStatuses.includes(candidate));
+  if (!status) {
+    return 'given';
+  }
+  // "Not recorded" or "Missed" beside a dose that was given would invite a second one.
+  return status !== 'repeated' && slotStatuses.includes('given') ? 'partlyGiven' : status;
 }
 
 /** Returns undefined for an empty slot, and for an as-needed medication that was not given lately. */

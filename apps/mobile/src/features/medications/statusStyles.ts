@@ -1,10 +1,11 @@
 import type { IconName } from '@/components/ui';
 import type { ToneName } from '@/theme';
 
-import type { SlotStatus } from './doseChecklist';
+import type { GroupStatus } from './doseChecklist';
 
-export const STATUS_STYLES: Record<SlotStatus, { icon: IconName; tone: ToneName }> = {
+export const STATUS_STYLES: Record<GroupStatus, { icon: IconName; tone: ToneName }> = {
   given: { icon: 'check', tone: 'primary' },
+  partlyGiven: { icon: 'pill', tone: 'warning' },
   missed: { icon: 'pill-off', tone: 'warning' },
   refused: { icon: 'pill-off', tone: 'warning' },
   repeated: { icon: 'alert-outline', tone: 'danger' },

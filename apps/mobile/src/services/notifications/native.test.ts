@@ -1,4 +1,4 @@
-import notifee, { AndroidImportance, EventType, RepeatFrequency } from '@notifee/react-native';
+import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { checkNotifications } from 'react-native-permissions';
 
@@ -8,7 +8,7 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 
 const CONTENT = { id: 'first', title: 'Ruth', body: 'Open Kithnote', data: { circleId: 'ruth' } };
-const REMINDER = { ...CONTENT, firstTriggerAt: new Date(Date.now() + 3_600_000) };
+const REMINDER = { ...CONTENT, triggerAt: new Date(Date.now() + 3_600_000) };
 const triggersById = new Map();
 let notifications;
 
@@ -79,34 +79,33 @@ describe('taps', () => {
 });
 
 describe('reminders', () => {
-  test('repeats a reminder daily from its first trigger', async () => {
-    await notifications.replaceDailyReminders([REMINDER]);
+  test('schedules a reminder for its instant', async () => {
+    await notifications.replaceReminders([REMINDER]);
 
     expect(triggersById.get(REMINDER.id)).toMatchObject({
-      timestamp: REMINDER.firstTriggerAt.getTime(),
-      repeatFrequency: RepeatFrequency.DAILY,
+      timestamp: REMINDER.triggerAt.getTime(),
     });
   });
 
-  test('moves a first trigger that has just passed into the future', async () => {
-    const firstTriggerAt = new Date();
+  test('moves a trigger that has just passed into the future', async () => {
+    const triggerAt = new Date();
 
-    await notifications.replaceDailyReminders([{ ...REMINDER, firstTriggerAt }]);
+    await notifications.replaceReminders([{ ...REMINDER, triggerAt }]);
 
-    expect(triggersById.get(REMINDER.id).timestamp).toBeGreaterThan(firstTriggerAt.getTime());
+    expect(triggersById.get(REMINDER.id).timestamp).toBeGreaterThan(triggerAt.getTime());
   });
 
   test('keeps only the last of two concurrent replacements', async () => {
     await Promise.all([
-      notifications.replaceDailyReminders([REMINDER]),
-      notifications.replaceDailyReminders([{ ...REMINDER, id: 'second' }]),
+      notifications.replaceReminders([REMINDER]),
+      notifications.replaceReminders([{ ...REMINDER, id: 'second' }]),
     ]);
 
     expect([...triggersById.keys()]).toEqual(['second']);
   });
 
   test('cancels reminders that are still being scheduled', async () => {
-    await Promise.all([notifications.replaceDailyReminders([REMINDER]), notifications.cancelAll()]);
+    await Promise.all([notifications.replaceReminders([REMINDER]), notifications.cancelAll()]);
 
     expect(triggersById.size).toBe(0);
   });
@@ -116,7 +115,7 @@ describe('reminders', () => {
 
     await Promise.allSettled([
       notifications.cancelAll(),
-      notifications.replaceDailyReminders([REMINDER]),
+      notifications.replaceReminders([REMINDER]),
     ]);
 
     expect([...triggersById.keys()]).toEqual([REMINDER.id]);

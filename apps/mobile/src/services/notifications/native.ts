@@ -2,7 +2,6 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   EventType,
-  RepeatFrequency,
   TriggerType,
   type Event,
   type Notification,
@@ -49,12 +48,11 @@ async function prepareNotification(
   };
 }
 
-function createDailyTrigger(firstTriggerAt: Date): TimestampTrigger {
+function createTrigger(triggerAt: Date): TimestampTrigger {
   return {
     type: TriggerType.TIMESTAMP,
     // Notifee rejects a timestamp that has passed since the caller computed it.
-    timestamp: Math.max(firstTriggerAt.getTime(), Date.now() + MINIMUM_TRIGGER_DELAY_MS),
-    repeatFrequency: RepeatFrequency.DAILY,
+    timestamp: Math.max(triggerAt.getTime(), Date.now() + MINIMUM_TRIGGER_DELAY_MS),
     // This alarm type fires in Doze mode and needs no exact-alarm permission.
     alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
   };
@@ -99,12 +97,12 @@ export function createNativeNotifications(languageTag: string): Notifications {
         notifee.displayNotification(await prepareNotification(notification, i18n))
       ),
     subscribeToTaps: listenForTaps(),
-    replaceDailyReminders: (reminders) =>
+    replaceReminders: (reminders) =>
       enqueueTask(async () => {
         await notifee.cancelTriggerNotifications();
-        for (const { firstTriggerAt, ...content } of reminders) {
+        for (const { triggerAt, ...content } of reminders) {
           const notification = await prepareNotification({ ...content, kind: 'reminder' }, i18n);
-          await notifee.createTriggerNotification(notification, createDailyTrigger(firstTriggerAt));
+          await notifee.createTriggerNotification(notification, createTrigger(triggerAt));
         }
       }),
     cancelAll: () => enqueueTask(() => notifee.cancelAllNotifications()),

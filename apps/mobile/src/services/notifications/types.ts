@@ -15,9 +15,9 @@ export interface LocalNotification {
   data: NotificationData;
 }
 
-export interface DailyReminder extends Omit<LocalNotification, 'kind'> {
-  /** An instant within the next 24 hours. The reminder repeats daily from then on. */
-  firstTriggerAt: Date;
+export interface Reminder extends Omit<LocalNotification, 'kind'> {
+  /** A reminder fires once, because a repeating trigger knows no first or last day. */
+  triggerAt: Date;
 }
 
 export interface Notifications {
@@ -32,7 +32,7 @@ export interface Notifications {
    */
   subscribeToTaps: (listener: (data: NotificationData) => void) => () => void;
   /** Makes `reminders` the only scheduled reminders, across all circles. */
-  replaceDailyReminders: (reminders: DailyReminder[]) => Promise<void>;
+  replaceReminders: (reminders: Reminder[]) => Promise<void>;
   /** Removes every displayed notification and scheduled reminder. */
   cancelAll: () => Promise<void>;
 }

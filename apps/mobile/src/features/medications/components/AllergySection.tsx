@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListCard, Notice, QueryState, SectionHeading } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 
-import { useAllergies } from '../hooks/useMedications';
+import { useAllergies } from '../hooks/useAllergies';
 import { AllergyRow } from './AllergyRow';
 import { AllergySheet } from './AllergySheet';
 

@@ -1,27 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
 
-import { BottomSheet, Button, FormTextField } from '@/components/ui';
+import { Button, FormSheet, FormTextField } from '@/components/ui';
 import { useCircleMutation } from '@/features/circles';
 import { createAllergy } from '@/services/api/endpoints/medications';
-import { MAX_NAME_LENGTH } from '@/services/api/limits';
-
-import { createAllergySchema, MAX_DETAIL_LENGTH } from '../forms';
+import { MAX_MEDICATION_DETAIL_LENGTH, MAX_NAME_LENGTH } from '@/services/api/limits';
+import { useDerivedId } from '@/services/api/useDerivedId';
 
 export function AllergySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['medications', 'common']);
   const creation = useCircleMutation(createAllergy);
-  const [id] = useState(() => createUuid());
-  const { control, handleSubmit } = useForm({
+  const deriveId = useDerivedId();
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: '', reaction: '' },
-    resolver: zodResolver(createAllergySchema(t)),
+    resolver: zodResolver(
+      z.object({
+        name: z.string().trim().min(1, t('allergies.nameRequired')),
+        reaction: z.string().trim(),
+      })
+    ),
   });
 
   return (
-    <BottomSheet title={t('allergies.add')} onClose={onClose}>
+    <FormSheet title={t('allergies.add')} isDirty={formState.isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -33,15 +37,15 @@ export function AllergySheet({ onClose }: { onClose: () => void }): ReactElement
         control={control}
         name="reaction"
         label={t('allergies.reaction')}
-        maxLength={MAX_DETAIL_LENGTH}
+        maxLength={MAX_MEDICATION_DETAIL_LENGTH}
       />
       <Button
         label={t('common:save')}
         isLoading={creation.isPending}
         onPress={handleSubmit((fields) =>
-          creation.mutate({ id, ...fields }, { onSuccess: onClose })
+          creation.mutate({ id: deriveId(fields), ...fields }, { onSuccess: onClose })
         )}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, DateTimeField, Field, IconButton } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { getLocalTime } from '@/localization';
+import { MAX_DAILY_TIME_COUNT } from '@/services/api/limits';
 import { spacing } from '@/theme';
 
-import { appendDailyTime, MAX_DAILY_TIME_COUNT } from '../forms';
+import { appendDailyTime } from '../medicationForm';
 import { parseDailyTime, WALL_CLOCK_ZONE } from '../wallClock';
 
 interface DailyTimesFieldProps {
@@ -35,7 +36,7 @@ export function DailyTimesField({
 
   return (
     <View>
-      <Field label={t('times', { name: personName })} error={error} style={styles.field}>
+      <Field label={t('times', { personName })} error={error} style={styles.field}>
         {times.map((time, index) => (
           <View key={index} style={styles.row}>
             <DateTimeField

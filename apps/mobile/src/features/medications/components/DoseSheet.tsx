@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, ListCard, Notice, Text } from '@/components/ui';
 import { useCircle } from '@/features/circles';
+import { useCurrentUser } from '@/store';
 
 import type { Dose, DoseTarget } from '../doses';
 import { useDoseText } from '../hooks/useDoseText';
@@ -19,6 +20,7 @@ interface DoseSheetProps {
 export function DoseSheet({ target, doses, isRepeated, onClose }: DoseSheetProps): ReactElement {
   const { t } = useTranslation('medications', { keyPrefix: 'doses' });
   const { role } = useCircle();
+  const userId = useCurrentUser().id;
   const { formatTarget } = useDoseText();
 
   return (
@@ -29,6 +31,11 @@ export function DoseSheet({ target, doses, isRepeated, onClose }: DoseSheetProps
           <RecordedDoseRow key={dose.observationId} dose={dose} onOpen={onClose} />
         ))}
       </ListCard>
+      {doses.some(({ authorId }) => authorId === userId) && (
+        <Text variant="detail" color="textSecondary">
+          {t('correctionHint')}
+        </Text>
+      )}
       {role !== 'viewer' && <Text variant="label">{t('recordAgain')}</Text>}
       <DoseRecorder target={target} onRecorded={onClose} />
     </BottomSheet>

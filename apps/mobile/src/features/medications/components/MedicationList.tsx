@@ -7,7 +7,7 @@ import { useCircle } from '@/features/circles';
 import { joinDetails, useFormatters } from '@/localization';
 import type { MedicationResponse, MedicationStatus } from '@/services/api/types';
 
-import { getScheduleKind } from '../forms';
+import { getScheduleKind } from '../medicationForm';
 import { ISO_WEEKDAYS, parseDailyTime, WALL_CLOCK_ZONE } from '../wallClock';
 
 interface MedicationListProps {

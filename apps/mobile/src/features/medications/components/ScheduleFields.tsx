@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field, ListCard, SegmentedControl } from '@/components/ui';
+import { CheckboxChips, Field, ListCard, SegmentedControl } from '@/components/ui';
 import type { MedicationFields } from '@/services/api/types';
 
-import { SCHEDULE_KINDS, type MedicationFormValues } from '../forms';
+import { SCHEDULE_KINDS, type MedicationFormValues } from '../medicationForm';
+import { ISO_WEEKDAYS } from '../wallClock';
 import { DailyTimesField } from './DailyTimesField';
 import { OptionalDateField } from './OptionalDateField';
-import { WeekdaysField } from './WeekdaysField';
 
 const DATE_FIELD_NAMES = ['startDate', 'stopDate'] as const;
 
@@ -33,7 +33,9 @@ export function ScheduleFields({ control }: ScheduleFieldsProps): ReactElement {
         />
       </Field>
       {scheduleKind.value === 'weekly' && (
-        <WeekdaysField
+        <CheckboxChips
+          label={t('form.weekdays')}
+          options={ISO_WEEKDAYS.map((value) => ({ value, label: t(`weekdays.${value}`) }))}
           value={weekdays.field.value}
           error={weekdays.fieldState.error?.message}
           onChange={weekdays.field.onChange}

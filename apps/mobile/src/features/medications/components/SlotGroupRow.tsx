@@ -25,23 +25,32 @@ export function SlotGroupRow({ schedule, group }: SlotGroupRowProps): ReactEleme
   const { role } = useCircle();
   const recordDoses = useRecordDoses();
   const getAuthorName = useAuthorName();
-  const { slots, emptySlots, doses, status } = group;
+  const { slots, emptySlots, doses, slotStatuses, status } = group;
   const time = useDoseText().formatInstant(group.scheduledAt);
-  const medicationNames = slots.map(({ medication }) => medication.name).join(', ');
   const authorNames = [...new Set(doses.map(getAuthorName))].join(', ');
   const recordAllLabel = t(doses.length > 0 ? 'doses.recordRest' : 'doses.recordAll');
+
+  function listSummaryLines(): string[] {
+    const distinctStatuses = [...new Set(slotStatuses)];
+    const lines = distinctStatuses.map((slotStatus) => {
+      const names = slots
+        .filter((_, index) => slotStatuses[index] === slotStatus)
+        .map(({ medication }) => medication.name)
+        .join(', ');
+      return distinctStatuses.length > 1
+        ? t('doses.namesWithStatus', { status: t(`doses.statuses.${slotStatus}`), names })
+        : names;
+    });
+    return emptySlots.length > 0 ? lines : [...lines, t('doses.recordedBy', { authorNames })];
+  }
 
   return (
     <ExpandableRow
       title={time}
-      summary={
-        emptySlots.length > 0
-          ? medicationNames
-          : t('doses.recordedBy', { medicationNames, authorNames })
-      }
+      summary={listSummaryLines().join('\n')}
       leading={<IconTile {...STATUS_STYLES[status]} />}
       badge={<StatusBadge status={status} />}
-      shouldExpand={group.needsAttention}
+      shouldExpand={group.shouldExpand}
     >
       {role !== 'viewer' && emptySlots.length > 1 && (
         <Button

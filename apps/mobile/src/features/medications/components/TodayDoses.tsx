@@ -33,7 +33,7 @@ export function TodayDoses(): ReactElement | null {
         }
       />
       <QueryState query={scheduleQuery}>
-        {(schedule) => <TodayDosesCard schedule={schedule} />}
+        {(schedule) => <TodayDosesCard schedule={schedule} hasLoadError={scheduleQuery.isError} />}
       </QueryState>
     </>
   );

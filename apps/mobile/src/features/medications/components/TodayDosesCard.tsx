@@ -3,19 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListCard, Notice } from '@/components/ui';
 import { useCircle } from '@/features/circles';
+import { useCurrentTime } from '@/localization';
 import { useIsOutboxWaiting } from '@/store';
 
-import type { Schedule } from '../doses';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 import { buildDoseChecklist } from '../doseChecklist';
+import type { Schedule } from '../doses';
 import { DoseTargetRow } from './DoseTargetRow';
 import { ExpandableRow } from './ExpandableRow';
 import { RecordedDoseRow } from './RecordedDoseRow';
 import { SlotGroupRow } from './SlotGroupRow';
 
-export function TodayDosesCard({ schedule }: { schedule: Schedule }): ReactElement {
+interface TodayDosesCardProps {
+  schedule: Schedule;
+  hasLoadError: boolean;
+}
+
+export function TodayDosesCard({ schedule, hasLoadError }: TodayDosesCardProps): ReactElement {
   const { t } = useTranslation('medications');
-  const isDisconnected = useIsOutboxWaiting();
+  const isDisconnected = useIsOutboxWaiting() || hasLoadError;
   const checklist = buildDoseChecklist(schedule, useCurrentTime(), useCircle().timeZone);
   if (!checklist) {
     return <Notice icon="wifi-off" tone="warning" message={t('doses.scheduleExpired')} />;

@@ -2,8 +2,9 @@ import { useCircle } from '@/features/circles';
 import { useCurrentUser, useDeliveryListener, useUserStores } from '@/store';
 
 import { addDoses, type Schedule } from '../doses';
+import { useAllergies } from './useAllergies';
 import { getScheduleKey, useDoseSchedule } from './useDoseSchedule';
-import { useAllergies, useMedications } from './useMedications';
+import { useMedications } from './useMedications';
 
 /** Keeps the phone's copy of a circle's medications, allergies and doses current. */
 export function useMedicationSync(): void {

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 
 import {
   Button,
@@ -14,16 +13,13 @@ import {
 } from '@/components/ui';
 import { useCircle, useCircleMutation } from '@/features/circles';
 import type { ScreenProps } from '@/navigation/types';
-import {
-  createMedication,
-  removeMedication,
-  updateMedication,
-} from '@/services/api/endpoints/medications';
-import { MAX_NAME_LENGTH } from '@/services/api/limits';
+import { removeMedication } from '@/services/api/endpoints/medications';
+import { MAX_MEDICATION_DETAIL_LENGTH, MAX_NAME_LENGTH } from '@/services/api/limits';
 
 import { ScheduleFields } from '../components/ScheduleFields';
-import { buildMedicationFormValues, createMedicationSchema, MAX_DETAIL_LENGTH } from '../forms';
 import { useMedications } from '../hooks/useMedications';
+import { useSaveMedication } from '../hooks/useSaveMedication';
+import { buildMedicationFormValues, createMedicationSchema } from '../medicationForm';
 
 export function MedicationFormScreen({
   navigation,
@@ -31,29 +27,27 @@ export function MedicationFormScreen({
 }: ScreenProps<'MedicationForm'>): ReactElement {
   const { t } = useTranslation(['medications', 'common']);
   const { personName } = useCircle();
-  const isNew = !route.params.medicationId;
-  // One id for all attempts, so that a retry after a lost response lists the medication once.
-  const [id] = useState(() => route.params.medicationId ?? createUuid());
+  const { medicationId } = route.params;
   const { data: medications } = useMedications();
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: buildMedicationFormValues(
-      medications?.find((medication) => medication.id === id)
-    ),
+    defaultValues: buildMedicationFormValues(medications?.find(({ id }) => id === medicationId)),
     resolver: zodResolver(createMedicationSchema(t)),
   });
-  const save = useCircleMutation(isNew ? createMedication : updateMedication);
+  const save = useSaveMedication(medicationId);
   const removal = useCircleMutation(removeMedication);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const onSuccess = (): void => navigation.goBack();
 
   return (
     <Screen
-      header={<ScreenHeader title={t(isNew ? 'add' : 'form.editTitle')} subtitle={personName} />}
+      header={
+        <ScreenHeader title={t(medicationId ? 'form.editTitle' : 'add')} subtitle={personName} />
+      }
       footer={
         <Button
           label={t('common:save')}
           isLoading={save.isPending}
-          onPress={handleSubmit((fields) => save.mutate({ id, ...fields }, { onSuccess }))}
+          onPress={handleSubmit((fields) => save.mutate(fields, { onSuccess }))}
         />
       }
     >
@@ -69,12 +63,12 @@ export function MedicationFormScreen({
         name="dose"
         label={t('form.dose')}
         hint={t('form.doseHint')}
-        maxLength={MAX_DETAIL_LENGTH}
+        maxLength={MAX_MEDICATION_DETAIL_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
       />
       <ScheduleFields control={control} />
-      {!isNew && (
+      {medicationId && (
         <Button
           variant="dangerLink"
           icon="trash-can-outline"
@@ -82,13 +76,13 @@ export function MedicationFormScreen({
           onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
-      {isConfirmingRemoval && (
+      {medicationId && isConfirmingRemoval && (
         <ConfirmSheet
           title={t('removeTitle', { name: formState.defaultValues?.name })}
           message={t('form.removeMessage')}
           confirmLabel={t('common:remove')}
           isLoading={removal.isPending}
-          onConfirm={() => removal.mutate(id, { onSuccess })}
+          onConfirm={() => removal.mutate(medicationId, { onSuccess })}
           onClose={() => setIsConfirmingRemoval(false)}
         />
       )}

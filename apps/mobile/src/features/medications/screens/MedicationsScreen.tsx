@@ -38,7 +38,7 @@ export function MedicationsScreen({ navigation }: ScreenProps<'Medications'>): R
                 icon="pill"
                 title={t('list.emptyTitle')}
                 message={t(canEdit ? 'list.emptyMessage' : 'list.emptyViewerMessage', {
-                  name: personName,
+                  personName,
                 })}
               />
             )}

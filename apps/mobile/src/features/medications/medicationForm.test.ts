@@ -4,7 +4,7 @@ import {
   buildMedicationFormValues,
   createMedicationSchema,
   type MedicationFormValues,
-} from './forms';
+} from './medicationForm';
 
 const schema = createMedicationSchema(createI18n('en-US').getFixedT(null, 'medications'));
 

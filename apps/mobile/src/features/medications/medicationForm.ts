@@ -7,8 +7,6 @@ import type { MedicationFields, MedicationResponse } from '@/services/api/types'
 import { ISO_WEEKDAYS } from './wallClock';
 
 export const SCHEDULE_KINDS = ['daily', 'weekly', 'asNeeded'] as const;
-export const MAX_DETAIL_LENGTH = 200;
-export const MAX_DAILY_TIME_COUNT = 24;
 
 // Starting points for the time picker, in the order in which they are added.
 const INITIAL_TIMES = ['08:00', '20:00', '12:00', '16:00'];
@@ -23,11 +21,6 @@ export interface MedicationFormValues {
   dailyTimes: string[];
   startDate: LocalDate | null;
   stopDate: LocalDate | null;
-}
-
-interface AllergyFormValues {
-  name: string;
-  reaction: string;
 }
 
 export function appendDailyTime(times: string[]): string[] {
@@ -85,13 +78,4 @@ export function createMedicationSchema(
       weekdays: scheduleKind === 'weekly' ? weekdays : [...ISO_WEEKDAYS],
       dailyTimes: scheduleKind === 'asNeeded' ? [] : dailyTimes,
     }));
-}
-
-export function createAllergySchema(
-  t: TFunction<'medications'>
-): z.ZodType<AllergyFormValues, AllergyFormValues> {
-  return z.object({
-    name: z.string().trim().min(1, t('allergies.nameRequired')),
-    reaction: z.string().trim(),
-  });
 }
