@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { removeMember } from '@/services/api/endpoints/members';
 import { createNote } from '@/services/api/endpoints/notes';
 
 import { enterText, pressButton } from './support/interactions';
-import { launchInCircle } from './support/phone';
+import { dumpStorage, launchInCircle } from './support/phone';
 import { addMember, createOwner, saveRows, type Member } from './support/server';
 
 let owner: Member;
@@ -60,6 +61,18 @@ test('a note that failed to send is still there when the sheet reopens', async (
   await pressButton('Add a note');
 
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Worse at night');
+});
+
+test('a removal from the circle deletes an unsent note from the phone', async () => {
+  const viewer = await addMember(owner, 'Dr. Patel', 'viewer');
+  const phone = await openEntry(viewer);
+  await pressButton('Add a note');
+  await enterText('Your note', 'Worse at night');
+  await waitFor(async () => expect(await dumpStorage(phone)).toContain('Worse at night'));
+
+  await removeMember(owner.client, owner.circleId, viewer.session.user.id);
+
+  await waitFor(async () => expect(await dumpStorage(phone)).not.toContain('Worse at night'));
 });
 
 test.each([

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, SectionHeading, Text, TextField } from '@/components/ui';
-
-const MAX_QUESTION_COUNT = 3;
-const MAX_QUESTION_LENGTH = 300;
+import { MAX_QUESTION_COUNT, MAX_QUESTION_LENGTH } from '@/services/api/limits';
 
 interface QuestionFieldsProps {
   questions: string[];

@@ -13,13 +13,12 @@ import {
   SwitchRow,
   Text,
 } from '@/components/ui';
-import { useCircle } from '@/features/circles';
+import { useCircle, useUnsavedInput } from '@/features/circles';
 import { createVisitSummary } from '@/services/api/endpoints/exports';
 
 import { QuestionFields } from '../components/QuestionFields';
 import { RecordExportRow } from '../components/RecordExportRow';
 import { useShareExport } from '../hooks/useShareExport';
-import { useVisitQuestions } from '../hooks/useVisitQuestions';
 
 const DAY_COUNTS = [7, 30, 90, 180];
 const DEFAULT_DAY_COUNT = 30;
@@ -29,7 +28,8 @@ export function VisitSummaryScreen(): ReactElement {
   const circle = useCircle();
   const [rangeDays, setRangeDays] = useState(DEFAULT_DAY_COUNT);
   const [includeSensitive, setIncludeSensitive] = useState(false);
-  const [questions, saveQuestions] = useVisitQuestions();
+  // People collect their questions in the days before a visit.
+  const questions = useUnsavedInput('visitQuestions', () => ['']);
   const share = useShareExport('pdf', createVisitSummary);
 
   return (
@@ -40,7 +40,7 @@ export function VisitSummaryScreen(): ReactElement {
           icon="share-variant-outline"
           label={t('sharePdf')}
           isLoading={share.isPending}
-          onPress={() => share.mutate({ rangeDays, includeSensitive, questions })}
+          onPress={() => share.mutate({ rangeDays, includeSensitive, questions: questions.value })}
         />
       }
     >
@@ -53,7 +53,7 @@ export function VisitSummaryScreen(): ReactElement {
           onChange={setRangeDays}
         />
       </Field>
-      <QuestionFields questions={questions} onChange={saveQuestions} />
+      <QuestionFields questions={questions.value} onChange={questions.changeValue} />
       {circle.sensitiveAccess ? (
         <ListCard>
           <SwitchRow
@@ -67,6 +67,9 @@ export function VisitSummaryScreen(): ReactElement {
         <Notice icon="lock-outline" message={t('sensitiveExcluded')} />
       )}
       <SectionHeading title={t('recordTitle')} />
+      <Text variant="detail" color="textSecondary">
+        {t('recordHint')}
+      </Text>
       <ListCard>
         <RecordExportRow format="csv" includeSensitive={includeSensitive} />
         <RecordExportRow format="fhir" includeSensitive={includeSensitive} />

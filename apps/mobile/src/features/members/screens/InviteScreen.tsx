@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { z } from 'zod';
 
 import { Button, Screen, ScreenHeader, UnsavedChangesGuard } from '@/components/ui';
@@ -10,6 +9,7 @@ import { createEmailSchema, EmailField } from '@/features/auth';
 import { useCircle, useCircleMutation } from '@/features/circles';
 import type { ScreenProps } from '@/navigation/types';
 import { createInvite } from '@/services/api/endpoints/invites';
+import { useDerivedId } from '@/services/api/useDerivedId';
 
 import { AccessFields, type Access } from '../components/AccessFields';
 
@@ -17,7 +17,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
   const { t } = useTranslation('members', { keyPrefix: 'invite' });
   const emailSchema = createEmailSchema(useTranslation('auth').t);
   const { id: circleId, personName } = useCircle();
-  const [formId] = useState(() => createUuid());
+  const deriveId = useDerivedId();
   const [access, setAccess] = useState<Access>({ role: 'contributor', sensitiveAccess: false });
   const creation = useCircleMutation(createInvite);
   const { control, handleSubmit, formState } = useForm({
@@ -34,8 +34,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
 
   const submitForm = handleSubmit(({ email }) => {
     const fields = { ...access, email: email || null };
-    // Equal fields give an equal id, so a retry after a lost response creates no second invite.
-    const inviteId = deriveUuid(JSON.stringify(fields), formId);
+    const inviteId = deriveId(fields);
     creation.mutate(
       { id: inviteId, ...fields },
       { onSuccess: () => navigation.replace('InviteDetail', { circleId, inviteId }) }

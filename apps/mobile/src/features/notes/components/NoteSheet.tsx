@@ -1,13 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 
 import { BottomSheet, Button, TextField } from '@/components/ui';
+import { useUnsavedInput } from '@/features/circles';
 import { MAX_NOTE_LENGTH } from '@/services/api/limits';
 import { size } from '@/theme';
 
-import { useNoteDraft, type NoteDraft } from '../hooks/useNoteDraft';
+/** `id` changes with `text`: a retry stores no duplicate, and an edited retry is not ignored. */
+export interface NoteDraft {
+  id: string;
+  text: string;
+}
 
 interface NoteSheetProps {
   title: string;
@@ -31,20 +37,21 @@ export function NoteSheet({
   isOptional = false,
   onSubmit,
   onClose,
-}: NoteSheetProps): ReactElement {
+  children,
+}: PropsWithChildren<NoteSheetProps>): ReactElement {
   const { t } = useTranslation('notes');
-  const { draft, changeText, removeDraft } = useNoteDraft(draftKey);
+  const draft = useUnsavedInput(draftKey, () => createDraft(''));
   const [isValidating, setIsValidating] = useState(false);
   const submission = useMutation({
     mutationFn: onSubmit,
     onSuccess: () => {
-      removeDraft();
+      draft.removeStoredValue();
       onClose();
     },
   });
 
   function findError(): string | undefined {
-    const { length } = draft.text.trim();
+    const { length } = draft.value.text.trim();
     if (length > MAX_NOTE_LENGTH) {
       return t('tooLong', { count: length - MAX_NOTE_LENGTH });
     }
@@ -54,25 +61,30 @@ export function NoteSheet({
   function submitDraft(): void {
     setIsValidating(true);
     if (!findError()) {
-      submission.mutate(draft);
+      submission.mutate(draft.value);
     }
   }
 
   return (
     <BottomSheet title={title} onClose={onClose}>
+      {children}
       <TextField
         multiline
         autoFocus={!isOptional}
         label={label}
         hint={hint}
         error={isValidating ? findError() : undefined}
-        value={draft.text}
-        onChangeText={changeText}
+        value={draft.value.text}
+        onChangeText={(text) => draft.changeValue(createDraft(text))}
         inputStyle={styles.input}
       />
       <Button label={submitLabel} isLoading={submission.isPending} onPress={submitDraft} />
     </BottomSheet>
   );
+}
+
+function createDraft(text: string): NoteDraft {
+  return { id: createUuid(), text };
 }
 
 const styles = StyleSheet.create({

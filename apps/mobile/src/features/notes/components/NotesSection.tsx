@@ -5,9 +5,8 @@ import { Button, SectionHeading, useToast } from '@/components/ui';
 import { useCircleMutation } from '@/features/circles';
 import { createNote, type NoteTarget } from '@/services/api/endpoints/notes';
 
-import type { NoteDraft } from '../hooks/useNoteDraft';
 import { NoteList } from './NoteList';
-import { NoteSheet } from './NoteSheet';
+import { NoteSheet, type NoteDraft } from './NoteSheet';
 
 /** The notes on an observation or a concern. Every role may add one. */
 export function NotesSection(target: NoteTarget): ReactElement {
