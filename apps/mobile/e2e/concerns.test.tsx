@@ -1,8 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { updateCareContacts } from '@/services/api/endpoints/carePlan';
-import { acknowledgeConcerns, listConcerns } from '@/services/api/endpoints/concerns';
+import {
+  acknowledgeConcerns,
+  listConcerns,
+  resolveConcerns,
+} from '@/services/api/endpoints/concerns';
 
 import { enterReading } from './support/flows';
 import { enterText, openTab, pressButton } from './support/interactions';
@@ -114,6 +118,25 @@ test('concerns of one rule and item share a card and resolve together', async ()
   expect(await screen.findByText('No open concerns')).toBeVisible();
 });
 
+test('resolving a group first lists each of its concerns', async () => {
+  const owner = await createOwner();
+  await saveRows(owner, HIGH_HEART_RATE, { ...HIGH_HEART_RATE, valueNumber: 140 });
+  await launchInCircle(owner);
+
+  await pressButton(/^Resolve/);
+
+  expect(await screen.findByText(/[AP]M · 110 bpm/)).toBeVisible();
+});
+
+test('a concern that others may not see is marked as sensitive', async () => {
+  const owner = await createOwner();
+  await saveRows(owner, { ...HIGH_HEART_RATE, sensitive: true });
+
+  await launchInCircle(owner);
+
+  expect(await screen.findByLabelText('Sensitive')).toBeVisible();
+});
+
 test('a repeat of an acknowledged concern is shown as unattended', async () => {
   const owner = await createOwner();
   const { concerns } = await saveRows(owner, { ...HIGH_HEART_RATE, valueNumber: 140 });
@@ -183,4 +206,22 @@ test('a contact can be called from a concern after an offline restart', async ()
   await pressButton(/^Call Dr. Patel/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:3125550142');
+});
+
+test('offline, an entry opened earlier does not show a concern that was since resolved', async () => {
+  const owner = await createOwner();
+  const { concerns } = await saveRows(owner, HIGH_HEART_RATE);
+  const phone = await launchInCircle(owner, 'Records');
+  await pressButton(/^Heart rate/);
+  await screen.findByText(/^No notes yet/);
+  await pressButton('Back');
+  await screen.findByText('Concern');
+  await resolveConcerns(owner.client, owner.circleId, { concernIds: [concerns[0]!.id] });
+  await waitFor(() => expect(screen.queryAllByText('Concern').length).toBe(0));
+  phone.setAirplaneMode(true);
+
+  await pressButton(/^Heart rate/);
+
+  await screen.findByRole('heading', { name: 'Notes' });
+  expect(screen.queryAllByText('Needs attention').length).toBe(0);
 });

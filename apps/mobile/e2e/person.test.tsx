@@ -87,8 +87,22 @@ test('an added contact follows the existing ones', async () => {
   await enterText('Phone number', '312 555 0199');
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: 'Call Nurse line' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Call Dr. Osei' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Call Nurse line/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Call Dr. Osei/ })).toBeVisible();
+});
+
+test.each([
+  [/Care contacts/, 'Add a contact', 'Phone number'],
+  [/Usual ranges/, /Oxygen level/, 'Lowest (%)'],
+])('closing an edited sheet of %s asks first', async (screenName, buttonName, fieldLabel) => {
+  await openAboutPerson(await createOwner());
+  await pressButton(screenName);
+  await pressButton(buttonName);
+  await enterText(fieldLabel, '88');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Leave without saving?')).toBeVisible();
 });
 
 test('the owner removes a contact after confirming', async () => {
@@ -107,7 +121,7 @@ test('a viewer cannot change contacts', async () => {
 
   await pressButton(/Care contacts/);
 
-  expect(await screen.findByText('Dr. Osei')).toBeVisible();
+  expect(await screen.findByText('Call Dr. Osei')).toBeVisible();
   expect(screen.queryByRole('button', { name: /^(Add|Edit)/ })).toBeNull();
 });
 
@@ -120,7 +134,7 @@ test('a contact can be called after an offline start', async () => {
   await pressButton(/About Ruth/);
   await pressButton(/Care contacts/);
 
-  await pressButton('Call Dr. Osei');
+  await pressButton(/^Call Dr. Osei/);
 
   expect(openUrl).toHaveBeenCalledWith('tel:3125550142');
 });

@@ -1,4 +1,5 @@
 export { ConcernRow } from './components/ConcernRow';
+export { ContactRow } from './components/ContactRow';
 export { NewConcernsListener } from './components/NewConcernsListener';
 export { ObservationConcerns } from './components/ObservationConcerns';
 export { OpenConcerns } from './components/OpenConcerns';

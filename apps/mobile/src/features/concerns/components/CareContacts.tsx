@@ -2,19 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  EmergencyCallButton,
-  IconTile,
-  ListCard,
-  ListRow,
-  Notice,
-  SectionHeading,
-  useCallNumber,
-} from '@/components/ui';
+import { Button, EmergencyCallButton, ListCard, Notice, SectionHeading } from '@/components/ui';
 import { useCircle } from '@/features/circles';
-import { joinDetails } from '@/localization';
 import type { ConcernResponse } from '@/services/api/types';
+
+import { ContactRow } from './ContactRow';
 
 interface CareContactsProps {
   concerns: ConcernResponse[];
@@ -26,7 +18,6 @@ interface CareContactsProps {
 export function CareContacts({ concerns, onNavigate }: CareContactsProps): ReactElement {
   const { t } = useTranslation('concerns', { keyPrefix: 'contacts' });
   const navigation = useNavigation();
-  const callNumber = useCallNumber();
   const { id: circleId, careContacts, personName, role } = useCircle();
   const possibleEmergencies = concerns.filter(({ hasEmergencyAdvice }) => hasEmergencyAdvice);
   const isSevere = possibleEmergencies.some(({ severity }) => severity === 'severe');
@@ -44,14 +35,8 @@ export function CareContacts({ concerns, onNavigate }: CareContactsProps): React
       )}
       {careContacts.length > 0 ? (
         <ListCard>
-          {careContacts.map(({ name, relationship, phone }, index) => (
-            <ListRow
-              key={index}
-              title={t('call', { name })}
-              subtitle={joinDetails(relationship, phone)}
-              leading={<IconTile icon="phone" tone="primary" />}
-              onPress={() => callNumber(phone)}
-            />
+          {careContacts.map((contact, index) => (
+            <ContactRow key={index} contact={contact} />
           ))}
         </ListCard>
       ) : (

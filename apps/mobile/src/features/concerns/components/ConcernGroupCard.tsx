@@ -12,8 +12,13 @@ import { ConcernActions } from './ConcernActions';
 import { ConcernCard } from './ConcernCard';
 import { ConcernHeader } from './ConcernHeader';
 
-/** Collapses to one row once another member has acknowledged the whole group. */
-export function ConcernGroupCard({ group }: { group: ConcernGroup }): ReactElement {
+interface ConcernGroupCardProps {
+  group: ConcernGroup;
+  /** Adds the next step and the actions, which are otherwise on the entry's screen. */
+  isExpanded: boolean;
+}
+
+export function ConcernGroupCard({ group, isExpanded }: ConcernGroupCardProps): ReactElement {
   const { t } = useTranslation('concerns');
   const navigation = useNavigation();
   const { concern, concernIds } = group;
@@ -29,12 +34,12 @@ export function ConcernGroupCard({ group }: { group: ConcernGroup }): ReactEleme
 
   return (
     <ConcernCard header={<ConcernHeader concern={concern} onPress={openObservation} />}>
-      {isOpen && (
+      {isExpanded && (
         <Text variant="detail" color="textSecondary">
           {concern.nextStep}
         </Text>
       )}
-      {(isOpen || isAcknowledgedByUser) && (
+      {(isExpanded || isAcknowledgedByUser) && (
         <ConcernActions concern={concern} concernIds={concernIds} canAcknowledge={isOpen} />
       )}
       {concernIds.length > 1 && (

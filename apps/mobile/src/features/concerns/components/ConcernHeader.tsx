@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconTile, ListRow } from '@/components/ui';
 import { SEVERITY_TONES } from '@/features/catalog';
 import { useCircle } from '@/features/circles';
-import { SeverityBadge } from '@/features/observations';
+import { SensitiveIcon, SeverityBadge } from '@/features/observations';
 import { getToday, joinDetails, useFormatters } from '@/localization';
 import type { ConcernResponse } from '@/services/api/types';
 
@@ -12,7 +12,7 @@ import { getConcernIcon } from '../icons';
 
 interface ConcernHeaderProps {
   concern: ConcernResponse;
-  /** Defaults to the facts of an open concern, and to the day and status of any other. */
+  /** Defaults to the time and facts of an open concern, and to the day and status of any other. */
   subtitle?: string;
   onPress?: () => void;
 }
@@ -20,9 +20,11 @@ interface ConcernHeaderProps {
 export function ConcernHeader({ concern, subtitle, onPress }: ConcernHeaderProps): ReactElement {
   const { timeZone } = useCircle();
   const statusText = useStatusText(concern);
-  const day = useFormatters().formatDay(concern.localDate, timeZone);
+  const { formatDay, formatTime } = useFormatters();
+  const day = formatDay(concern.localDate, timeZone);
+  const isToday = concern.localDate === getToday(timeZone);
   const subtitlesByStatus = {
-    open: joinDetails(concern.localDate !== getToday(timeZone) && day, concern.facts),
+    open: joinDetails(isToday ? formatTime(concern.observedAt, timeZone) : day, concern.facts),
     acknowledged: joinDetails(day, statusText),
     resolved: `${day}\n${statusText}`,
   };
@@ -34,7 +36,7 @@ export function ConcernHeader({ concern, subtitle, onPress }: ConcernHeaderProps
       title={concern.title}
       subtitle={subtitle ?? subtitlesByStatus[concern.status]}
       badge={!concern.resolutionReason && <SeverityBadge severity={concern.severity} />}
-      trailing={null}
+      trailing={concern.sensitive && <SensitiveIcon />}
       onPress={onPress}
     />
   );

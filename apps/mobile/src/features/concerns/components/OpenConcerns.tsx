@@ -5,16 +5,19 @@ import { StyleSheet } from 'react-native';
 
 import { Button, IconTile, ListCard, ListRow, SectionHeading } from '@/components/ui';
 import { useCircle } from '@/features/circles';
+import { getToday } from '@/localization';
 import type { ConcernGroup } from '@/services/api/types';
 import { spacing } from '@/theme';
 
+import { listExpandedGroups } from '../expandedGroups';
 import { ConcernGroupCard } from './ConcernGroupCard';
 
 /** The Dashboard's "Needs attention" section. */
 export function OpenConcerns({ groups }: { groups: ConcernGroup[] }): ReactElement {
   const { t } = useTranslation('concerns');
   const navigation = useNavigation();
-  const circleId = useCircle().id;
+  const { id: circleId, timeZone } = useCircle();
+  const expandedGroups = listExpandedGroups(groups, getToday(timeZone));
   const openList = (): void => navigation.navigate('Concerns', { circleId });
 
   if (groups.length === 0) {
@@ -44,7 +47,11 @@ export function OpenConcerns({ groups }: { groups: ConcernGroup[] }): ReactEleme
         }
       />
       {groups.map((group) => (
-        <ConcernGroupCard key={getGroupKey(group)} group={group} />
+        <ConcernGroupCard
+          key={getGroupKey(group)}
+          group={group}
+          isExpanded={expandedGroups.includes(group)}
+        />
       ))}
     </>
   );

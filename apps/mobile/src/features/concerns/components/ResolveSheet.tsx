@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui';
+import { ListCard, useToast } from '@/components/ui';
 import { useCircleMutation } from '@/features/circles';
 import { NoteSheet } from '@/features/notes';
 import { resolveConcerns } from '@/services/api/endpoints/concerns';
+
+import { useUnresolvedConcerns } from '../hooks/useConcerns';
+import { ConcernHeader } from './ConcernHeader';
 
 interface ResolveSheetProps {
   concernIds: string[];
@@ -15,6 +18,7 @@ export function ResolveSheet({ concernIds, onClose }: ResolveSheetProps): ReactE
   const { t } = useTranslation('concerns', { keyPrefix: 'resolution' });
   const { showSuccess } = useToast();
   const resolution = useCircleMutation(resolveConcerns);
+  const concerns = useUnresolvedConcerns().data?.filter(({ id }) => concernIds.includes(id)) ?? [];
 
   async function submitResolution(note: string): Promise<void> {
     await resolution.mutateAsync({ concernIds, note });
@@ -31,6 +35,14 @@ export function ResolveSheet({ concernIds, onClose }: ResolveSheetProps): ReactE
       draftKey={`resolution:${concernIds[0]}`}
       onSubmit={({ text }) => submitResolution(text)}
       onClose={onClose}
-    />
+    >
+      {concerns.length > 1 && (
+        <ListCard>
+          {concerns.map((concern) => (
+            <ConcernHeader key={concern.id} concern={concern} />
+          ))}
+        </ListCard>
+      )}
+    </NoteSheet>
   );
 }

@@ -8,11 +8,13 @@ import { useMemo } from 'react';
 
 import { useCircle } from '@/features/circles';
 import { getConcern, listConcerns } from '@/services/api/endpoints/concerns';
+import { MAX_PAGE_SIZE } from '@/services/api/limits';
 import { getResourceKey } from '@/services/api/queryKeys';
 import type { ConcernDetail, ConcernResponse } from '@/services/api/types';
 import { useUserStores } from '@/store';
 
-const MAX_PAGE_SIZE = 200;
+// A closed screen's query is not refetched, so offline it would hide the newer unresolved list.
+const SCREEN_QUERY_OPTIONS = { gcTime: 0 };
 
 /** Returns the open and acknowledged concerns, newest first. They stay readable offline. */
 export function useUnresolvedConcerns(): UseQueryResult<ConcernResponse[]> {
@@ -46,6 +48,7 @@ export function useConcernDetail(concernId: string): UseQueryResult<ConcernDetai
   return useQuery({
     queryKey: getResourceKey(circleId, 'concerns', { concernId }),
     queryFn: () => getConcern(apiClient, circleId, concernId),
+    ...SCREEN_QUERY_OPTIONS,
   });
 }
 
@@ -57,6 +60,7 @@ export function useObservationConcerns(observationIds: string[]): ConcernRespons
   const { data: page } = useQuery({
     queryKey: getResourceKey(circleId, 'concerns', { observationIds }),
     queryFn: () => listConcerns(apiClient, circleId, { observationId: observationIds }),
+    ...SCREEN_QUERY_OPTIONS,
   });
   return (
     page?.items ??

@@ -3,15 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ConfirmSheet, FormTextField } from '@/components/ui';
+import { Button, ConfirmSheet, FormSheet, FormTextField } from '@/components/ui';
 import { useCircle, useCircleMutation } from '@/features/circles';
 import { updateCareContacts } from '@/services/api/endpoints/carePlan';
-import { MAX_NAME_LENGTH } from '@/services/api/limits';
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/services/api/limits';
 import type { CareContactOutput } from '@/services/api/types';
 
-import { createContactSchema } from '../forms';
-
-const MAX_PHONE_LENGTH = 40;
+import { createContactSchema } from '../contactForm';
 
 interface ContactSheetProps {
   /** The length of the list adds a contact. */
@@ -26,7 +24,7 @@ export function ContactSheet({ index, onClose }: ContactSheetProps): ReactElemen
   const [isRemoving, setIsRemoving] = useState(false);
   const update = useCircleMutation(updateCareContacts);
   const contact = contacts[index];
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: '', phone: '', ...contact, relationship: contact?.relationship ?? '' },
     resolver: zodResolver(createContactSchema(t)),
   });
@@ -41,7 +39,11 @@ export function ContactSheet({ index, onClose }: ContactSheetProps): ReactElemen
   }
 
   return (
-    <BottomSheet title={t(contact ? 'contacts.editTitle' : 'contacts.add')} onClose={onClose}>
+    <FormSheet
+      title={t(contact ? 'contacts.editTitle' : 'contacts.add')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -85,6 +87,6 @@ export function ContactSheet({ index, onClose }: ContactSheetProps): ReactElemen
           onClose={() => setIsRemoving(false)}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

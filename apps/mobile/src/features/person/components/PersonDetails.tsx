@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ListCard, Text } from '@/components/ui';
+import { FactRow, ListCard } from '@/components/ui';
 import { getConditionLabel } from '@/features/catalog';
 import { getCityName, useCircle } from '@/features/circles';
-import { spacing } from '@/theme';
 
 export function PersonDetails(): ReactElement {
   const { t } = useTranslation('person');
@@ -20,17 +18,8 @@ export function PersonDetails(): ReactElement {
   return (
     <ListCard>
       {details.map(({ label, value }) => (
-        <View key={label} accessible style={styles.detail}>
-          <Text variant="label" color="textSecondary">
-            {label}
-          </Text>
-          <Text color={value ? 'text' : 'textSecondary'}>{value || t('notAdded')}</Text>
-        </View>
+        <FactRow key={label} label={label} text={value || t('notAdded')} />
       ))}
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  detail: { paddingVertical: spacing.md },
-});

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AdaptiveRow, BottomSheet, Button, FormTextField, Notice, Text } from '@/components/ui';
+import { AdaptiveRow, Button, FormSheet, FormTextField, Notice, Text } from '@/components/ui';
 import { useCircle, useCircleMutation } from '@/features/circles';
 import { updateVitalRanges } from '@/services/api/endpoints/carePlan';
 import type { CatalogItem, Unit, VitalRange } from '@/services/api/types';
 
-import { createRangeSchema } from '../forms';
+import { createRangeSchema } from '../rangeForm';
 
 const LIMIT_NAMES = ['min', 'max'] as const;
 
@@ -30,7 +30,7 @@ export function VitalRangeSheet({
   const { t } = useTranslation(['person', 'common']);
   const otherRanges = useCircle().vitalRanges.filter(({ itemCode }) => itemCode !== item.code);
   const update = useCircleMutation(updateVitalRanges);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { min: String(personalRange?.min ?? ''), max: String(personalRange?.max ?? '') },
     resolver: zodResolver(createRangeSchema(t, unit)),
   });
@@ -40,7 +40,7 @@ export function VitalRangeSheet({
   }
 
   return (
-    <BottomSheet title={item.label} onClose={onClose}>
+    <FormSheet title={item.label} isDirty={formState.isDirty} onClose={onClose}>
       <Text color="textSecondary">{t('ranges.standard', { range: standardText })}</Text>
       {item.code === 'blood_glucose' && <Notice message={t('ranges.glucoseNotice')} />}
       <AdaptiveRow>
@@ -69,6 +69,6 @@ export function VitalRangeSheet({
           onPress={() => saveRanges(otherRanges)}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -9,7 +9,6 @@ import { PersonDetails } from '../components/PersonDetails';
 
 const LINKS = [
   { routeName: 'CareContacts', textKey: 'contacts', icon: 'phone-outline' },
-  { routeName: 'Medications', textKey: 'medications', icon: 'pill' },
   { routeName: 'VitalRanges', textKey: 'ranges', icon: 'heart-pulse' },
 ] as const;
 

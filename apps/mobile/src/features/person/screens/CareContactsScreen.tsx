@@ -1,13 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ListCard, Notice, Screen, ScreenHeader } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListCard,
+  Notice,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
 import { useCircle } from '@/features/circles';
+import { ContactRow } from '@/features/concerns';
+import { MAX_CONTACT_COUNT } from '@/services/api/limits';
 
-import { ContactRow } from '../components/ContactRow';
 import { ContactSheet } from '../components/ContactSheet';
-
-const MAX_CONTACT_COUNT = 10;
 
 export function CareContactsScreen(): ReactElement {
   const { t } = useTranslation('person', { keyPrefix: 'contacts' });
@@ -38,7 +45,15 @@ export function CareContactsScreen(): ReactElement {
             <ContactRow
               key={index}
               contact={contact}
-              onEdit={isOwner ? () => setEditedIndex(index) : undefined}
+              action={
+                isOwner && (
+                  <IconButton
+                    icon="pencil-outline"
+                    accessibilityLabel={t('edit', { name: contact.name })}
+                    onPress={() => setEditedIndex(index)}
+                  />
+                )
+              }
             />
           ))}
         </ListCard>
