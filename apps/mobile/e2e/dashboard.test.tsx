@@ -4,9 +4,13 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { AppState, RefreshControl } from 'react-native';
 
-import { sendMessage } from './support/flows';
+import { createCircle } from '@/services/api/endpoints/circles';
+import * as endpoints from '@/services/api/endpoints/dashboard';
+import { ApiError } from '@/services/api/errors';
+
+import { enterReading, sendMessage } from './support/flows';
 import { openTab, pressButton } from './support/interactions';
-import { launchInCircle, restartApp, type Phone } from './support/phone';
+import { dumpStorage, launchInCircle, restartApp, type Phone } from './support/phone';
 import { addMember, createOwner, saveRows } from './support/server';
 
 const WEIGHT_ROW = { itemCode: 'weight', valueNumber: 71 };
@@ -24,6 +28,8 @@ const TIMER_APIS: FakeableAPI[] = [
   'setInterval',
   'setTimeout',
 ];
+
+afterEach(() => jest.spyOn(endpoints, 'getDashboard').mockRestore());
 
 async function launchWithWeight() {
   const owner = await createOwner({ timeZone: 'UTC' });
@@ -109,6 +115,61 @@ test('pulling down loads a change that no event announced', async () => {
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
   expect(await screen.findByText('156.5 lb')).toBeVisible();
+});
+
+test('the pull indicator is on in the render that follows the pull', async () => {
+  await launchWithWeight();
+
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+});
+
+test('a dashboard that cannot be refetched says how old it is', async () => {
+  const { owner } = await launchWithWeight();
+  jest.spyOn(endpoints, 'getDashboard').mockRejectedValue(new ApiError('http_500', 500));
+
+  await saveRows(owner, { itemCode: 'chest_pain' });
+
+  expect(await screen.findByText(/^Last updated: /)).toBeVisible();
+});
+
+test('an entry saved offline is named as not sent', async () => {
+  const phone = await launchInCircle(await createOwner(), 'Records');
+  await enterReading('Blood sugar', '50');
+  phone.setAirplaneMode(true);
+  await pressButton('Save all');
+
+  await openTab('Dashboard');
+
+  expect(await screen.findByText('1 entry not sent yet')).toBeVisible();
+});
+
+describe('after an offline start, a circle that was never opened', () => {
+  beforeEach(async () => {
+    const owner = await createOwner();
+    const walter = { personName: 'Walter', timeZone: 'UTC', conditions: [] };
+    const { id: circleId } = await createCircle(owner.client, walter);
+    await saveRows({ ...owner, circleId }, WEIGHT_ROW);
+    await addMember({ ...owner, circleId }, 'Maria', 'contributor');
+    const phone = await launchInCircle(owner);
+    await waitFor(async () => expect(await dumpStorage(phone)).toContain('71.0 kg'));
+    await waitFor(async () => expect(await dumpStorage(phone)).toContain('Maria'));
+    phone.setAirplaneMode(true);
+    await restartApp(phone);
+    await pressButton(/witch circle/);
+    await pressButton(/^Walter/);
+  });
+
+  test('shows its dashboard', async () => {
+    expect(await screen.findByText('71.0 kg')).toBeVisible();
+  });
+
+  test('shows its members', async () => {
+    await openTab('Circle');
+
+    expect(await screen.findByText('Maria')).toBeVisible();
+  });
 });
 
 describe('with a server that never responds', () => {

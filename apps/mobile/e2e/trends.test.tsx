@@ -22,7 +22,7 @@ function waitForGlucosePoints(expectedCount: number) {
 }
 
 function findChart(title: string) {
-  return screen.findByRole('slider', { name: `${title} by day` });
+  return screen.findByRole('adjustable', { name: `${title} by day` });
 }
 
 test('switching from 7 to 30 days redraws the chart with 30 daily points', async () => {
@@ -85,7 +85,7 @@ test('each kind of chart words the value of a day as a caregiver would', async (
     { itemCode: 'cough', severity: 'none' }
   );
 
-  const charts = await screen.findAllByRole('slider');
+  const charts = await screen.findAllByRole('adjustable');
 
   expect(charts.map((chart) => chart.props['aria-valuetext']).sort()).toEqual([
     'Today: 1,200 ml',

@@ -10,7 +10,7 @@ function getScaleOf(series: object[], fields: Partial<Trend> = {}) {
   return getScale({ chartType: 'line', axisRange: null, series, ...fields } as Trend);
 }
 
-test('a weight chart is labelled in whole units around its readings', () => {
+test('a weight chart is labeled in whole units around its readings', () => {
   expect(getScaleOf([buildSeries([70, 72.5])]).ticks).toEqual([69, 71, 73]);
 });
 

@@ -19,15 +19,19 @@ export function ActivityList({ activity }: { activity: ActivityResponse }): Reac
   const { id: circleId, timeZone } = useCircle();
   const description = useActivityDescription(activity.summary);
   const readings = groupReadings(activity.observations);
+  const concerns = [
+    ...activity.concerns.filter(({ status }) => status !== 'resolved'),
+    ...activity.concerns.filter(({ status }) => status === 'resolved'),
+  ];
   const dates = [...new Set(readings.map((reading) => reading.localDate))];
   return (
     <>
       <Text color="textSecondary">{description}</Text>
-      {activity.concerns.length > 0 && (
+      {concerns.length > 0 && (
         <>
           <SectionHeading title={t('activity.concernsHeading')} />
           <ListCard>
-            {activity.concerns.map((concern) => (
+            {concerns.map((concern) => (
               <ConcernRow key={concern.id} concern={concern} />
             ))}
           </ListCard>

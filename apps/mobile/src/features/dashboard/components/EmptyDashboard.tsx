@@ -9,13 +9,13 @@ import { useTabNavigation } from '../hooks/useTabNavigation';
 export function EmptyDashboard(): ReactElement {
   const { t } = useTranslation('dashboard');
   const navigation = useTabNavigation();
-  const { personName: name, role } = useCircle();
+  const { personName, role } = useCircle();
   if (role === 'viewer') {
     return (
       <EmptyState
         icon="notebook-outline"
         title={t('viewerEmptyTitle')}
-        message={t('viewerEmptyMessage', { name })}
+        message={t('viewerEmptyMessage', { personName })}
       />
     );
   }
@@ -23,7 +23,7 @@ export function EmptyDashboard(): ReactElement {
     <EmptyState
       icon="hand-heart-outline"
       title={t('emptyTitle')}
-      message={t('emptyMessage', { name })}
+      message={t('emptyMessage', { personName })}
     >
       <Button
         label={t('emptyAction')}

@@ -33,7 +33,7 @@ export function HeroCard({ unloggedTopics }: { unloggedTopics: string[] }): Reac
       <HeroGradient />
       <View style={styles.text}>
         <Text variant="heading" color="onHero">
-          {t(title, { name: personName })}
+          {t(title, { personName })}
         </Text>
         <Text variant="detail" color="onHeroSecondary">
           {topics ? t('unlogged', { topics }) : t(prompt)}

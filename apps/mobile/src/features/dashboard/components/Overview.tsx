@@ -6,6 +6,7 @@ import { useCircle } from '@/features/circles';
 import { OpenConcerns } from '@/features/concerns';
 import { useFormatters } from '@/localization';
 import type { DashboardResponse } from '@/services/api/types';
+import { useIsOnline } from '@/services/network/useIsOnline';
 
 import { ActivitySummaryCard } from './ActivitySummaryCard';
 import { CategoryCounts } from './CategoryCounts';
@@ -14,23 +15,30 @@ import { HeroCard } from './HeroCard';
 interface OverviewProps {
   dashboard: DashboardResponse;
   hasDayEnded: boolean;
+  hasLoadError: boolean;
   updatedAt: Date;
 }
 
-export function Overview({ dashboard, hasDayEnded, updatedAt }: OverviewProps): ReactElement {
+export function Overview({
+  dashboard,
+  hasDayEnded,
+  hasLoadError,
+  updatedAt,
+}: OverviewProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const { formatDayAndTime } = useFormatters();
   const { timeZone } = useCircle();
+  const isOutdated = !useIsOnline() || hasLoadError || hasDayEnded;
   const { today, concernGroups, activitySummary } = dashboard;
   return (
     <>
-      {hasDayEnded && (
+      {isOutdated && (
         <Notice
           icon="clock-alert-outline"
           message={t('outdated', { time: formatDayAndTime(updatedAt, timeZone) })}
         />
       )}
-      <HeroCard unloggedTopics={hasDayEnded ? [] : today.unloggedTopics} />
+      <HeroCard unloggedTopics={isOutdated ? [] : today.unloggedTopics} />
       <OpenConcerns groups={concernGroups} />
       <CategoryCounts day={today} />
       {activitySummary.latestAt && <ActivitySummaryCard summary={activitySummary} />}

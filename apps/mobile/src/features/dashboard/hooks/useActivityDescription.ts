@@ -8,9 +8,9 @@ export function useActivityDescription(summary: ActivitySummary): string {
   const { t } = useTranslation('dashboard');
   const { authorNames, entryCount, concernCount } = summary;
   // Hermes has no Intl.ListFormat.
-  const firstNames = authorNames.slice(0, -1).join(', ');
-  const lastName = authorNames.at(-1);
-  const names = firstNames ? t('activity.names', { firstNames, lastName }) : lastName;
+  const leadingNames = authorNames.slice(0, -1).join(', ');
+  const finalName = authorNames.at(-1);
+  const names = leadingNames ? t('activity.names', { leadingNames, finalName }) : finalName;
   return joinDetails(
     entryCount > 0 && t('activity.entries', { count: entryCount, names }),
     concernCount > 0 && t('activity.concerns', { count: concernCount })

@@ -2,12 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useCircle } from '@/features/circles';
+import { useCurrentTime } from '@/localization';
 import { getDashboard } from '@/services/api/endpoints/dashboard';
 import { getResourceKey } from '@/services/api/queryKeys';
 import type { DashboardResponse } from '@/services/api/types';
 import { usePreference, useUserStores } from '@/store';
-
-import { useHasPassed } from './useHasPassed';
 
 /**
  * All trend ranges share one key. A copy cached for a range that is not selected would never be
@@ -23,15 +22,21 @@ export function useDashboard(): UseQueryResult<DashboardResponse> {
   });
 }
 
+export function hasDayEnded({ today }: DashboardResponse, now: Date): boolean {
+  return new Date(today.endsAt) <= now;
+}
+
 /** Keeps the dashboard cached, and refetches it when its day ends or the selected range changes. */
 export function useDashboardSync(): void {
   const { data, refetch } = useDashboard();
   const [selectedDays] = usePreference('trendRangeDays');
-  const isOtherRange = data !== undefined && data.rangeDays !== selectedDays;
-  const hasDayEnded = useHasPassed(data?.today.endsAt);
+  const now = useCurrentTime();
+  const isOutdated = data && (data.rangeDays !== selectedDays || hasDayEnded(data, now));
+
+  // `now` repeats the refetch, because the phone's clock may reach midnight before the server's.
   useEffect(() => {
-    if (isOtherRange || hasDayEnded) {
+    if (isOutdated) {
       void refetch();
     }
-  }, [isOtherRange, selectedDays, hasDayEnded, refetch]);
+  }, [isOutdated, selectedDays, now, refetch]);
 }

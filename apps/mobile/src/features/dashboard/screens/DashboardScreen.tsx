@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { QueryState, Screen } from '@/components/ui';
@@ -7,6 +6,7 @@ import { CircleHeader, useCircle } from '@/features/circles';
 import { TodayDoses } from '@/features/medications';
 import { NotificationPrompt } from '@/features/notifications';
 import { TrendsSection } from '@/features/trends';
+import { useCurrentTime } from '@/localization';
 import { isRejection } from '@/services/api/errors';
 import { invalidateCircle, useUserStores } from '@/store';
 import { useColors } from '@/theme';
@@ -14,23 +14,31 @@ import { useColors } from '@/theme';
 import { EmptyDashboard } from '../components/EmptyDashboard';
 import { Overview } from '../components/Overview';
 import { UnsavedMessagesReminder } from '../components/UnsavedMessagesReminder';
-import { useDashboard } from '../hooks/useDashboard';
-import { useHasPassed } from '../hooks/useHasPassed';
+import { UnsentEntriesReminder } from '../components/UnsentEntriesReminder';
+import { hasDayEnded, useDashboard } from '../hooks/useDashboard';
 
 export function DashboardScreen(): ReactElement {
   const colors = useColors();
   const circle = useCircle();
   const { queryClient } = useUserStores();
   const query = useDashboard();
-  const hasDayEnded = useHasPassed(query.data?.today.endsAt);
-  const refresh = useMutation({ mutationFn: () => invalidateCircle(queryClient, circle.id) });
+  const now = useCurrentTime();
+  // The native spinner retracts unless `refreshing` is true in the render that follows the pull.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshCircle(): Promise<void> {
+    setIsRefreshing(true);
+    await invalidateCircle(queryClient, circle.id);
+    setIsRefreshing(false);
+  }
+
   return (
     <Screen
       header={<CircleHeader />}
       refreshControl={
         <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
+          refreshing={isRefreshing}
+          onRefresh={refreshCircle}
           tintColor={colors.primary}
           colors={[colors.primary]}
           progressBackgroundColor={colors.surface}
@@ -38,12 +46,14 @@ export function DashboardScreen(): ReactElement {
       }
     >
       <UnsavedMessagesReminder />
+      <UnsentEntriesReminder />
       <QueryState query={query}>
         {(dashboard) =>
           dashboard.hasEntries ? (
             <Overview
               dashboard={dashboard}
-              hasDayEnded={hasDayEnded}
+              hasDayEnded={hasDayEnded(dashboard, now)}
+              hasLoadError={query.isError}
               updatedAt={new Date(query.dataUpdatedAt)}
             />
           ) : (

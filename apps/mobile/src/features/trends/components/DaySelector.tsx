@@ -51,7 +51,8 @@ export function DaySelector({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no trait, so VoiceOver would send no increment or decrement.
+        accessibilityRole="adjustable"
         aria-label={t('chartLabel', { title: trend.title })}
         aria-valuetext={describeDay(spokenDate)}
         accessibilityActions={SLIDER_ACTIONS}

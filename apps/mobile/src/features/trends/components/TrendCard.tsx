@@ -28,7 +28,7 @@ export const TrendCard = memo(function TrendCard({
   const openRecords = (): void => navigation.navigate('Records', { category: trend.category });
   return (
     <Card style={styles.card}>
-      <TrendHeader trend={trend} today={today} selectedDate={selectedDate} onPress={openRecords} />
+      <TrendHeader trend={trend} selectedDate={selectedDate} onPress={openRecords} />
       <TrendChart
         trend={trend}
         today={today}

@@ -12,17 +12,11 @@ import { useTrendText } from '../hooks/useTrendText';
 
 interface TrendHeaderProps {
   trend: Trend;
-  today: string;
   selectedDate: string | undefined;
   onPress: () => void;
 }
 
-export function TrendHeader({
-  trend,
-  today,
-  selectedDate,
-  onPress,
-}: TrendHeaderProps): ReactElement {
+export function TrendHeader({ trend, selectedDate, onPress }: TrendHeaderProps): ReactElement {
   const { t } = useTranslation('trends');
   const styles = useStyles();
   const { timeZone } = useCircle();
@@ -34,11 +28,9 @@ export function TrendHeader({
         <Text variant="bodyStrong" style={styles.title}>
           {trend.title}
         </Text>
-        {trend.latestDate !== today && (
-          <Text variant="caption" color="textSecondary">
-            {formatDay(trend.latestDate, timeZone)}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary">
+          {formatDay(trend.latestDate, timeZone)}
+        </Text>
         <Text variant="heading">{trend.latestText}</Text>
       </View>
       <Text variant="detail" color="textSecondary" style={!!selectedDate && styles.hidden}>

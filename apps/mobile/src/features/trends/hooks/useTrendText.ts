@@ -16,7 +16,7 @@ interface TrendText {
 }
 
 const HELP_TICK_NAMES: Record<number, 'low' | 'high'> = { 0: 'low', 4: 'high' };
-const ML_PER_LITRE = 1000;
+const ML_PER_LITER = 1000;
 
 export function useTrendText(trend: Trend): TrendText {
   const { t } = useTranslation(['trends', 'catalog']);
@@ -45,7 +45,7 @@ export function useTrendText(trend: Trend): TrendText {
       return t(`helpAxis.${HELP_TICK_NAMES[value] ?? 'middle'}`);
     }
     if (trend.unit === 'ml' && value > 0) {
-      return t('litres', { amount: formatNumber(value / ML_PER_LITRE) });
+      return t('liters', { amount: formatNumber(value / ML_PER_LITER) });
     }
     return trend.unit === '%' ? formatQuantity([value]) : formatNumber(value);
   }
