@@ -156,10 +156,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("reply_to_id", name=op.f("uq_chat_messages_reply_to_id")),
     )
     op.create_index(
-        op.f("ix_chat_messages_author_id_circle_id_sent_at"),
-        "chat_messages",
-        ["author_id", "circle_id", "sent_at"],
-        unique=False,
+        op.f("ix_chat_messages_author_id"), "chat_messages", ["author_id"], unique=False
     )
     op.create_index(
         "ix_chat_messages_awaiting_review",
@@ -824,7 +821,7 @@ def downgrade() -> None:
             "review_status = 'open' AND (draft_ids <> '{}' OR sync_state = 'failed')"
         ),
     )
-    op.drop_index(op.f("ix_chat_messages_author_id_circle_id_sent_at"), table_name="chat_messages")
+    op.drop_index(op.f("ix_chat_messages_author_id"), table_name="chat_messages")
     op.drop_table("chat_messages")
     op.drop_index(op.f("ix_allergies_circle_id"), table_name="allergies")
     op.drop_table("allergies")
