@@ -13,9 +13,8 @@ from kithnote.catalog.enums import AdlLevel, ItemKind, Severity
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.circles.access import CircleAccess
-from kithnote.local_time import get_local_date
 from kithnote.observations.models import Observation
-from kithnote.observations.queries import is_in_record_of
+from kithnote.observations.queries import IS_IN_RECORD, LOCAL_DATE
 from kithnote.users.service import select_display_name
 
 
@@ -58,6 +57,7 @@ _SELECT_READINGS = select(
     Observation.medication_name,
     Observation.observed_at,
     Observation.created_at,
+    LOCAL_DATE.label("local_date"),
     Observation.author_id,
     select_display_name(Observation.author_id).label("author_name"),
 ).order_by(Observation.observed_at.desc(), Observation.created_at.desc())
@@ -67,14 +67,10 @@ async def load_readings(
     session: AsyncSession, access: CircleAccess, *filters: ColumnElement[bool], limit: int
 ) -> list[Reading]:
     """Return the latest `limit` readings that the member may see, newest first."""
-    statement = _SELECT_READINGS.where(is_in_record_of(access.membership), *filters)
-    result = await session.execute(statement.limit(2 * limit))  # A reading has up to two rows.
-    time_zone = access.circle.zone_info
-    readings = [
-        Reading(**row, local_date=get_local_date(row["observed_at"], time_zone))
-        for row in result.mappings()
-    ]
-    return _pair_blood_pressures(readings)[:limit]
+    # A reading has up to two rows.
+    statement = _SELECT_READINGS.where(IS_IN_RECORD, *filters).limit(2 * limit)
+    result = await session.execute(statement, access.build_parameters())
+    return _pair_blood_pressures([Reading(**row._asdict()) for row in result.all()])[:limit]
 
 
 def select_first_per_item(readings: Sequence[Reading]) -> list[Reading]:

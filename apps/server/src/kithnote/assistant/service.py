@@ -16,6 +16,8 @@ from kithnote.messages.models import ChatMessage, ReviewStatus, Sender, SyncStat
 from kithnote.messages.service import get_own_message, mark_message_discarded, publish_to_author
 from kithnote.observations.drafts import delete_drafts
 
+_INSERT_NEW_MESSAGE = insert(ChatMessage).on_conflict_do_nothing().returning(ChatMessage)
+
 
 async def send_message(
     session: AsyncSession, access: CircleAccess, extractor: Extractor, request: ExtractRequest
@@ -42,22 +44,18 @@ async def _insert_message(
 ) -> ChatMessage | None:
     """Insert the message as pending work for the worker. Return None if its id exists."""
     now = get_current_time()
-    message = await session.scalar(
-        insert(ChatMessage)
-        .values(
-            id=request.id,
-            circle_id=access.circle.id,
-            author_id=access.user.id,
-            sender=Sender.USER,
-            text=request.text,
-            input_mode=request.input_mode,
-            sync_state=SyncState.QUEUED,
-            sent_at=min(request.sent_at, now),
-            next_attempt_at=now + ATTEMPT_LEASE,
-        )
-        .on_conflict_do_nothing()
-        .returning(ChatMessage)
-    )
+    values = {
+        "id": request.id,
+        "circle_id": access.circle.id,
+        "author_id": access.user.id,
+        "sender": Sender.USER,
+        "text": request.text,
+        "input_mode": request.input_mode,
+        "sync_state": SyncState.QUEUED,
+        "sent_at": min(request.sent_at, now),
+        "next_attempt_at": now + ATTEMPT_LEASE,
+    }
+    message = await session.scalar(_INSERT_NEW_MESSAGE, values)
     if message:
         await publish_to_author(session, EventName.MESSAGE_NEW, message)
     return message

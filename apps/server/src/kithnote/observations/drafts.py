@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, delete
+from sqlalchemy import and_, bindparam, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import BoundMembership, CircleAccess
@@ -40,7 +40,3 @@ async def delete_drafts(
     session: AsyncSession, access: CircleAccess, draft_ids: Collection[UUID]
 ) -> None:
     await session.execute(_DELETE_DRAFTS, access.build_parameters(draft_ids=list(draft_ids)))
-
-
-def is_own_draft(access: CircleAccess) -> ColumnElement[bool]:
-    return IS_OWN_DRAFT.unique_params(access.build_parameters())

@@ -11,9 +11,9 @@ from kithnote.catalog.service import CONDITIONS_BY_CODE, SYSTOLIC_CODE
 from kithnote.circles.access import CircleAccess
 from kithnote.extraction.types import ExtractionInput
 from kithnote.local_time import DateRange
-from kithnote.observations.drafts import is_own_draft
+from kithnote.observations.drafts import IS_OWN_DRAFT
 from kithnote.observations.models import Observation
-from kithnote.observations.queries import is_in_record_of, is_observed_within
+from kithnote.observations.queries import IS_IN_RECORD, is_observed_within
 from kithnote.observations.schemas import ObservationCreate
 
 _QUESTIONS_BY_VITAL_CODE = {
@@ -50,9 +50,9 @@ async def find_vital_follow_up(
     statement = select(Observation.item_code).where(
         Observation.item_code.in_(vital_codes),
         is_observed_within(DateRange(reader.today, reader.today, reader.time_zone)),
-        or_(is_in_record_of(access.membership), is_own_draft(access)),
+        or_(IS_IN_RECORD, IS_OWN_DRAFT),
     )
-    recorded_codes = set(await session.scalars(statement))
+    recorded_codes = set(await session.scalars(statement, access.build_parameters()))
     for code in vital_codes:
         if code not in recorded_codes:
             return FollowUp(_QUESTIONS_BY_VITAL_CODE[code], asked_item_code=code)
