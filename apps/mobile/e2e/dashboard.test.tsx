@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { AppState, RefreshControl } from 'react-native';
 
 import { createCircle } from '@/services/api/endpoints/circles';
+import { resolveConcerns } from '@/services/api/endpoints/concerns';
 import * as endpoints from '@/services/api/endpoints/dashboard';
 import { ApiError } from '@/services/api/errors';
 
@@ -95,6 +96,22 @@ test('the handoff lists what others logged', async () => {
   await pressButton(/2 entries from Maria/);
 
   expect(await screen.findByText('Weight · 71.0 kg')).toBeVisible();
+});
+
+test('the handoff lists an open concern before a newer resolved one', async () => {
+  const owner = await createOwner();
+  const maria = await addMember(owner, 'Maria', 'contributor');
+  await saveRows(maria, { itemCode: 'chest_pain' });
+  const { concerns } = await saveRows(maria, { itemCode: 'fall' });
+  await resolveConcerns(maria.client, maria.circleId, { concernIds: [concerns[0]!.id] });
+  await launchInCircle(owner);
+
+  await pressButton(/Since you last looked/);
+
+  await screen.findByRole('heading', { name: 'Concerns' });
+  expect(screen.getAllByRole('button', { name: /^(Chest pain|Fall)/ })[0]).toHaveTextContent(
+    /Chest pain/
+  );
 });
 
 test('leaving the handoff marks it seen', async () => {

@@ -18,7 +18,7 @@ import {
 const CARRY_OVER_HOURS = 6;
 const LEAD_TIME_HOURS = 1;
 
-export type SlotStatus = DoseOutcome | 'repeated' | 'unrecorded' | 'upcoming';
+type SlotStatus = DoseOutcome | 'repeated' | 'unrecorded' | 'upcoming';
 export type GroupStatus = SlotStatus | 'partlyGiven';
 
 const STATUSES_BY_PRIORITY: SlotStatus[] = [
@@ -41,7 +41,7 @@ export interface SlotGroup {
   shouldExpand: boolean;
 }
 
-export interface DoseChecklist {
+interface DoseChecklist {
   slotGroups: SlotGroup[];
   asNeededTargets: DoseTarget[];
   /** Recent doses that belong to none of the above, such as "her evening pills". */
@@ -106,7 +106,7 @@ function getGroupStatus(slotStatuses: SlotStatus[]): GroupStatus {
   return status !== 'repeated' && slotStatuses.includes('given') ? 'partlyGiven' : status;
 }
 
-/** Returns undefined for an empty slot, and for an as-needed medication that was not given lately. */
+/** Returns undefined for an empty slot, and for an as-needed medication not given lately. */
 export function findTargetStatus(
   schedule: Schedule,
   target: DoseTarget,

@@ -1,4 +1,4 @@
-/** Daily times and calendar dates pass through pickers and formatters in a zone without clock changes. */
+/** Daily times pass through pickers and formatters in a zone without clock changes. */
 export const WALL_CLOCK_ZONE = 'UTC';
 
 /** Returns an instant at which a clock in `WALL_CLOCK_ZONE` shows `time` (HH:mm). */

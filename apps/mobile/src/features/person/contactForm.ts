@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { CareContactOutput } from '@/services/api/types';
 
-// At least three digits with any usual separators, then optionally "ext. 12", "x12", "#12" or ",12".
+// At least three digits with usual separators, then optionally "ext. 12", "x12", "#12" or ",12".
 const PHONE_PATTERN = /^\(?\+?[ ().-]*(\d[ ()./-]*){3,}([, ]*(ext(ension)?\.?|[x#,]) *\d+\)?)?$/;
 
 export function createContactSchema(

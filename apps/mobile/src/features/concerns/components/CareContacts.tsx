@@ -14,7 +14,7 @@ interface CareContactsProps {
   onNavigate?: () => void;
 }
 
-/** Whom to call about `concerns`. The contacts are stored with the circle, so this works offline. */
+/** Whom to call about `concerns`. Contacts are stored with the circle, so this works offline. */
 export function CareContacts({ concerns, onNavigate }: CareContactsProps): ReactElement {
   const { t } = useTranslation('concerns', { keyPrefix: 'contacts' });
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { useDeliveryListener } from '@/store';
 
 import { NewConcernsSheet } from './NewConcernsSheet';
 
-/** Shows the author the concerns that a save opened, on whichever screen its response finds them. */
+/** Shows the author the concerns that a save opened, over whichever screen is open. */
 export function NewConcernsListener(): ReactNode {
   const circleId = useCircle().id;
   const [concernsById, setConcernsById] = useState<Record<string, ConcernResponse>>({});

@@ -22,7 +22,7 @@ interface DoseTargetRowProps {
   target: DoseTarget;
 }
 
-/** Offers one-tap buttons until a dose is recorded. After that they are behind the warning in `DoseSheet`. */
+/** Offers one-tap buttons until a dose is recorded. After that they are in `DoseSheet`. */
 export function DoseTargetRow({ schedule, target }: DoseTargetRowProps): ReactElement {
   const { t } = useTranslation('medications', { keyPrefix: 'doses' });
   const { formatAttribution, formatInstant } = useDoseText();

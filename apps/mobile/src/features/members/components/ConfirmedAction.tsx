@@ -26,7 +26,7 @@ export function ConfirmedAction({
   const names = { personName: useCircle().personName, memberName };
   const toast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  // The refetch after the mutation removes this screen's subject, so `onSuccess` cannot wait for it.
+  // The mutation's refetch removes this screen's subject, so `onSuccess` cannot wait for it.
   const mutation = useCircleMutation(async (client, circleId) => {
     await sendRequest(client, circleId);
     setIsConfirming(false);

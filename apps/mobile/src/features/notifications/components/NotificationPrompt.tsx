@@ -7,7 +7,7 @@ import { usePreference } from '@/store';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
-/** Explains the system's permission prompt first, once another member could cause a notification. */
+/** Explains the system's permission prompt, once another member could cause a notification. */
 export function NotificationPrompt(): ReactNode {
   const { t } = useTranslation('notifications', { keyPrefix: 'prompt' });
   const { personName } = useCircle();

@@ -13,7 +13,7 @@ import { useUserStores, type UserStores } from '@/store';
 
 import { buildLocalNotifications } from '../localNotifications';
 
-/** Displays pending notifications. As a query, it reruns on their socket event and on reconnection. */
+/** Displays pending notifications. As a query, it reruns on their socket event and reconnection. */
 export function useNotificationDelivery(): void {
   const stores = useUserStores();
   const { notifications } = useServices();

@@ -31,7 +31,7 @@ interface PhotoUploads {
   discardUpload: (upload: PhotoUpload) => void;
 }
 
-/** Uploads are held in the mutation cache, so they continue and can be retried after the screen closes. */
+/** Uploads are held in the mutation cache, so they outlive the screen. */
 export function usePhotoUploads(observationId: string): PhotoUploads {
   const { t } = useTranslation('photos');
   const { apiClient, queryClient } = useUserStores();

@@ -10,8 +10,8 @@ import { useUserStores } from '@/store';
 const MEMORY_RETENTION_MS = 60_000;
 
 /**
- * Returns a photo as a data URI. Unlike a URL in `Image`, the API client refreshes an expired access
- * token and leaves no copy in the system's image cache on disk.
+ * Returns a photo as a data URI. Unlike a URL in `Image`, the API client refreshes an expired
+ * access token and leaves no copy in the system's image cache on disk.
  */
 export function usePhotoUri(
   attachment: AttachmentKey,

@@ -14,7 +14,7 @@ interface ChartGestureHandlers {
   onRelease: () => void;
 }
 
-/** Reports a tap, or follows a sideways drag or a long press. A vertical drag scrolls the screen. */
+/** Reports a tap, or follows a sideways drag or a long press. A vertical drag scrolls. */
 export function useChartGesture({
   onPress,
   onMove,
