@@ -13,12 +13,17 @@ import {
   saveRows,
 } from './support/server';
 
-async function queueHeartRate(member, numberText = '72') {
+async function saveHeartRateOffline(member, numberText) {
   const phone = await launchInCircle(member, 'Records');
   await screen.findByText('Nothing in the record yet');
   phone.setAirplaneMode(true);
   await enterReading('Heart rate', numberText);
   await pressButton('Save all');
+  return phone;
+}
+
+async function queueHeartRate(member) {
+  const phone = await saveHeartRateOffline(member, '72');
   await screen.findByText(/^Waiting for connection/);
   return phone;
 }
@@ -64,10 +69,30 @@ test('a queued entry survives a restart and is sent on reconnection', async () =
   await expectSavedHeartRate(owner);
 });
 
-test('a queued reading outside its range says that nobody has been told', async () => {
-  await queueHeartRate(await createOwner(), '140');
+describe('a queued reading outside its range', () => {
+  test('says that nobody has been told, and offers the emergency call', async () => {
+    await saveHeartRateOffline(await createOwner(), '140');
 
-  expect(screen.getByText(/outside the usual range, and nobody has been told yet/)).toBeVisible();
+    expect(await screen.findByText('Nobody has been told yet')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Call 911' })).toBeVisible();
+  });
+
+  test('stays flagged in Records', async () => {
+    await saveHeartRateOffline(await createOwner(), '140');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText(/usual range, and nobody has been told yet/)).toBeVisible();
+  });
+
+  test('drops its warning on delivery', async () => {
+    const phone = await saveHeartRateOffline(await createOwner(), '140');
+    await screen.findByText('Nobody has been told yet');
+
+    phone.setAirplaneMode(false);
+
+    await waitFor(() => expect(screen.queryByText(/nobody has been told yet/i)).toBeNull());
+  });
 });
 
 test('a rejected entry stays visible with its reason', async () => {

@@ -32,28 +32,54 @@ afterAll(async () => {
   rmSync(outputDirectory, { recursive: true });
 });
 
-test('the preview takes a message through Review into Records', async () => {
+/** Returns the text of the saved weight. It fails at a control that does not fit on the screen. */
+async function recordWeight(page) {
   const { email } = await createAccount('Anna');
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
-  const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
   const enterText = (name, text) => page.getByLabel(name, { exact: true }).fill(text);
 
-  await page.goto(previewUrl, { timeout: 90_000 });
+  async function pressControl(name, role = 'button') {
+    const control = page.getByRole(role, { name, exact: true });
+    await control.click({ trial: true });
+    const { x, width } = await control.boundingBox();
+    expect(x).toBeGreaterThanOrEqual(0);
+    expect(x + width).toBeLessThanOrEqual(page.viewportSize().width);
+    await control.click();
+  }
+
   await enterText('Email', email);
   await enterText('Password', PASSWORD);
-  await pressButton('Continue');
-  await pressButton('Create a circle');
+  await pressControl('Continue');
+  await pressControl('Create a circle');
   await enterText('Their name', 'Ruth');
-  await pressButton('Save');
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await pressControl('Save');
+  await pressControl('Chat', 'tab');
   await enterText('Message', 'She ate half her oatmeal, weight 71.4 kg');
-  await pressButton('Send');
-  await pressButton('Review and save');
-  await pressButton(/^Weight/);
+  await pressControl('Send');
+  await pressControl('Review and save');
+  await pressControl(/^Weight/);
   await enterText('Reading', '71.0');
-  await pressButton('Save all');
-  await page.getByRole('tab', { name: 'Records' }).click();
+  await pressControl('Sensitive', 'switch');
+  await pressControl('Save all');
+  await pressControl('Records', 'tab');
+  return page.getByRole('button', { name: /^Weight ·/ }).textContent();
+}
 
-  const weightRow = page.getByRole('button', { name: /^Weight ·/ });
-  expect(await weightRow.textContent()).toContain('Weight · 71.0 kg');
+async function openPreview(viewport) {
+  const page = await browser.newPage({ viewport });
+  await page.goto(previewUrl, { timeout: 90_000 });
+  return page;
+}
+
+test('the preview takes a message through Review into Records', async () => {
+  const page = await openPreview({ width: 390, height: 844 });
+
+  expect(await recordWeight(page)).toMatch(/Weight · 71\.0\skg/);
+});
+
+test('every step is reachable with text at 200% on a small phone', async () => {
+  // A browser reports no font scale, so the width alone must select the layout for large text.
+  const page = await openPreview({ width: 288, height: 640 });
+  await page.addStyleTag({ content: '[style*="Inter-"], input, textarea { zoom: 2; }' });
+
+  expect(await recordWeight(page)).toMatch(/Weight · 71\.0\skg/);
 });

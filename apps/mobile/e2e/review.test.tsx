@@ -72,6 +72,14 @@ test('a heart rate of 400 blocks the save', async () => {
   expect(await listSavedRows(owner)).toEqual([]);
 });
 
+test('a plausible reading outside its range is flagged before the save', async () => {
+  await launchInCircle(await createOwner(), 'Records');
+
+  await enterReading('Blood sugar', '44');
+
+  expect(await screen.findByText(/^Outside Ruth’s usual range/)).toBeVisible();
+});
+
 test('one invalid row saves none of the others, and keeps the edits', async () => {
   const { owner } = await openReview();
   await pressControl('switch', 'Confusion is sensitive');

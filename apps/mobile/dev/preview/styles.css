@@ -30,3 +30,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone's multiline field starts at one line and grows. */
+textarea {
+  field-sizing: content;
+}

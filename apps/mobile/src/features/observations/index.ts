@@ -1,5 +1,6 @@
 export { CategoryTile } from './components/CategoryTile';
 export { ReadingRow } from './components/ReadingRow';
+export { SensitiveIcon } from './components/SensitiveIcon';
 export { SeverityBadge } from './components/SeverityBadge';
 export { useAuthorName } from './hooks/useAuthorName';
 export { useObservation, type ReadingDetail } from './hooks/useObservation';
@@ -7,5 +8,5 @@ export { useRecordCache, useRecordCacheSync } from './hooks/useRecordCache';
 export { useReadingText } from './hooks/useReadingText';
 export { usePrimeMessage, useSourceMessage } from './hooks/useSourceMessage';
 export { getObservationIds, groupReadings, type ObservationValues, type Reading } from './readings';
-export { isOutsideRange } from './vitalRanges';
+export { isLikelyConcern, isOutsideRange } from './vitalRanges';
 export type { RecordCache } from './recordCache';

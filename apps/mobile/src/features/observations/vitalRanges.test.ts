@@ -1,4 +1,4 @@
-import { isOutsideRange } from './vitalRanges';
+import { isLikelyConcern, isOutsideRange } from './vitalRanges';
 
 const PERSONAL_RANGES = [{ itemCode: 'oxygen_saturation', unit: '%', min: 88, max: 92 }];
 
@@ -11,4 +11,12 @@ test.each([
   [{ itemCode: 'weight', valueNumber: 71, unit: 'kg' }, false],
 ])('%j is outside its range: %s', (observation, expectedResult) => {
   expect(isOutsideRange(observation, PERSONAL_RANGES)).toBe(expectedResult);
+});
+
+test.each([
+  [{ itemCode: 'fall', category: 'incident', severity: 'mild' }, true],
+  [{ itemCode: 'cough', category: 'physical', severity: 'severe' }, true],
+  [{ itemCode: 'cough', category: 'physical', severity: 'moderate' }, false],
+])('%j is a likely concern: %s', (observation, expectedResult) => {
+  expect(isLikelyConcern(observation, [])).toBe(expectedResult);
 });

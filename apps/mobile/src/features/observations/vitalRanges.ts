@@ -3,6 +3,18 @@ import type { VitalRange } from '@/services/api/types';
 
 import type { ObservationValues } from './readings';
 
+/** Whether an unsent observation is likely to open a concern once it is delivered. */
+export function isLikelyConcern(
+  observation: ObservationValues,
+  personalRanges: VitalRange[]
+): boolean {
+  return (
+    observation.category === 'incident' ||
+    observation.severity === 'severe' ||
+    isOutsideRange(observation, personalRanges)
+  );
+}
+
 /** Compares an unsent vital with its range. The server's concern rules take over on delivery. */
 export function isOutsideRange(
   { itemCode, valueNumber, valueText, unit }: ObservationValues,

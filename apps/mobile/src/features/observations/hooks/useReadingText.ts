@@ -6,6 +6,7 @@ import { joinDetails, useFormatters } from '@/localization';
 import type { ObservationValues, Reading } from '../readings';
 
 const MAX_LABEL_LENGTH = 60;
+const NO_BREAK_SPACE = '\u00a0';
 const UNITS_WITHOUT_SPACE = ['%', '/10'];
 
 interface ReadingText {
@@ -48,7 +49,7 @@ export function useReadingText(): ReadingText {
     if (symbol === '%' && findCatalogItem(itemCode)?.kind === 'meal') {
       return t('portionEaten', { percentage: numberText });
     }
-    const separator = !symbol || UNITS_WITHOUT_SPACE.includes(symbol) ? '' : ' ';
+    const separator = !symbol || UNITS_WITHOUT_SPACE.includes(symbol) ? '' : NO_BREAK_SPACE;
     return [numberText, symbol].join(separator);
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import {
+  AdaptiveRow,
   Button,
   Notice,
   Screen,
@@ -15,17 +16,18 @@ import { useCircle } from '@/features/circles';
 import { MAX_ROWS_PER_SAVE } from '@/services/api/limits';
 import type { MessageResponse } from '@/services/api/types';
 import { useCurrentUser } from '@/store';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { useReviewActions } from '../hooks/useReviewActions';
 import { useReviewDraft } from '../hooks/useReviewDraft';
 import type { ReviewDraft } from '../reviewDraft';
 import { addDefaultUnit, convertToObservations, createRow, type RowsFormValues } from '../rows';
 import { ClosedReview } from './ClosedReview';
+import { DiscardButton } from './DiscardButton';
 import { ItemPicker } from './ItemPicker';
-import { ReviewFooter } from './ReviewFooter';
 import { RowCard } from './RowCard';
 import { ShareSwitch } from './ShareSwitch';
+import { UnsentWarning } from './UnsentWarning';
 
 interface ReviewFormProps {
   draftName: string;
@@ -38,9 +40,11 @@ export function ReviewForm({ draftName, createDraft, message }: ReviewFormProps)
   const { personName } = useCircle();
   const user = useCurrentUser();
   const { showErrorMessage } = useToast();
+  const isLargeText = useIsLargeText();
   const draftStore = useReviewDraft(draftName, createDraft);
   const { form, initialDraft } = draftStore;
-  const { isPending, hasAttemptedSave, saveDraft, discardDraft } = useReviewActions(draftStore);
+  const { isPending, hasAttemptedSave, hasUnsentConcern, saveDraft, discardDraft } =
+    useReviewActions(draftStore);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
   const [isPickerOpen, setIsPickerOpen] = useState(fields.length === 0 && !message);
   const scrollRef = useRef<ScrollView>(null);
@@ -60,21 +64,32 @@ export function ReviewForm({ draftName, createDraft, message }: ReviewFormProps)
     scrollRef.current?.scrollTo({ y: rowOffsets.current[firstIndex] });
   }
 
+  if (hasUnsentConcern) {
+    return <UnsentWarning saveId={initialDraft.saveId} />;
+  }
   // Once another phone has saved these rows, the server would ignore the edits made here.
   if (message && message.review?.status !== 'open' && !hasAttemptedSave) {
     return <ClosedReview />;
   }
+
+  // With large text, two stacked buttons and the keyboard would leave no room for a field.
+  const discardButton = (
+    <DiscardButton rowCount={fields.length} isDisabled={isPending} onDiscard={discardDraft} />
+  );
   return (
     <Screen
       scrollRef={scrollRef}
       header={<ScreenHeader title={t('title')} subtitle={t('subtitle', { name: personName })} />}
       footer={
-        <ReviewFooter
-          rowCount={fields.length}
-          isPending={isPending}
-          onSave={form.handleSubmit(handleValidRows, handleInvalidRows)}
-          onDiscard={discardDraft}
-        />
+        <AdaptiveRow weights={[1, 2]}>
+          {!isLargeText && discardButton}
+          <Button
+            label={t('saveAll')}
+            isLoading={isPending}
+            isDisabled={fields.length === 0}
+            onPress={form.handleSubmit(handleValidRows, handleInvalidRows)}
+          />
+        </AdaptiveRow>
       }
     >
       <View style={[styles.content, isPending && styles.locked]}>
@@ -92,6 +107,7 @@ export function ReviewForm({ draftName, createDraft, message }: ReviewFormProps)
         ))}
         <Button label={t('add')} variant="link" icon="plus" onPress={() => setIsPickerOpen(true)} />
         {initialDraft.messageId && <ShareSwitch {...draftStore} />}
+        {isLargeText && discardButton}
       </View>
       {isPickerOpen && (
         <ItemPicker

@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 
 import { useRow } from '../hooks/useRow';
 import type { RowsForm } from '../hooks/useRowsForm';
+import { RangeWarning } from './RangeWarning';
 import { RowFields } from './RowFields';
 import { RowSummary } from './RowSummary';
 
@@ -33,7 +34,7 @@ export function RowCard({ form, index, onRemove, onLayout }: RowCardProps): Reac
           isExpanded={isExpanded}
           onToggle={() => setIsExpanded(!isExpanded)}
         />
-        {isExpanded && <RowFields {...editor} />}
+        {isExpanded ? <RowFields {...editor} /> : <RangeWarning row={editor.row} />}
         {isExpanded && (
           <Button
             label={t('remove')}

@@ -23,6 +23,7 @@ import type { RowEditor } from '../hooks/useRow';
 import { findTextReading } from '../rows';
 import { ItemField } from './ItemField';
 import { QuantityFields } from './QuantityFields';
+import { RangeWarning } from './RangeWarning';
 
 interface RowFieldsProps extends RowEditor {
   /** An edit keeps the number of observations, so it cannot change to or from a blood pressure. */
@@ -41,6 +42,7 @@ export function RowFields({ isSaved = false, ...editor }: RowFieldsProps): React
         <ItemField {...editor} excludedCode={isSaved ? SYSTOLIC_CODE : undefined} />
       )}
       {item && item.units.length > 0 && <QuantityFields {...editor} item={item} />}
+      {!errors && <RangeWarning row={row} />}
       {item?.kind === 'adl' && (
         <Field label={t('fields.adlLevel')} error={errors?.adlLevel?.message}>
           <OptionList
@@ -60,12 +62,14 @@ export function RowFields({ isSaved = false, ...editor }: RowFieldsProps): React
           }
         />
       )}
-      <SegmentedControl
-        accessibilityLabel={t('fields.severity')}
-        options={SEVERITIES.map((value) => ({ value, label: t(`catalog:severities.${value}`) }))}
-        value={row.severity}
-        onChange={(severity) => updateRow({ severity })}
-      />
+      <Field label={t('fields.severity')}>
+        <SegmentedControl
+          accessibilityLabel={t('fields.severity')}
+          options={SEVERITIES.map((value) => ({ value, label: t(`catalog:severities.${value}`) }))}
+          value={row.severity}
+          onChange={(severity) => updateRow({ severity })}
+        />
+      </Field>
       <DateTimeField
         label={t('fields.observedAt')}
         isLabelHidden

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useToast } from '@/components/ui';
 import { useCircle } from '@/features/circles';
+import { isLikelyConcern } from '@/features/observations';
 import { useUserStores, type OutboxRejection } from '@/store';
 
 import { findErrorPath } from '../rejections';
@@ -16,6 +18,7 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 5_000;
 interface ReviewActions {
   isPending: boolean;
   hasAttemptedSave: boolean;
+  hasUnsentConcern: boolean;
   saveDraft: () => void;
   discardDraft: () => void;
 }
@@ -28,10 +31,11 @@ export function useReviewActions({
 }: ReviewDraftStore): ReviewActions {
   const { t } = useTranslation('review');
   const { outbox } = useUserStores();
-  const circleId = useCircle().id;
+  const { id: circleId, vitalRanges } = useCircle();
   const navigation = useNavigation();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
+  const [hasUnsentConcern, setHasUnsentConcern] = useState(false);
 
   function closeScreen(): void {
     if (navigation.isFocused()) {
@@ -49,18 +53,16 @@ export function useReviewActions({
 
   async function saveDraft(): Promise<void> {
     const draft = getDraft();
-    await outbox.enqueue({
-      id: draft.saveId,
-      circleId,
-      kind: 'save',
-      body: buildSaveRequest(draft),
-    });
+    const body = buildSaveRequest(draft);
+    await outbox.enqueue({ id: draft.saveId, circleId, kind: 'save', body });
     removeDraft();
     await outbox.waitForAttempt(draft.saveId, ACKNOWLEDGEMENT_TIMEOUT_MS);
     const unsentItem = outbox.findItem(draft.saveId);
     if (unsentItem?.rejection) {
       reopenDraft();
       showRejection(unsentItem.rejection);
+    } else if (unsentItem && body.observations.some((row) => isLikelyConcern(row, vitalRanges))) {
+      setHasUnsentConcern(true);
     } else {
       toast.showSuccess(unsentItem ? t('queued') : t('saved', { count: draft.rows.length }));
       closeScreen();
@@ -81,6 +83,7 @@ export function useReviewActions({
   return {
     isPending: save.isPending || discard.isPending,
     hasAttemptedSave: !save.isIdle,
+    hasUnsentConcern,
     saveDraft: () => save.mutate(),
     discardDraft: () => discard.mutate(),
   };
