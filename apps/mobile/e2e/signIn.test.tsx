@@ -48,6 +48,23 @@ test('a mailed code resets the password and signs in', async () => {
   expect(await screen.findByText('Your circles')).toBeVisible();
 });
 
+test('a wrong code is reported at its field', async () => {
+  await launchApp(await createPhone());
+  await pressButton('Create an account');
+  const email = createEmail();
+  await enterText('Email', email);
+  await pressButton('Email me a code');
+  const code = await readVerificationCode(email);
+
+  await enterText('6-digit code', code === '111111' ? '222222' : '111111');
+  await enterText('Choose a password', PASSWORD);
+  await pressButton('Continue');
+
+  expect(await screen.findByHintText('That code is wrong or has expired.')).toHaveAccessibleName(
+    '6-digit code'
+  );
+});
+
 test('the session survives a restart', async () => {
   const phone = await createPhone();
   await launchApp(phone);
@@ -67,6 +84,16 @@ test('a wrong password shows a toast and stores nothing', async () => {
 
   expect(await screen.findByText('That email and password don’t match.')).toBeVisible();
   expect(await phone.keychain.readSecret()).toBeNull();
+});
+
+test('an error toast does not follow the user to another screen', async () => {
+  await launchApp(await createPhone());
+  await signIn(createEmail());
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Forgot password');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('Retry signs in once the server is reachable', async () => {

@@ -40,7 +40,6 @@ export function BackgroundTasks(): ReactElement {
 /** Observes a circle's persisted queries, so that screens never opened still work offline. */
 function OfflineSync(): null {
   useRecordCacheSync();
-  useMembers();
   useDashboardSync();
   useLatestMessagesSync();
   useMedicationSync();

@@ -78,7 +78,7 @@ export function BottomSheet({
             </ScrollView>
           </Animated.View>
         </KeyboardAvoidingView>
-        <ToastOutlet />
+        <ToastOutlet isForErrorsOnly />
       </GestureHandlerRootView>
     </ModalLayer>
   );

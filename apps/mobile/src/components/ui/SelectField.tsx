@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -22,6 +22,7 @@ export function SelectField({
   ...props
 }: SelectFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Field {...props}>
       <Touchable
@@ -30,7 +31,7 @@ export function SelectField({
         onPress={onPress}
         style={[fieldStyles.control, !!props.error && fieldStyles.invalidControl]}
       >
-        {icon && <Icon name={icon} />}
+        {icon && !isLargeText && <Icon name={icon} />}
         <Text style={styles.value}>{valueText}</Text>
         <Icon name="chevron-down" />
       </Touchable>

@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { createThemedStyles, radius, spacing, useColors } from '@/theme';
+import { createThemedStyles, radius, size, spacing, useColors } from '@/theme';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -13,49 +13,51 @@ import { Touchable } from '../Touchable';
 import { useToastStore } from './ToastProvider';
 import { useToast } from './useToast';
 
-// A toast must not cover the back button.
+// An error stays long, so it must not cover the back button.
 const HEADER_CLEARANCE = 60;
 
-/** Draws the current toast. A modal covers the root outlet, so each modal has its own. */
-export function ToastOutlet(): ReactNode {
+/** Draws the current toast. A sheet covers the root outlet, so each has its own for errors. */
+export function ToastOutlet({ isForErrorsOnly }: { isForErrorsOnly?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { toast } = useStore(useToastStore());
-  const { dismissToast } = useToast();
+  const { dismissError } = useToast();
 
   function handleRetry(): void {
-    dismissToast();
+    dismissError();
     toast?.onRetry?.();
   }
 
+  if (!toast || (isForErrorsOnly && toast.kind !== 'error')) {
+    return null;
+  }
   return (
-    toast && (
-      <Animated.View
-        entering={FadeIn}
-        style={[styles.toast, { top: insets.top + HEADER_CLEARANCE }]}
-      >
-        <Icon
-          name={toast.kind === 'error' ? 'alert-circle-outline' : 'check-circle-outline'}
-          color={colors.background}
-        />
-        <Text role="alert" color="background" style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.onRetry ? (
-          <Touchable onPress={handleRetry} style={styles.action}>
-            <Text variant="bodyStrong" color="background">
-              {t('retry')}
-            </Text>
-          </Touchable>
-        ) : (
-          <Touchable aria-label={t('dismiss')} onPress={dismissToast} style={styles.action}>
-            <Icon name="close" color={colors.background} />
-          </Touchable>
-        )}
-      </Animated.View>
-    )
+    <Animated.View
+      entering={FadeIn}
+      style={[styles.toast, styles[toast.kind], { top: insets.top }]}
+    >
+      <Icon
+        name={toast.kind === 'error' ? 'alert-circle-outline' : 'check-circle-outline'}
+        color={colors.background}
+      />
+      <Text role="alert" color="background" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.onRetry && (
+        <Touchable onPress={handleRetry} style={styles.action}>
+          <Text variant="bodyStrong" color="background">
+            {t('retry')}
+          </Text>
+        </Touchable>
+      )}
+      {toast.kind === 'error' && !toast.onRetry && (
+        <Touchable aria-label={t('dismiss')} onPress={dismissError} style={styles.action}>
+          <Icon name="close" color={colors.background} />
+        </Touchable>
+      )}
+    </Animated.View>
   );
 }
 
@@ -73,6 +75,9 @@ const useStyles = createThemedStyles((colors) =>
       backgroundColor: colors.text,
       borderRadius: radius.card,
     },
+    error: { marginTop: HEADER_CLEARANCE },
+    // It covers the header, not the content that changed, and lets taps through.
+    success: { minHeight: size.control, marginTop: spacing.sm, pointerEvents: 'none' },
     message: { flex: 1, paddingVertical: spacing.sm },
     action: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.md },
   })

@@ -12,7 +12,7 @@ interface ToastActions {
   /** Shows the user's wording of an error that a request or a service threw. */
   showError: (error: Error) => void;
   showErrorMessage: (message: string, onRetry?: () => void) => void;
-  dismissToast: () => void;
+  dismissError: () => void;
 }
 
 export function useToast(): ToastActions {
@@ -31,7 +31,8 @@ export function useToast(): ToastActions {
       showError: (error) =>
         showToast({ kind: 'error', message: getErrorMessage(getErrorCode(error)) }),
       showErrorMessage: (message, onRetry) => showToast({ kind: 'error', message, onRetry }),
-      dismissToast: () => store.setState({ toast: null }),
+      dismissError: () =>
+        store.setState(({ toast }) => ({ toast: toast?.kind === 'error' ? null : toast })),
     };
   }, [store, haptics, getErrorMessage]);
 }

@@ -28,7 +28,7 @@ export function useAuthRequests(): AuthRequests {
     requestCode: (email) => requestVerificationCode(client, email),
     addRetryToast: (submitForm) =>
       function submitWithRetry() {
-        toast.dismissToast();
+        toast.dismissError();
         submitForm().catch((error) =>
           toast.showErrorMessage(getErrorMessage(getErrorCode(error)), submitWithRetry)
         );

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField, Screen, UnsavedChangesGuard } from '@/components/ui';
+import { Button, CheckboxChips, FormTextField, Screen, UnsavedChangesGuard } from '@/components/ui';
+import { catalog } from '@/features/catalog';
 import { MAX_NAME_LENGTH } from '@/services/api/limits';
 import type { CircleFields } from '@/services/api/types';
 
 import { buildPersonFormValues, createPersonSchema } from '../personForm';
-import { ConditionsField } from './ConditionsField';
 import { TimeZoneField } from './TimeZoneField';
+
+const CONDITION_OPTIONS = catalog.conditions.map(({ code, label }) => ({ value: code, label }));
 
 interface PersonFormProps {
   header: ReactElement;
@@ -53,7 +55,15 @@ export function PersonForm({
       <Controller
         control={control}
         name="conditionCodes"
-        render={({ field }) => <ConditionsField value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <CheckboxChips
+            label={t('setup.conditions')}
+            hint={t('setup.conditionsHint')}
+            options={CONDITION_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <FormTextField
         control={control}

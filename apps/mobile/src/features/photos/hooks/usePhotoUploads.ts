@@ -67,7 +67,7 @@ export function usePhotoUploads(observationId: string): PhotoUploads {
 
   function discardUpload({ mutation }: PhotoUpload): void {
     queryClient.getMutationCache().remove(mutation);
-    toast.dismissToast();
+    toast.dismissError();
   }
 
   // The id is kept, so that a retry after a lost response adds the photo once.

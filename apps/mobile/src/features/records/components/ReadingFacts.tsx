@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ListCard, Text } from '@/components/ui';
+import { FactRow, ListCard } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { ReadingRow, useAuthorName, type ReadingDetail } from '@/features/observations';
 import { joinDetails, useFormatters } from '@/localization';
-import { spacing } from '@/theme';
 
 export function ReadingFacts({ reading, sourceMessageText }: ReadingDetail): ReactElement {
   const { t } = useTranslation(['records', 'catalog']);
@@ -34,20 +32,7 @@ export function ReadingFacts({ reading, sourceMessageText }: ReadingDetail): Rea
           formatDayAndTime(reading.observedAt, timeZone)
         )}
       />
-      {facts
-        .filter(({ text }) => text)
-        .map(({ label, text }) => (
-          <View key={label} accessible style={styles.fact}>
-            <Text variant="detail" color="textSecondary">
-              {label}
-            </Text>
-            <Text selectable>{text}</Text>
-          </View>
-        ))}
+      {facts.map(({ label, text }) => text && <FactRow key={label} label={label} text={text} />)}
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { paddingVertical: spacing.md },
-});

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Notice } from '@/components/ui';
+import { useCircle } from '@/features/circles';
+import type { TabScreenProps } from '@/navigation/types';
 import { spacing, useColors } from '@/theme';
 
 import type { RecordList } from '../hooks/useRecordList';
@@ -20,12 +23,18 @@ export function RecordsFooter({
 }: RecordsFooterProps): ReactElement {
   const { t } = useTranslation(['records', 'common']);
   const colors = useColors();
+  const navigation = useNavigation<TabScreenProps<'Records'>['navigation']>();
+  const { role } = useCircle();
   const isEmpty = items.length === 0 && olderStatus !== 'pending';
 
   return (
     <View style={styles.footer}>
       {isEmpty && !onClearFilters && (
-        <EmptyState icon="notebook-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+        <EmptyState icon="notebook-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
+          {role !== 'viewer' && (
+            <Button label={t('emptyAction')} onPress={() => navigation.navigate('Chat')} />
+          )}
+        </EmptyState>
       )}
       {isEmpty && onClearFilters && (
         <EmptyState icon="magnify" tone="neutral" title={t('noMatches')}>

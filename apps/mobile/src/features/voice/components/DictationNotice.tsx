@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button, Notice, useAnnouncement } from '@/components/ui';
-import { useServices } from '@/services/ServicesContext';
+import { Notice, OpenSettingsButton, useAnnouncement } from '@/components/ui';
 
 import type { Dictation } from '../hooks/useDictation';
 
 export function DictationNotice({ dictation }: { dictation: Dictation }): ReactElement | null {
   const { t } = useTranslation('voice');
-  const { permissions } = useServices();
   const { isListening, problem } = dictation;
   const problemMessage = problem ? t(`problems.${problem}`) : undefined;
   // Only problems are announced: the open microphone would transcribe the screen reader.
@@ -19,13 +17,7 @@ export function DictationNotice({ dictation }: { dictation: Dictation }): ReactE
     return (
       <ScrollView keyboardShouldPersistTaps="handled" persistentScrollbar style={styles.problem}>
         <Notice icon="microphone-off" message={problemMessage}>
-          {problem === 'denied' && (
-            <Button
-              variant="secondary"
-              label={t('openSettings')}
-              onPress={permissions.openSettings}
-            />
-          )}
+          {problem === 'denied' && <OpenSettingsButton />}
         </Notice>
       </ScrollView>
     );
