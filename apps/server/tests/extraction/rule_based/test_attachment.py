@@ -21,6 +21,8 @@ from tests.factories.extraction import (
         ("two 8 oz glasses of water", ["fluid_intake 16 fl oz"]),
         ("napped an hour and a half", ["nap 90 min"]),
         ("a 10 min walk", ["walking_exercise 10 min"]),
+        ("napped 30 min at noon and an hour at 4", ["nap 30 min", "nap 60 min"]),
+        ("slept ok, 7 hours with one short interruption", ["sleep 7 h"]),
         ("slept from 10pm to 6:30", ["sleep 8.5 h"]),
         ("her back hurts, pain 7/10", ["back_pain 7 /10"]),
         ("headache is a six, down to 2 now", ["headache 6 /10", "headache 2 /10"]),

@@ -44,7 +44,15 @@ async def test_negation_covers_only_what_is_denied(text, expected):
     assert await extract_severities(text) == expected
 
 
-@pytest.mark.parametrize("text", ["no falls", "didn't hit her head", "didn't go for a walk"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "no falls",
+        "didn't hit her head",
+        "didn't go for a walk",
+        "didn't bite her lip or have a seizure",
+    ],
+)
 async def test_denied_event_gives_no_row(text):
     assert await extract_codes(text) == []
 
@@ -65,6 +73,7 @@ async def test_denied_event_gives_no_row(text):
         ("the nurse said she is wheezing", ["wheezing"]),
         ("she says her neighbor has been dizzy", []),
         ("I forgot her glasses", []),
+        ("I yelled at him", []),
         ("the table is wobbly", []),
         ("the coffee made her nauseous", ["nausea"]),
         ("she held the baby, who has a runny nose", []),
@@ -85,6 +94,9 @@ async def test_only_the_person_gets_rows(text, expected):
         "will give her the Lasix",
         "give her Tylenol at 6",
         "physio tomorrow",
+        "Didn't he take his metformin?",
+        "she hasn't had lunch yet",
+        "the doctor might raise the dose",
         "she starts the new pill Wednesday",
         "she usually sleeps 8 hours",
         "3 years ago she broke her hip",
@@ -126,3 +138,7 @@ async def test_readings_at_two_times_are_not_a_correction():
     values = await extract_values("pulse 70 this morning, actually 90 after lunch")
 
     assert values == ["heart_rate 70 bpm", "heart_rate 90 bpm"]
+
+
+async def test_past_history_ends_at_the_main_verb():
+    assert await extract_codes("she has a history of falls and now has a cough") == ["cough"]

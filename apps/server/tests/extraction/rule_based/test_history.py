@@ -13,6 +13,7 @@ from tests.factories.extraction import METRIC_UNITS, extract_severities, extract
         ("she won't take her pills", "she finally took them", ["medication_taken"]),
         ("her sugar is 250", "the bill was 140", []),
         ("nice weather", "It's 140 now", []),
+        ("BG 310", "sorry that should be 130 not 310", ["blood_glucose 130 mg/dL"]),
     ],
 )
 async def test_reference_resolves_from_an_earlier_message(earlier_text, text, expected):

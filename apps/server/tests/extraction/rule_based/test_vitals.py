@@ -27,6 +27,8 @@ from tests.factories.extraction import METRIC_UNITS, extract_rows, extract_value
         ("sats 95. Ate lunch, about 75%", ["oxygen_saturation 95 %", "lunch 75 %"]),
         ("her sugar was high, 320", ["blood_glucose 320 mg/dL"]),
         ("his sugar shot up to 322", ["blood_glucose 322 mg/dL"]),
+        ("sugar 140, metformin 500", ["blood_glucose 140 mg/dL"]),
+        ("sugar 140. A1C came back 7.8", ["blood_glucose 140 mg/dL", "other"]),
         ("sugars 110, 145", ["blood_glucose 110 mg/dL", "blood_glucose 145 mg/dL"]),
         ("pulse was racing at 110", ["palpitations", "heart_rate 110 bpm"]),
         ("weight up 3 lbs, now 168", ["weight_gain", "weight 168 lb"]),

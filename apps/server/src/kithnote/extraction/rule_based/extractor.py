@@ -20,6 +20,7 @@ class RuleBasedExtractor:
 
 def _build_observation(message: Message, finding: Finding) -> ExtractedObservation:
     quote = build_quote(message, finding)
+    value_text = finding.value_text or ", ".join(finding.details) or None
     return ExtractedObservation(
         category=finding.item.category,
         item_code=finding.item.code,
@@ -28,7 +29,7 @@ def _build_observation(message: Message, finding: Finding) -> ExtractedObservati
         source_text=quote,
         value_number=finding.quantity.value if finding.quantity else None,
         unit=finding.quantity.unit if finding.quantity else None,
-        value_text=quote if finding.item.code == OTHER_CODE else finding.value_text,
+        value_text=quote if finding.item.code == OTHER_CODE else value_text,
         adl_level=finding.adl_level,
         medication_name=finding.medication_name,
     )

@@ -34,6 +34,8 @@ class Finding:
     severity: Severity | None = None
     quantity: Quantity | None = None
     value_text: str | None = None
+    details: tuple[str, ...] = ()
+    """The author's words for body sites, places or dose amounts."""
     adl_level: AdlLevel | None = None
     medication_name: str | None = None
     evidence: list[Match] = field(default_factory=list)

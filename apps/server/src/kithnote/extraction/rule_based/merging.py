@@ -121,6 +121,7 @@ def _merge_finding(source: Finding, target: Finding) -> None:
         target.observed_at, target.has_clock_time = source.observed_at, True
     target.quantity = target.quantity or (source.quantity if target.item.units else None)
     target.value_text = target.value_text or source.value_text
+    target.details = tuple(dict.fromkeys([*target.details, *source.details]))
     target.medication_name = target.medication_name or source.medication_name
     severities = filter(None, [source.severity, target.severity])
     target.severity = max(severities, key=lambda severity: severity.rank, default=None)

@@ -17,6 +17,7 @@ from kithnote.extraction.rule_based.findings import SEVERE_STATEMENT, Finding, Q
 from kithnote.extraction.rule_based.merging import merge_duplicates, merge_general_findings
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 from kithnote.extraction.rule_based.values.attachment import attach_values
+from kithnote.extraction.rule_based.values.details import attach_details
 from kithnote.extraction.rule_based.values.doses import name_doses
 from kithnote.extraction.rule_based.values.drinks import adjust_drinks
 from kithnote.extraction.rule_based.values.vitals import VitalReader
@@ -41,6 +42,7 @@ def extract_findings(message: Message, extraction_input: ExtractionInput) -> lis
         if finding.is_complete and now - finding.observed_at <= MAX_FINDING_AGE
     ]
     findings = name_doses(message, findings, extraction_input.medication_names)
+    attach_details(message, findings)
     return merge_duplicates(findings, extraction_input.time_zone)
 
 

@@ -1,6 +1,7 @@
 """The distance between matches, which decides what a cue modifies."""
 
 from collections.abc import Sequence
+from itertools import takewhile
 
 from spacy.lang.en.stop_words import STOP_WORDS
 
@@ -43,7 +44,8 @@ def find_topic_clause(message: Message, clause: Clause) -> Clause:
 
 def _changes_topic(message: Message, clause: Clause, topic_clause: Clause) -> bool:
     """After "she napped", the 40 minutes of "the drive took 40 minutes" are not the nap's."""
-    words = message.words[clause.start : clause.end]
+    # What follows "with" is a detail: "about 7 hours with one trip to the toilet".
+    words = list(takewhile(lambda word: word != "with", message.words[clause.start : clause.end]))
     has_other_subject = clause.get_cues("subject", "author", "third_party", "thing")
     if has_other_subject and WORD_CLASSES["estimate"].isdisjoint(words):
         return True

@@ -1,6 +1,5 @@
 """Which day a clause is about: "yesterday", "on Tuesday", "3 days ago"."""
 
-from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 from kithnote.extraction.rule_based.context.dates import count_days_since
@@ -38,14 +37,14 @@ def find_day_cue(message: Message, anchor: Match, clause: Clause) -> Match | Non
         cue
         for cue in cues
         if (cue.start < anchor.start) == days_lead
-        and WORD_CLASSES["separator"].isdisjoint(_get_words_between(message, cue, anchor))
+        and WORD_CLASSES["separator"].isdisjoint(message.get_words_between(cue, anchor))
     ]
     return find_nearest_match(message, anchor, ordered_cues or cues)
 
 
 def can_date(message: Message, cue: Match, anchor: Match) -> bool:
     """In "she is dizzy and fell yesterday", the present tense keeps the day from "dizzy"."""
-    words_between = _get_words_between(message, cue, anchor)
+    words_between = message.get_words_between(cue, anchor)
     if cue.label == "today" or WORD_CLASSES["phrase_link"].isdisjoint(words_between):
         return True
     for word in reversed(message.words[message.get_clause(anchor).start : anchor.end]):
@@ -90,10 +89,6 @@ def resolve_day(message: Message, cue: Match, now: datetime) -> datetime:
 def _precedes_reports(cue: Match, clause: Clause) -> bool:
     statements = [mention for mention in clause.mentions if mention.group != TOPIC]
     return all(cue.start <= report.start for report in [*statements, *clause.get_cues("quantity")])
-
-
-def _get_words_between(message: Message, first: Match, second: Match) -> Sequence[str]:
-    return message.words[min(first.end, second.end) : max(first.start, second.start)]
 
 
 def _is_heading(message: Message, cue: Match) -> bool:

@@ -1,5 +1,6 @@
 """Lists that continue past a comma: "no fever, chills or cough"."""
 
+from functools import lru_cache
 from itertools import takewhile
 
 from kithnote.extraction.rule_based.findings import TOPIC
@@ -11,6 +12,8 @@ MAX_UNKNOWN_NAME_LENGTH = 3
 MAX_UNRELATED_WORD_COUNT = 1
 
 
+# Every mention of a clause asks in turn, and the answer is the same.
+@lru_cache(maxsize=8)
 def find_list_head(message: Message, clause: Clause) -> Clause | None:
     """Return the clause whose list `clause` continues, if `clause` only names further items."""
     is_member = _is_disjunct if is_disjunction(message, clause) else _is_list_member

@@ -47,6 +47,8 @@ def _governs(message: Message, cue: Match, mention: Match) -> bool:
         return cue.end > mention.start and "and" not in message.words[mention.end : cue.start]
     if cue.start >= mention.end:
         return False
+    if "history" in message.get_words(cue):
+        return WORD_CLASSES["history_end"].isdisjoint(message.words[cue.end : mention.start])
     clause = message.get_clause(cue)
     match cue.label:
         case "opening":

@@ -1,5 +1,6 @@
 """Whether a message denies what it mentions."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from kithnote.catalog.service import OTHER_CODE
@@ -32,11 +33,18 @@ def _denies_following(message: Message, cue: Match, mention: Match) -> bool:
         return cue.end in target.indexes
     if not target.indexes or _ends_before(message, cue, target):
         return False
-    if "or" in message.words[cue.end : target.start][-2:]:
+    if _ends_with_or(message.words[cue.end : target.start]):
         return True
     if cue.label == "before" and _starts_new_phrase(message, cue, target):
         return False
     return has_only_items(message, message.get_clause(cue), cue.end, target.start)
+
+
+def _ends_with_or(words: Sequence[str]) -> bool:
+    """An "or" carries a denial past other words: "did not bite her tongue or have a seizure"."""
+    fillers = WORD_CLASSES["negation_filler"]
+    content_words = [word for word in words if word == "or" or word not in fillers]
+    return "or" in [*words[-2:], *content_words[-1:]]
 
 
 def _ends_before(message: Message, cue: Match, mention: Match) -> bool:

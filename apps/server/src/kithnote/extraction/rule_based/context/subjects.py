@@ -18,6 +18,7 @@ _CODES_WITH_ANY_SUBJECT = {
     "social_visit",
     "therapy_session",
 }
+_CODES_WITH_OBJECT = {"aggression", "anxiety", "irritability", "loneliness", "memory_lapse"}
 
 
 class Subject(StrEnum):
@@ -65,12 +66,10 @@ def is_about_person(message: Message, mention: Match, subjects: Sequence[Subject
 
 
 def _is_subjects_own_symptom(message: Message, mention: Match) -> bool:
-    """In "I forgot her glasses", the symptom is the subject's verb, whatever its object is."""
-    item = ITEMS_BY_CODE.get(mention.label)
-    if not item or item.kind != ItemKind.SYMPTOM or len(mention.indexes) > 1:
-        return False
+    """In "I snapped at her", the symptom is the subject's verb, whatever its object is."""
     subject_cues = message.get_clause(mention).get_cues("subject", "author", "third_party")
-    return any(cue.start <= mention.start <= cue.end for cue in subject_cues)
+    follows_subject = any(cue.start <= mention.start <= cue.end for cue in subject_cues)
+    return follows_subject and mention.label in _CODES_WITH_OBJECT
 
 
 def _find_subject_label(message: Message, clause: Clause) -> str | None:

@@ -18,8 +18,9 @@ def resolve_ambiguities(tokens: Sequence[Token]) -> list[Token]:
     words = [token.word for token in tokens]
     resolved_tokens = list(tokens)
     for match in AMBIGUITY_MATCHER.find_matches(words, gap_limits={}):
-        index = words.index(match.group, match.start)
-        resolved_tokens[index] = _replace_word(tokens[index], match.label)
+        for index in match.indexes:
+            if words[index] == match.group:
+                resolved_tokens[index] = _replace_word(tokens[index], match.label)
     for index, token in enumerate(tokens):
         if _is_hour_abbreviation(tokens, index):
             resolved_tokens[index] = replace(token, word="hour")

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
+from functools import cached_property
 
 NUMBER_WORD = "<number>"
 CLOCK_WORD = "<clock>"
@@ -44,7 +45,7 @@ class Match:
         return self.end - self.start - len(self.indexes)
 
 
-@dataclass
+@dataclass(eq=False)
 class Clause:
     index: int
     sentence_index: int
@@ -53,9 +54,10 @@ class Clause:
     mentions: list[Match] = field(default_factory=list)
     cues: list[Match] = field(default_factory=list)
 
-    @property
-    def mention_indexes(self) -> set[int]:
-        return {index for mention in self.mentions for index in mention.indexes}
+    @cached_property
+    def mention_indexes(self) -> frozenset[int]:
+        """Valid only after the parser has filled `mentions`."""
+        return frozenset(index for mention in self.mentions for index in mention.indexes)
 
     def get_cues(self, group: str, *labels: str) -> list[Match]:
         """Return the cues of `group` that have one of `labels`, or all if none is given."""
@@ -64,7 +66,7 @@ class Clause:
         ]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Message:
     text: str
     tokens: Sequence[Token]
@@ -81,6 +83,10 @@ class Message:
 
     def get_words(self, match: Match) -> list[str]:
         return [self.words[index] for index in match.indexes]
+
+    def get_words_between(self, first: Match, second: Match) -> Sequence[str]:
+        """The matches can be in either order. Overlapping matches have no words between them."""
+        return self.words[min(first.end, second.end) : max(first.start, second.start)]
 
     def get_numbers(self, match: Match) -> list[Decimal]:
         tokens = [self.tokens[index] for index in match.indexes]

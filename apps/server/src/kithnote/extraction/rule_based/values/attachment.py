@@ -1,7 +1,7 @@
 """Assignment of each amount, severity and help level to the finding that it describes."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from itertools import pairwise
 
@@ -26,36 +26,44 @@ MAX_SEVERITY_DISTANCE = 6
 
 
 def attach_values(message: Message, findings: Sequence[Finding]) -> list[Finding]:
-    """Return `findings` with their values, plus one finding for each further drink or score."""
+    """Return `findings` with their values, plus one finding for each further amount."""
     findings_by_clause_index = defaultdict(list)
     for finding in findings:
         findings_by_clause_index[message.get_clause(finding.mention).index].append(finding)
     used_cues = {cue for finding in findings for cue in finding.evidence}
 
-    added_findings = []
-    pains: list[Finding] = []
+    added_findings = _attach_quantities(message, findings_by_clause_index, used_cues)
     for clause in message.clauses:
         own_findings = findings_by_clause_index[clause.index]
         topic_findings = findings_by_clause_index[find_topic_clause(message, clause).index]
         latest_findings = findings_by_clause_index[find_latest_item_clause(message, clause).index]
-        pains = [
-            finding for finding in own_findings if finding.item.unit == PAIN_SCORE_UNIT
-        ] or pains
-        for cue in _list_quantity_cues(message, clause, used_cues):
-            # A dose often separates a pain from its next score: "8/10, gave Tylenol, now 3/10".
-            is_pain_score = PAIN_SCORE_UNIT in message.get_words(cue) and not own_findings
-            candidates = pains if is_pain_score and topic_findings else own_findings
-            added_findings += _attach_quantity(message, cue, candidates or topic_findings)
         for cue in clause.get_cues("severity") + clause.get_cues("degree"):
             _attach_severity(message, cue, own_findings or topic_findings)
         for cue in clause.get_cues("help"):
             _attach_level(message, cue, own_findings or latest_findings)
+        meals = [finding for finding in own_findings if finding.item.code in MAIN_MEAL_CODES]
+        _share_list_values(message, meals)
     activities = [finding for finding in findings if finding.item.kind == ItemKind.ADL]
     _share_list_values(message, activities)
-    for clause_findings in findings_by_clause_index.values():
-        meals = [finding for finding in clause_findings if finding.item.code in MAIN_MEAL_CODES]
-        _share_list_values(message, meals)
     return sorted([*findings, *added_findings], key=lambda finding: finding.mention.start)
+
+
+def _attach_quantities(
+    message: Message, findings_by_clause_index: Mapping[int, list[Finding]], used_cues: set[Match]
+) -> list[Finding]:
+    added_findings = []
+    latest_pains: list[Finding] = []
+    for clause in message.clauses:
+        own_findings = findings_by_clause_index[clause.index]
+        topic_findings = findings_by_clause_index[find_topic_clause(message, clause).index]
+        pains = [finding for finding in own_findings if finding.item.unit == PAIN_SCORE_UNIT]
+        latest_pains = pains or latest_pains
+        for cue in _list_quantity_cues(message, clause, used_cues):
+            # A dose often separates a pain from its next score: "8/10, gave Tylenol, now 3/10".
+            is_next_score = topic_findings and PAIN_SCORE_UNIT in message.get_words(cue)
+            earlier_findings = latest_pains if is_next_score else topic_findings
+            added_findings += _attach_quantity(message, cue, own_findings or earlier_findings)
+    return added_findings
 
 
 def _list_quantity_cues(message: Message, clause: Clause, used_cues: set[Match]) -> list[Match]:
@@ -96,9 +104,15 @@ def _attach_quantity(message: Message, cue: Match, candidates: Sequence[Finding]
     if is_corrected_between(message, owner.mention, cue) or (is_near and not owner.quantity):
         owner.quantity = quantity
         owner.evidence.insert(0, cue)
-    elif is_near and cue.label in ("volume", "score"):
+    elif is_near and _is_further_amount(message, cue):
         return [Finding(owner.mention, owner.observed_at, quantity=quantity, evidence=[cue])]
     return []
+
+
+def _is_further_amount(message: Message, cue: Match) -> bool:
+    """A second duration is a second nap only in a list: "napped 30 minutes and an hour"."""
+    is_listed_duration = cue.label == "duration" and message.get_word(cue.start - 1) == "and"
+    return is_listed_duration or cue.label in ("volume", "score")
 
 
 def _attach_severity(message: Message, cue: Match, candidates: Sequence[Finding]) -> None:

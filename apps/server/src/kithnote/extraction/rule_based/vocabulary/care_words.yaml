@@ -68,6 +68,8 @@ clothes: clothes, clothing, shirt, blouse, pants, trousers, socks, shoes, sweate
   buttons, coat, jacket, bra, pajamas, nightgown, nightie, stockings, zipper, laces, outfit
 seat: bed, chair, armchair, recliner, wheelchair, couch, sofa, settee, car, seat
 floor: floor, ground, carpet, pavement, sidewalk, tiles
+place: kitchen, bedroom, room, hall, hallway, stairs, steps, shower, tub, bath, garden, yard,
+  driveway, garage, porch, street, sidewalk, pavement, ice, lounge, basement
 equipment: walker, wheelchair, rollator, cane, concentrator, cpap, bipap, nebulizer, hoyer, hoist,
   lift, stairlift, pump, tank, cylinder, tubing, cannula, machine, monitor, meter, glucometer, cuff,
   alarm, pendant, mattress, rail, rails, oximeter, sensor, scooter, catheter, foley, tube, brake,

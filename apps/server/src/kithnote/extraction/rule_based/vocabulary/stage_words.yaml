@@ -13,14 +13,14 @@ function_word: $determiner, $degree, $side, $be, $number, /10, in, on, of, to, a
   all, has, have, now, today, again, up, like
 continuation: $person, $say, $seem, $get, $go, $degree, $eat, $day_part, $day_word, maybe, probably,
   total, last*, took, like, ish, good, solid, straight, rate*, reassess*, recheck*, came, drop*,
-  ease*, guess, think, tops, little, time, times, left, actually, mean, sorry, wait, worst, best,
-  rest, hour, minute, right, ok, honestly, day, level, score, far, altogether, overall
+  ease*, guess, think, tops, time, times, left, actually, mean, sorry, wait, worst, best, rest,
+  hour, minute, right, ok, honestly, day, level, score, far, altogether, overall
 estimate: $think, $say, guess, mean, meant
 
 # Subjects
 before_subject: $clause_opener, $determiner, even, poor, old, little, new, other, whole, just, our,
-  apparently, honestly, actually, meanwhile, unfortunately, sorry, yes, no, of, $number, stock,
-  favorite, favourite, front, kitchen, tomato
+  apparently, honestly, actually, meanwhile, unfortunately, sorry, yes, no, of, $number, favorite,
+  favourite, front, kitchen
 site_pronoun: it, they, which
 site_predicate: $link, $auxiliary, $keep, $come, $go, <flaring>, start*, stop*, fell, gave, popped,
   locked, split, cracked, twitch*, water*, leak*, smell*
@@ -56,6 +56,8 @@ statement_word: $be, $have, $pronoun, $seem, $degree, $past_verb, $number, $subo
   only, still, some, a, mild, slight, complains, reports, endorses, positive, +, continues, present,
   $state_adjective, $simple_past_verb, once, twice, noted
 disjunct_word: $state_adjective, a, feeling, being, having
+history_end: has, develops, developed, reports, notes, describes, arrives, comes, wakes, woke, now,
+  today
 
 # Times
 narrative_verb: was, were, had, got, went, took, gave, fell, did, slid, slipped, tripped, hit,
@@ -85,17 +87,17 @@ starts_own_reading: $number, $be, of
 reading_link: $be, $have, $say, $go, $day_word, $day_part, to, at, about, around, read*, show*, got,
   only, still, just, again, this, last, hit, like, up, down, back, came, come, drop*, rose, risen,
   fell, in, climb*, dip*, jump*, spike*, improve*, recover*, out, as, over, under, a, of, already,
-  should, all, the, way, settle*, slow*, ease*, steady*, crept, shot, increase*, decrease*, return*,
+  should, all, the, way, settle*, slow*, ease*, steady*, crept, increase*, decrease*, return*,
   measure*, reach*, peak*, stay*, holding, stuck, higher, lower, better, rising, falling, finally,
-  barely
+  barely, shot
 before_reading: $sentence_end, $comma, $pronoun, $person, $number, $clock, and, then, but, so, -,
   try, time, recheck*, retest*, repeat*, check*, retook, redid, mean, meant, actually, sorry, wait,
   typo, wrong, correction, oops, that, it, they, yes, yeah, no, ok, breakfast, lunch, dinner,
   bedtime, noon, bed, i, we, hers, his, minute, min, hour, sitting, standing, lying, resting, rest,
   after, before, number, second, first, $medication, juice, lunchtime, tea, teatime, level, result,
   attempt, arm, seated, supine, vitals, vs, obs, cuff, machine, manual, manually, $clinician,
-  $staff, %, bpm, lb, kg, c, f, degrees, is, has, home, clinic, office, hospital, with, ra, waking,
-  reading, readings, numbers, nap, walk, shower, dialysis, pp, ppbs, pc, ac, hs, fasting, random,
+  $staff, %, bpm, lb, kg, f, degrees, home, clinic, office, hospital, with, ra, waking, reading,
+  readings, numbers, nap, walk, shower, dialysis, pp, ppbs, pc, ac, hs, fasting, random,
   postprandial, versus, compared
 after_reading: $sentence_end, $comma, $preposition, $subordinator, $pronoun, $possessive, $day_word,
   $be, $past_verb, and, so, this, last, i, we, it, the, that, again, still, not, no, -, fasting,
@@ -106,6 +108,7 @@ after_reading: $sentence_end, $comma, $preposition, $subordinator, $pronoun, $po
   manually, unlabored, strong, thready, with, walking, sleeping, climbing, eating, talking, going,
   getting, coming, doing, awake, asleep
 metric_volume: ml, liter, l
+detail_link: $determiner, on, in, to, of, at, under, over, noted, again, down, getting, $day_word
 
 # Quotes
 quote_opener: $seem, $side, can, could, did, does, do, would, will

@@ -4,9 +4,9 @@
 # Contractions
 can not: can't, cant, cannot, unable to, not able to, isn't able to, inability to, can no longer,
   cnt, cannae, canny, can't hardly, cant hardly, can't barely, canna, no can, hasn't been able to,
-  haven't been able to, hasnt been able to
+  haven't been able to, hasnt been able to, can't seem to, cant seem to, cannot seem to
 could not: couldn't, couldnt, wasn't able to, wasnt able to, was unable to, was not able to,
-  couldnae, couldn't hardly, couldnt hardly
+  couldnae, couldn't hardly, couldnt hardly, couldn't seem to, couldnt seem to
 did not: didn't, didnt, dint, didn, didnae, ddnt
 does not: doesn't, doesnt, dosent, doesnae, disnae
 do not: don't, dont
@@ -222,6 +222,7 @@ x2: x2, 2 person, two person, 2pa, ax2, two people, 2 people, two of us, 2 of us
   two carers, two aides, 2 staff, two staff, times two, times 2
 x3: x3, x4, times three, times 3
 bp: b/p, b.p., b p, blood pressure, blood pressures, nibp, b.p
+a1c: a1c, hba1c, a one c
 oxygen: o2, o 2, o two, 02, oh two sat, oh two level, oh two was, oh two is
 sats: spo2, sp02, sao2, o2 sat, o2 sats, 02 sat, 02 sats, pulse ox, pulse oximeter, pulse oximetry,
   oxygen saturation, oxygen sat, saturation, saturations, pox, satting, saturating

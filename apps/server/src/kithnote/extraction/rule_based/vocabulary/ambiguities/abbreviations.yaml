@@ -1,5 +1,8 @@
 # A word, what it can stand for, and the contexts in which it does. These patterns have no gaps.
 
+/:
+  ',':
+    - sugar|glucose|bg|weight|weights (today|were) $number / $number / $number
 b:
   breakfast:
     - b (-) $number %

@@ -39,6 +39,7 @@ subject:
     - $feel ... myself, had|got|saw|took my (own), worried|wondering about|that|if, sad news
     - forgot to, it makes|made me
     - happy|glad|sad|sorry to cover|help|do|take|come|drive|hear|say|report|swap|pay
+    - we had|would both be better
   third_party:
     - my|our (little|older|younger|best|own) $third_party, her|his $spouse
     - my $number year|years old, $person $relative|$acquaintance|$pet|$spouse
@@ -148,12 +149,15 @@ modality:
     - left $object|$person a|an|some|$number, knocked over, heading to
     - have|has|only $number $medication left, $pronoun|$person loves|likes|hates|prefers|enjoys
     - it is a long|short walk|drive, i have therapy|physio|yoga|church
+    - might|may|could raise|increase|lower|change|stop|add|switch|cut|admit|keep
+    - not had|eaten ($possessive) $meal yet
   # These open a question or an instruction, and count only at the start of a clause.
   opening:
     - has|have|had|is|was|are|were (not) $pronoun|$person|we|there|anyone|anybody|someone, any
     - is|are it|that|this|$number, is|are|was|were|has|have|does|do $possessive $vital|$body
     - is a $vital, give, take, check, use, weigh, keep, let, make, try, do not let|give, be careful
     - note to, normal $vital, does|do the|this|these
+    - did|does|do|would|could|should not $pronoun|$person|we|you|anyone
   # These count only when "but" follows: "I thought she had fallen, but she was gardening".
   belief:
     - thought|feared (that) $pronoun|$person|it had|was|might|would
@@ -176,7 +180,8 @@ modality:
     - have|has to stop|rest|prop|shout, not only did|does|is|was|has $pronoun
     - not know|remember|tell ... how|what|when (much|many|is|was|long)
     - $pronoun|$person $auxiliary not know|remember|tell if|whether
-    - not tell if $pronoun is breathing
+    - not tell if $pronoun is breathing, that|this should be|say|read $number
+    - that|this should have been|said $number
 
 correction:
   marker:
@@ -232,3 +237,4 @@ complaint:
     - $keep rubbing|holding|touching|picking|pulling|grabbing (at) $possessive
     - $pronoun|$person ($be|has) (been) (still) $have ($degree) (a) (lot) (of) trouble|difficulty
     - need* (a) (lot) (of) more help, need* help with everything
+    - $pronoun|$person can not ... anymore

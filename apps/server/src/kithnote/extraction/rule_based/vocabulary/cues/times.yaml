@@ -34,7 +34,8 @@ time:
     - year|years|month|months back
     - $number|a|many|some|several (few|couple) (of) month|months|year|years ago|back
     - a few|couple (of) week ago|back, when $pronoun was ... in $month|$number $pronoun
-    - $month $number ($ordinal_suffix) ($comma) last year
+    - $month $number ($ordinal_suffix) ($comma) last year, as a young man|woman|girl|boy|adult
+    - fall|fell|stroke|seizure ... stairs|steps|ladder in $number $sentence_end|$comma|and
   ignored:
     - since|than|from|like|unlike|to last night|week|month|year|$season|$weekday
     - the last week|month|year|night
@@ -66,7 +67,8 @@ time:
 
 day_part:
   morning:
-    - morning, this|in am, at|before|after|with|pre|post breakfast, first thing, on waking
+    - morning, this|in am, at|before|after|with|pre|post breakfast, first thing, on waking, fasting
+    - fbs, fbg
   noon:
     - noon, midday, lunchtime, at|before|with|during|pre|ac lunch
   afternoon:

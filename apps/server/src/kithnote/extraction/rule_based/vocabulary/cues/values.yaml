@@ -103,6 +103,7 @@ quantity:
     - lift*|carry*|press*|push* (up) (to) $number lb|kg, less|more than half|½, not ... even half
     - woke|awake|up|again|$object at $number and|or $number, $hardly any food in|left
     - weight ... from $number (lb|kg) to, from $number (lb|kg) in (the) $season|$month
+    - $named_medication $number
 
 # The portion in these refers to the drink of the clause before.
 drunk_part:
@@ -171,7 +172,7 @@ help:
     - $hardly help*, all my strength, can|could not ... by $reflexive
     - can|could not ... on $possessive own, took|needed|takes both me and
     - x2 a|assist|help|transfer|lift|to, assist|help (of) x2, with|took|takes|need*|require* x2
-    - transfer* x2
+    - transfer* x2, x2 walked|got|lifted|moved|turned|had, can|could not get ... on $possessive own
   total:
     - total|full|complete (a|assist|help|care) (x1|x2), dependent (x1|x2), hoyer, hoist*, bed bath
     - mechanical|sling|ceiling lift, spoon fed|feed|feeding, fed|feed|feeding $object|$person
@@ -187,4 +188,16 @@ help:
     - $number min, full of|glass|cup|meal|plate|breakfast|lunch|dinner|night|day
     - helped with the pain, wet|soiled|hurt|cut|not|like|in|to|enjoyed|is $reflexive
     - $medication help*, hour|minute total, gait|is|was|and|more|very steady
-    - $pronoun|$person supervised
+    - $pronoun|$person supervised, full meals, not let me|us|anyone help
+
+# Words that a row keeps as its text.
+detail:
+  site:
+    - $side|both ($side) (big|little) $body|$back|side, big|little toe|finger, $body
+    - $possessive back
+  place:
+    - out of (the|$possessive) $seat|$toilet|shower|tub|bath
+    - in|on|off|from|by|down|near the|$possessive (front|back|living|dining) $place|$seat|$toilet
+      ($floor)
+  dose:
+    - $number mg|mcg|unit|units|u|iu|ml|puffs

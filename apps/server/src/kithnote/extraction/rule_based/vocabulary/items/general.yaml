@@ -210,7 +210,8 @@ statement:
     - bowel sounds ($be) hypoactive|hyperactive|absent
     - $possessive ($side) $body look|feel|sound like, $unable (to) put|bear (any) weight on
     - circulation ... poor|bad, poor circulation
-    - $foot|nail|toenail|finger|mole ... black|dark|discolored|discoloured
+    - $foot|nail|toenail|finger|mole ... black|dark|discolored|discoloured, ketones
+    - a1c|inr|hemoglobin|creatinine (came) (back) (is|was|at|of) $number
 
 ignored:
   figures_of_speech:

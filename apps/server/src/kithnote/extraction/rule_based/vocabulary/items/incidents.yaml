@@ -42,7 +42,8 @@ statement:
     - start* to go|tip|topple|slide (down|over), nearly|almost lost|slid|ended|took
     - had to catch|grab $object, managed to catch|grab|steady $object|$reflexive
     - $joint|$leg ... nearly|almost gave|buckled, nearly|almost tip*|topple*|keel*|goes over
-    - had|kept (a) (good) hold|grip of|on $object
+    - had|kept (a) (good) hold|grip of|on $object, nearly|almost came a cropper
+    - nearly|almost hit the $floor|deck
   head_injury:
     - hit|hitting|bump*|bang*|knock*|struck|cracked|smacked|whacked|bashed|bonked|smashed ... $head
     - head injury|strike|trauma|wound, concussion, concussed, goose egg, head hit|struck|bounced
@@ -255,3 +256,4 @@ ignored:
     - got lost ... $toilet|bedroom|kitchen|house|hall|hallway|conversation
     - falls on a $weekday|weekend, knows|knew|aware (that) $pronoun is in (the) hospital
     - since|after|with|on|despite the extra $medication, but admitted to
+    - no (new) change|changes to|in, nearly|almost forgot|missed|skipped

@@ -19,7 +19,8 @@ statement:
     - up to date on|with ~ $medication, rubbed|put|applied ~ $named_medication|ointment|eyedrops
     - $purpose $medication at|around $number|$clock|noon|bedtime
     - $medication ok|fine $sentence_end|$comma, $number units|u given
-    - $named_medication (odt|iv|im|po|sl) x1|x2|x3
+    - $named_medication (odt|iv|im|po|sl) x1|x2|x3, last dose ... was|at
+    - last $named_medication was|at
   medication_missed:
     - miss*|forgot|forgotten|forget*|skip*|omitted ~ $medication
     - $medication ... missed|skipped|omitted
@@ -43,6 +44,7 @@ statement:
     - but not the|$possessive $day_part|bedtime|noon ones|$number|lot, held ~ $medication
     - pillbox|organizer|dosette|compartment|compartments $be full, pill box $be full
     - found ... $medication ... pocket|napkin|trash|bin|cushions|floor
+    - everything|all but|except ~ $named_medication
   medication_refused:
     - $refuse + $medication, $refuse to take|use|swallow|have ... $medication, cheeking, cheeked
     - would not $take|swallow|use|have|touch ... $medication
@@ -67,11 +69,13 @@ statement:
     - $give|$take ~ $medication ... not $number, got|had ~ $medication by mistake|accident
     - $give|$take ~ mg|units|$medication instead of, both gave ~ $medication
     - $give|$take ~ $medication again ... forgot|forgetting|realizing, $medication mix up
-    - second dose by mistake, $give|$take $number mg|units|ml instead of, doubled up on
-    - doubled up ... $medication, $take (both) $number day (worth) (of) $medication
+    - second dose by mistake, doubled up on, doubled up ... $medication
+    - $take (both) $number day (worth) (of) $medication
     - $take $weekday $medication ... too|already|instead
     - $take (her|his) $spouse|$relative $medication
     - $give|$take|got|had someone|somebody else $medication
+    - $give|$take ($object|$person) $number mg|units|u|ml instead of
+    - $give|$take ... instead of ~ $medication
   medication_change:
     - increase*|decrease*|upped|lower*|raise*|reduce*|doubled|halved|adjust*|taper*|switch* ...
       $medication

@@ -18,15 +18,18 @@ statement:
     - $eat ~ $food ... for|at breakfast, breakfast was|of|- ~ $food, breakfast eaten|done
     - good|big|light|small|hearty breakfast
     - bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl|slice ~ $breakfast_food
-    - a little|tiny|decent|proper|huge breakfast
+    - a little|tiny|decent|proper|huge breakfast, breakfast ($number|some) $food
+    - breakfast went|was well|fine|good|ok|great
   lunch:
     - $eat ~ lunch, $food ... for|at lunch, $eat ~ $food ... for|at lunch, lunch was|of|- ~ $food
     - ate|eat|eaten|polished|wolfed|picked ... lunch, $eat ... for lunch, lunch eaten|done
     - good|big|light|small|hearty lunch, a little|tiny|decent|proper|huge lunch
+    - lunch ($number|some) $food, lunch went|was well|fine|good|ok|great
   dinner:
     - $eat ~ dinner, $food ... for|at dinner|tea, $eat ~ $food ... for|at dinner|tea
     - dinner was|of|- ~ $food, dinner eaten|done, good|big|light|small|hearty dinner
     - ate|eaten|eat (all|half|most) (of) $possessive tea, a little|tiny|decent|proper|huge dinner
+    - dinner ($number|some) $food, dinner went|was well|fine|good|ok|great
   snack:
     - snack*, ate|snacked ... $snack_food, $eat ~ $snack_food, $eat ~ snack
     - $food ... for|as (a) snack, elevenses, $eat ~ $food ... for|as (a) snack
@@ -36,6 +39,7 @@ statement:
     - eating well, bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl ~ $main_food
     - $hardly touched anything|food, eating like a horse|champ|trooper
     - eating fine|better|great|normally|ok, wolfed|scarfed|gobbled|polished it down|off|up
+    - $number|a full|good|proper|decent meal|meals
   fluid_intake:
     - drank, sipped, sipping, sips, has|only drunk, is drunk ~ $beverage|$vessel
     - $drink ... $beverage, got ~ $beverage into|down|in $object, drinking well|plenty

@@ -52,7 +52,7 @@ statement:
     - took|taken|tore|ripped|peeled (the|some) skin off, skin ... tore|torn|ripped|split
     - barked $possessive shin, needed|got|has stitches, steri strips
     - skin ... peeled|sheared|flap|open|broken, nick|nicks|split|crack|cracks|gouge on|in ... $body
-    - skinned, raw spot|patch|area, stitches ... open*|popped|out
+    - skinned, raw spot|patch|area, stitches ... open*|popped|out, sores
   dry_skin:
     - skin|$leg|$foot|$arm|elbows|scalp + flaky|flaking|peeling|scaly|chapped, xerosis
     - skin|heels|hands + cracked|cracking, dry (itchy) skin|patches|legs|hands|heels|feet|scalp
