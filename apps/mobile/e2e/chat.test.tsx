@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, FlatList, Linking, ScrollView } from 'react-native';
 
 import { saveObservations } from '@/services/api/endpoints/observations';
 
@@ -118,6 +118,14 @@ test('a message that another member shares appears under their name', async () =
   expect(screen.getByText(/^Maria · /)).toBeOnTheScreen();
 });
 
+/** Jest has no layout, so this reports one in which the viewport is at the end of the list. */
+function scrollToOldestRow() {
+  const list = screen.UNSAFE_getByType(FlatList).findByType(ScrollView);
+  const size = { width: 390, height: 600 };
+  fireEvent(list, 'layout', { nativeEvent: { layout: size } });
+  fireEvent(list, 'contentSizeChange', size.width, size.height);
+}
+
 test('the thread pages back beyond the messages that the phone keeps', async () => {
   const owner = await createOwner();
   await postMessage(owner, 'Good morning');
@@ -126,10 +134,8 @@ test('the thread pages back beyond the messages that the phone keeps', async () 
 
   await pressButton('Show earlier messages');
 
-  // The list ignores scrolling while it restores its position after a new page.
   await waitFor(() => {
-    const nativeEvent = { contentOffset: { x: 0, y: 0 }, contentSize: {}, layoutMeasurement: {} };
-    fireEvent.scroll(screen.getAllByText('Thanks')[0]!, { nativeEvent });
+    scrollToOldestRow();
     expect(screen.getByText('Good morning')).toBeOnTheScreen();
   });
 });

@@ -1,28 +1,12 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as exchangeRowModule from '@/features/chat/components/ExchangeRow';
 import { listMessages } from '@/services/api/endpoints/messages';
 
 import { sendMessage } from './support/flows';
 import { enterText, openTab, pressButton } from './support/interactions';
 import { launchInCircle, restartApp } from './support/phone';
 import { createOwner } from './support/server';
-
-const mockRecordListRender = jest.fn();
-
-// The real list inside a profiler, which reports a render of the list or of any row.
-jest.mock('@shopify/flash-list', () => {
-  const { Profiler } = jest.requireActual('react');
-  const library = jest.requireActual('@shopify/flash-list');
-  return {
-    ...library,
-    FlashList: (props: FlashListProps<unknown>) => (
-      <Profiler id="list" onRender={mockRecordListRender}>
-        <library.FlashList {...props} />
-      </Profiler>
-    ),
-  };
-});
 
 async function launchWithDeniedMicrophone() {
   const phone = await launchInCircle(await createOwner(), 'Chat');
@@ -32,18 +16,19 @@ async function launchWithDeniedMicrophone() {
 }
 
 test('typing does not render the thread', async () => {
+  const renderRow = jest.spyOn(exchangeRowModule, 'ExchangeRow');
   await launchInCircle(await createOwner(), 'Chat');
   await sendMessage('weight 71.4 kg');
   await screen.findByText('1 observation captured');
-  expect(mockRecordListRender).toHaveBeenCalled();
-  mockRecordListRender.mockClear();
+  expect(renderRow).toHaveBeenCalled();
+  renderRow.mockClear();
 
   for (const text of ['S', 'Sh', 'She']) {
     fireEvent.changeText(screen.getByLabelText('Message'), text);
   }
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('She');
-  expect(mockRecordListRender).not.toHaveBeenCalled();
+  expect(renderRow).not.toHaveBeenCalled();
 });
 
 test('typed text survives a restart', async () => {
@@ -64,6 +49,16 @@ test('sent text does not return to the box after a restart', async () => {
   await openTab('Chat');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('an autocorrection that arrives after Send does not refill the box', async () => {
+  await launchInCircle(await createOwner(), 'Chat');
+  const textBox = await screen.findByLabelText('Message');
+  await sendMessage('She was dizy');
+
+  fireEvent.changeText(textBox, 'She was dizzy');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
 test('text stays in the box if the phone cannot store the message', async () => {

@@ -46,7 +46,7 @@ export function getExchangeStatus(sources: ExchangeSources): ExchangeStatus {
   if (queuedSave) {
     return { name: 'saveQueued' };
   }
-  if (queuedDiscard && !queuedDiscard.rejection) {
+  if (queuedDiscard) {
     return { name: 'discarded' };
   }
   if (!storedMessage) {

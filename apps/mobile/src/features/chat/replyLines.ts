@@ -2,7 +2,7 @@ import type { EntryLink, MessageResponse } from '@/services/api/types';
 
 const LIST_ITEM_PREFIX = '• ';
 
-export interface ReplyLine {
+interface ReplyLine {
   text: string;
   isListItem: boolean;
   /** The link to the observation that the line describes. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,7 @@ export function Composer(): ReactElement {
   const { formatNumber } = useFormatters();
   const isLargeText = useIsLargeText();
   const { text, changeText, sendMessage } = useMessageInput();
+  const [sendCount, setSendCount] = useState(0);
   const dictation = useDictation({ text, onChangeText: (newText) => changeText(newText, 'voice') });
 
   // The server counts code points. `maxLength` is not used because it truncates a paste silently.
@@ -34,6 +35,8 @@ export function Composer(): ReactElement {
   function handleSend(): void {
     // The keyboard would cover the reply.
     Keyboard.dismiss();
+    // iOS then applies a pending autocorrection, which would put the sent text back in the old box.
+    setSendCount(sendCount + 1);
     void sendMessage();
   }
 
@@ -57,6 +60,7 @@ export function Composer(): ReactElement {
           </View>
         )}
         <TextField
+          key={sendCount}
           label={t('message')}
           isLabelHidden
           multiline

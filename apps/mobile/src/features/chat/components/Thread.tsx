@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { QueryState } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -20,7 +19,8 @@ export function Thread(): ReactElement {
   const latestQuery = useLatestMessages();
   const history = useMessageHistory();
   const exchanges = useThread(latestQuery.data?.items, history.messages);
-  const { listRef, listProps, scrollToExchange } = useThreadScroll(exchanges);
+  const newestFirstExchanges = useMemo(() => [...exchanges].reverse(), [exchanges]);
+  const { listRef, scrollToExchange, handleUnmeasuredRow } = useThreadScroll(newestFirstExchanges);
   useReplyAnnouncements(exchanges);
 
   if (exchanges.length === 0) {
@@ -29,16 +29,18 @@ export function Thread(): ReactElement {
   return (
     <>
       <UnsavedReminder exchanges={exchanges} onShowExchange={scrollToExchange} />
-      <FlashList
+      {/* An inverted list has its end at offset 0, which no reply or keyboard can move. */}
+      <FlatList
         ref={listRef}
-        {...listProps}
-        data={exchanges}
+        inverted
+        data={newestFirstExchanges}
         keyExtractor={getExchangeKey}
         renderItem={renderExchange}
-        ListHeaderComponent={
+        ListFooterComponent={
           history.hasOlderPage ? <OlderMessagesButton history={history} /> : null
         }
-        onStartReached={history.loadOlderPage}
+        onEndReached={history.loadOlderPage}
+        onScrollToIndexFailed={handleUnmeasuredRow}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
