@@ -35,3 +35,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, Records would render every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
