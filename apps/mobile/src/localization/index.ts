@@ -3,4 +3,4 @@ export { joinDetails } from './joinDetails';
 export * from './localDates';
 export { parseNumber } from './parseNumber';
 export { useCurrentTime } from './useCurrentTime';
-export { useFormatters, type Formatters } from './useFormatters';
+export { useFormatters } from './useFormatters';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getDateTimeFormat, getNumberFormat } from './intlFormats';
 import { addDays, getLocalDate, getToday, type LocalDate } from './localDates';
 
-export interface Formatters {
+interface Formatters {
   /** "1,200", or "71.0" with one `minimumFractionDigits`. */
   formatNumber: (value: number, minimumFractionDigits?: number) => string;
   /** "Dec 10", with the year unless it is the current one. */

@@ -10,7 +10,7 @@ export type ToneName =
   | 'incident';
 
 /** A text or icon color and the tinted background on which it is readable. */
-export interface Tone {
+interface Tone {
   foreground: string;
   background: string;
 }

@@ -8,7 +8,7 @@ import type { CircleFields } from '@/services/api/types';
 const MIN_BIRTH_YEAR = 1900;
 const MAX_OTHER_CONDITION_COUNT = 15;
 
-export interface PersonFormValues {
+interface PersonFormValues {
   personName: string;
   birthYear: string;
   conditionCodes: string[];

@@ -1,4 +1,4 @@
-export interface Transcript {
+interface Transcript {
   /** What was typed, followed by the utterances that the recognizer can no longer revise. */
   committedText: string;
   utterance: string;

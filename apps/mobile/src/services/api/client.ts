@@ -11,7 +11,7 @@ import type { ApiClient, Problem, SessionResponse } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface SessionSource {
+interface SessionSource {
   /** Returns null once the client's user is no longer signed in. */
   getSession: () => SessionResponse | null;
   onRefreshed: (session: SessionResponse) => Promise<void>;

@@ -1,4 +1,4 @@
-export type HapticPattern = 'selection' | 'success' | 'error';
+type HapticPattern = 'selection' | 'success' | 'error';
 
 export interface Haptics {
   triggerFeedback: (pattern: HapticPattern) => void;

@@ -1,6 +1,6 @@
 import type { ApiClient, operations, VisitSummaryRequest } from '../types';
 
-export type ExportQuery = operations['export_record']['parameters']['query'];
+type ExportQuery = operations['export_record']['parameters']['query'];
 
 // A record of several years takes longer than other requests to render and download.
 const DOWNLOAD_OPTIONS = { responseType: 'arraybuffer', timeout: 60_000 } as const;
