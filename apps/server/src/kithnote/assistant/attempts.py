@@ -8,6 +8,7 @@ import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.assistant.context import build_extraction_input
+from kithnote.assistant.corrections import discard_corrected_message
 from kithnote.assistant.drafts import DraftRows, build_draft_rows
 from kithnote.assistant.replies.composition import compose_reply
 from kithnote.assistant.replies.reply import Reply, store_reply
@@ -73,7 +74,15 @@ async def attempt_extraction(
         reply = Reply([FAILURE_TEXT], emergency_kind)
         await _record_failure(session, message)
     else:
-        reply = await compose_reply(session, access, extraction_input, drafts, emergency_kind)
+        replaces_previous = await discard_corrected_message(session, access, message, drafts.rows)
+        reply = await compose_reply(
+            session,
+            access,
+            extraction_input,
+            drafts,
+            emergency_kind,
+            replaces_previous=replaces_previous,
+        )
         await _store_drafts(session, access, message, drafts)
     await store_reply(session, message, reply)
 
@@ -86,7 +95,8 @@ async def _extract_drafts(
 ) -> DraftRows | None:
     """Return None on any failure, so that the author is offered a retry and manual entry."""
     try:
-        return build_draft_rows(await extractor.extract_observations(extraction_input), medications)
+        observations = await extractor.extract_observations(extraction_input)
+        return build_draft_rows(observations, medications, extraction_input)
     except ExtractionError as error:
         logger.warning("extraction_failed", message_id=str(message_id), reason=str(error))
     except Exception:

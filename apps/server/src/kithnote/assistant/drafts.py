@@ -4,8 +4,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
+from kithnote.assistant.dose_groups import expand_dose_groups
 from kithnote.catalog.service import DIASTOLIC_CODE
-from kithnote.extraction.types import ExtractedObservation
+from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 from kithnote.medications.models import Medication
 from kithnote.observations.normalization import (
     BLOOD_PRESSURE_CODES,
@@ -30,10 +31,18 @@ class DraftRows:
 
 
 def build_draft_rows(
-    observations: Sequence[ExtractedObservation], medications: Sequence[Medication]
+    observations: Sequence[ExtractedObservation],
+    medications: Sequence[Medication],
+    extraction_input: ExtractionInput,
 ) -> DraftRows:
+    observations = expand_dose_groups(observations, medications, extraction_input)
+    # The id breaks ties in every sort order, so a recheck at the same time stays the later one.
+    row_ids = sorted(uuid4() for _ in observations)
     rows = separate_blood_pressure_pairs(
-        [_build_row(observation, medications) for observation in observations]
+        [
+            _build_row(row_id, observation, medications)
+            for row_id, observation in zip(row_ids, observations, strict=True)
+        ]
     )
     splits_pair = len(rows) > MAX_ROW_COUNT and rows[MAX_ROW_COUNT].item_code == DIASTOLIC_CODE
     row_count = MAX_ROW_COUNT - 1 if splits_pair else MAX_ROW_COUNT
@@ -41,10 +50,10 @@ def build_draft_rows(
 
 
 def _build_row(
-    observation: ExtractedObservation, medications: Sequence[Medication]
+    row_id: UUID, observation: ExtractedObservation, medications: Sequence[Medication]
 ) -> ObservationCreate:
     return ObservationCreate(
-        id=uuid4(),
+        id=row_id,
         category=observation.category,
         item_code=observation.item_code,
         observed_at=observation.observed_at,

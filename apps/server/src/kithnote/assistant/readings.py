@@ -1,4 +1,4 @@
-"""Saved observations as the assistant talks about them: a blood pressure is one reading."""
+"""Observations as the assistant talks about them: a blood pressure is one reading."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -43,6 +43,13 @@ class Reading:
         return self.item.kind == ItemKind.SYMPTOM and self.severity == Severity.NONE
 
     @property
+    def sort_value(self) -> Decimal | None:
+        """`canonical_value`, with a meter's HI and LO beyond every number."""
+        if self.canonical_value is None and self.value_text in self.item.text_readings:
+            return Decimal("Infinity" if self.value_text == "HI" else "-Infinity")
+        return self.canonical_value
+
+    @property
     def observation_ids(self) -> list[UUID]:
         return [self.id, self.diastolic.id] if self.diastolic else [self.id]
 
@@ -60,7 +67,7 @@ _SELECT_READINGS = select(
     LOCAL_DATE.label("local_date"),
     Observation.author_id,
     select_display_name(Observation.author_id).label("author_name"),
-).order_by(Observation.observed_at.desc(), Observation.created_at.desc())
+).order_by(Observation.observed_at.desc(), Observation.created_at.desc(), Observation.id.desc())
 
 
 async def load_readings(
@@ -70,7 +77,7 @@ async def load_readings(
     # A reading has up to two rows.
     statement = _SELECT_READINGS.where(IS_IN_RECORD, *filters).limit(2 * limit)
     result = await session.execute(statement, access.build_parameters())
-    return _pair_blood_pressures([Reading(**row._asdict()) for row in result.all()])[:limit]
+    return pair_blood_pressures([Reading(**row._asdict()) for row in result.all()])[:limit]
 
 
 def select_first_per_item(readings: Sequence[Reading]) -> list[Reading]:
@@ -80,7 +87,7 @@ def select_first_per_item(readings: Sequence[Reading]) -> list[Reading]:
     return list(readings_by_code.values())
 
 
-def _pair_blood_pressures(readings: Sequence[Reading]) -> list[Reading]:
+def pair_blood_pressures(readings: Sequence[Reading]) -> list[Reading]:
     systolics_by_time = {
         (reading.observed_at, reading.created_at): reading
         for reading in readings

@@ -1,8 +1,7 @@
 """Values, times and readings in the words of one reader."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, time
 from decimal import Decimal
 from textwrap import shorten
 from uuid import UUID
@@ -24,12 +23,7 @@ from kithnote.local_time import get_local_date
 MAX_DETAIL_LENGTH = 80
 HOUR_SYMBOL = "h"
 
-
-@dataclass(frozen=True)
-class Paragraph:
-    text: str
-    cited_readings: Sequence[Reading] = ()
-    linked_readings: Sequence[Reading] = ()
+_WORDS_BY_DAYS_AGO = {-1: "tomorrow", 0: "today", 1: "yesterday"}
 
 
 @dataclass(frozen=True)
@@ -51,13 +45,22 @@ def format_date(day: date, today: date) -> str:
 
 
 def format_day(day: date, today: date) -> str:
-    """Return "today", "yesterday" or "on December 12"."""
-    return {0: "today", 1: "yesterday"}.get((today - day).days, f"on {format_date(day, today)}")
+    """Return "today", "yesterday", "tomorrow" or "on December 12"."""
+    return _WORDS_BY_DAYS_AGO.get((today - day).days, f"on {format_date(day, today)}")
 
 
-def format_time(reading: Reading, reader: Reader) -> str:
-    clock_time = f"{reading.observed_at.astimezone(reader.time_zone):%I:%M %p}".removeprefix("0")
-    return f"{format_day(reading.local_date, reader.today)} at {clock_time}"
+def format_clock_time(local_time: time) -> str:
+    return f"{local_time:%I:%M %p}".removeprefix("0")
+
+
+def format_time(instant: datetime, reader: Reader) -> str:
+    local_time = instant.astimezone(reader.time_zone)
+    day = format_day(local_time.date(), reader.today)
+    return f"{day} at {format_clock_time(local_time.time())}"
+
+
+def format_author(author_id: UUID | None, author_name: str, reader: Reader) -> str:
+    return "you" if author_id == reader.user_id else author_name
 
 
 def format_entry_count(entry_count: int) -> str:
@@ -110,9 +113,4 @@ def describe_reading(reading: Reading, reader: Reader) -> str:
     detail_text = ", ".join(dict.fromkeys(detail for detail in details if detail))
     label = "Blood pressure" if reading.diastolic else reading.item.label
     subject = f"{label} ({detail_text})" if detail_text else label
-    return f"{subject} {format_time(reading, reader)}"
-
-
-def describe_with_author(reading: Reading, reader: Reader) -> str:
-    author = "you" if reading.author_id == reader.user_id else reading.author_name
-    return f"{describe_reading(reading, reader)}, logged by {author}"
+    return f"{subject} {format_time(reading.observed_at, reader)}"

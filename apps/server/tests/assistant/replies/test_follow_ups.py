@@ -77,3 +77,19 @@ async def test_bare_number_answers_the_question_for_weight(owner):
     [draft] = (await send_text(owner, "71.4"))["observations"]
 
     assert (draft["itemCode"], draft["valueNumber"], draft["unit"]) == ("weight", 71.4, "kg")
+
+
+async def test_number_still_answers_the_question_after_a_yes(owner):
+    await send_text(owner, "She ate her lunch")
+    await send_text(owner, "yes")
+
+    [draft] = (await send_text(owner, "71.4"))["observations"]
+
+    assert draft["itemCode"] == "weight"
+
+
+@pytest.mark.parametrize("answer", ["I don't know, I wasn't there", "not sure", "Nobody saw it"])
+async def test_unwitnessed_fall_gets_the_signs_to_watch_for(owner, answer):
+    await send_text(owner, "She fell in the bathroom")
+
+    assert "a knock to the head is possible" in await get_reply_text(owner, answer)

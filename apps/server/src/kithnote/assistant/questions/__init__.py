@@ -1,1 +1,1 @@
-"""Questions about the record, and their answers."""
+"""What a message asks about the record."""

@@ -28,14 +28,16 @@ _NEXT_STEPS_BY_KIND = {
     ),
     EmergencyKind.ANAPHYLAXIS: "If they have an emergency allergy pen, use it as prescribed.",
     EmergencyKind.OVERDOSE: (
-        "Don’t make them vomit. Keep the packaging, and note what was taken and when."
+        "Keep the packaging, and note what was taken and when. Don’t make them vomit. If it was "
+        "insulin or another diabetes medicine, check their blood sugar."
     ),
     EmergencyKind.SUICIDE: (
         "You can also reach a crisis line: in the US, call or text 988. Whether this is about you "
         "or the person you care for, nobody should be alone with it. I’m glad you said something."
     ),
     EmergencyKind.SEVERE_HYPOGLYCEMIA: (
-        "Stay with them. Give nothing by mouth if they are drowsy or can’t swallow."
+        "Stay with them. Give nothing by mouth if they are drowsy or can’t swallow. Only if they "
+        "are fully awake, give something sugary, such as juice."
     ),
     EmergencyKind.MISSING_PERSON: (
         "Don’t keep searching alone. Have a recent photo ready, and say what they were wearing."

@@ -1,4 +1,4 @@
-"""The question after a fall or confusion, and the advice that follows a yes."""
+"""The question after a fall or confusion, and the advice that follows its answer."""
 
 import re
 from collections.abc import Sequence
@@ -15,6 +15,7 @@ class FollowUp:
     asked_item_code: str | None = None
     """The item that a bare answer gives a row for."""
     advice_if_confirmed: str | None = None
+    advice_if_unknown: str | None = None
 
 
 _HEAD_INJURY = FollowUp(
@@ -22,13 +23,25 @@ _HEAD_INJURY = FollowUp(
     "head_injury",
     "Please get medical advice about it now. If they take a blood thinner, or are drowsy or "
     "vomiting, call your local emergency services.",
+    "That’s okay. Tell the care team now that a knock to the head is possible. If they take a "
+    "blood thinner, or become drowsy, confused or weak, vomit or get a bad headache, call your "
+    "local emergency services.",
 )
 _WORSE_CONFUSION = FollowUp(
     "Is the confusion worse than usual?",
     advice_if_confirmed="Please tell the care team today. If it came on suddenly, call your local "
     "emergency services.",
+    advice_if_unknown="That’s okay. Ask someone who knows them well, or the care team, today. If "
+    "it came on suddenly, call your local emergency services.",
 )
-_CONFIRMATION = re.compile(r"(?:yes|yeah|yep|definitely|(?:much |a bit )?worse)\b", re.IGNORECASE)
+_UNCERTAINTY = re.compile(
+    r"\b(?:(?:do|did|ca|was)(?:n['’]?t| not) (?:know|see|tell|say|remember|there)|(?:not |un)sure|"
+    r"no idea|dunno|maybe|possibly|might have|(?:nobody|no one) saw|unwitnessed)\b",
+    re.IGNORECASE,
+)
+_CONFIRMATION = re.compile(
+    r"(?:yes|yeah|yep|definitely(?! not)|(?:much |a bit )?worse)\b", re.IGNORECASE
+)
 
 
 def find_safety_follow_up(
@@ -47,14 +60,21 @@ def find_safety_follow_up(
     return None
 
 
-def find_confirmation_advice(extraction_input: ExtractionInput) -> str | None:
-    """Return the next step if the message says yes to the previous reply's safety question."""
-    if not extraction_input.history or not _CONFIRMATION.match(extraction_input.text):
-        return None
+def find_advice_for_answer(extraction_input: ExtractionInput) -> str | None:
+    """Return the next step if the message answers a safety question with yes or "I don't know"."""
+    previous_text = extraction_input.history[-1].text if extraction_input.history else ""
     for follow_up in (_HEAD_INJURY, _WORSE_CONFUSION):
-        if follow_up.question in extraction_input.history[-1].text:
+        if follow_up.question not in previous_text:
+            continue
+        if is_confirmation(extraction_input.text):
             return follow_up.advice_if_confirmed
+        if _UNCERTAINTY.search(extraction_input.text):
+            return follow_up.advice_if_unknown
     return None
+
+
+def is_confirmation(text: str) -> bool:
+    return bool(_CONFIRMATION.match(text))
 
 
 def list_present_codes(rows: Sequence[ObservationCreate]) -> list[str]:

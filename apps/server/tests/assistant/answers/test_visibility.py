@@ -1,7 +1,8 @@
 import pytest
 
+from kithnote.assistant.answers.service import UNSUPPORTED_TEXT
 from kithnote.assistant.reads import WITHDRAWN_REPLY_TEXT
-from tests.factories.messages import get_reply_text, send_text
+from tests.factories.messages import get_reply_text, insert_message, send_text
 from tests.factories.observations import build_row, edit_observation, save_observation, save_rows
 
 FALL_QUESTION = "When did she last fall?"
@@ -14,6 +15,11 @@ FALL_QUESTION = "When did she last fall?"
         "How much did she drink today?",
         "How has her weight been this month?",
         "How was she today?",
+        "Any open concerns?",
+        "Has she had any lows?",
+        "When did she first fall?",
+        "Has she had her pills?",
+        "Any news on the catheter?",
     ],
 )
 async def test_hidden_observations_change_no_answer(owner, contributor, question):
@@ -23,6 +29,9 @@ async def test_hidden_observations_change_no_answer(owner, contributor, question
         build_row("fall", sensitive=True),
         build_row("fluid_intake", 240, sensitive=True),
         build_row("weight", 70, sensitive=True),
+        build_row("blood_glucose", 58, sensitive=True),
+        build_row("medication_taken", sensitive=True),
+        build_row("other", valueText="catheter changed", sensitive=True),
     )
 
     assert await get_reply_text(contributor, question) == expected_answer
@@ -40,9 +49,21 @@ async def test_other_circles_change_no_answer(owner, members):
     assert await get_reply_text(owner, FALL_QUESTION) == "Fall: none recorded."
 
 
-async def test_answer_is_withdrawn_when_its_observation_becomes_hidden(owner, contributor):
+async def test_search_skips_the_quotes_of_a_private_message(owner, contributor, session_factory):
+    message_id = await insert_message(session_factory, owner, "fell in the casino")
+    row = build_row("fall", sourceText="fell in the casino")
+    await save_rows(owner, row, sourceMessageId=message_id, shareMessage=False)
+
+    assert "Fall" in await get_reply_text(owner, "Any news on the casino?")
+    assert await get_reply_text(contributor, "Any news on the casino?") == UNSUPPORTED_TEXT
+
+
+@pytest.mark.parametrize("question", [FALL_QUESTION, "Any open concerns?"])
+async def test_answer_is_withdrawn_when_its_observation_becomes_hidden(
+    owner, contributor, question
+):
     fall = await save_observation(owner, "fall", valueText="bathroom")
-    await send_text(contributor, FALL_QUESTION)
+    await send_text(contributor, question)
 
     await edit_observation(owner, fall, sensitive=True)
 
