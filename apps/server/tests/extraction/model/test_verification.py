@@ -95,3 +95,32 @@ def test_impossible_time_becomes_the_time_of_sending(verify_model_row, local_tim
     observation = verify_model_row("she fell", "fall", observed_at=local_time)
 
     assert observation.observed_at == datetime(2026, 3, 18, 19, 0, tzinfo=UTC)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [("took her Lasix", "Lasix"), ("took her water pill", "Lasix"), ("took her pill", None)],
+)
+def test_medication_is_kept_only_if_the_message_names_it(verify_model_row, text, expected_name):
+    observation = verify_model_row(text, "medication_taken", medication_name="Lasix")
+
+    assert observation.medication_name == expected_name
+
+
+def test_denied_event_gives_no_row(verify_model_row):
+    assert verify_model_row("no falls today", "fall", severity="none") is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_value"), [("napped for half an hour", 30), ("had a nap", None)]
+)
+def test_duration_needs_words_that_state_one(verify_model_row, text, expected_value):
+    assert verify_model_row(text, "nap", value_number=30).value_number == expected_value
+
+
+def test_unit_of_another_number_is_not_used(verify_model_row):
+    observation = verify_model_row(
+        "weight 70, she was once 200 lbs", "weight", quote="weight 70", value_number=70
+    )
+
+    assert observation.unit == "kg"
