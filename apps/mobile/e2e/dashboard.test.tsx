@@ -153,7 +153,7 @@ test('a dashboard that cannot be refetched says how old it is', async () => {
 
 test('an entry saved offline is named as not sent', async () => {
   const phone = await launchInCircle(await createOwner(), 'Records');
-  await enterReading('Blood sugar', '50');
+  await enterReading('Blood sugar', '110');
   phone.setAirplaneMode(true);
   await pressButton('Save all');
 

@@ -82,7 +82,7 @@ test('a collapsed time of day tells a given dose from a missed one', async () =>
   await launchInCircle(owner);
 
   expect(await screen.findByRole('button', { name: /^8:00 AM/ })).toHaveTextContent(
-    /Missed: Aspirin.*Given: Lasix/
+    /Missed: Aspirin\. Given: Lasix\./
   );
 });
 

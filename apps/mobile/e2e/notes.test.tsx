@@ -51,6 +51,17 @@ test('another member’s note appears without a refresh', async () => {
   expect(await screen.findByText('Any fever with it?')).toBeVisible();
 });
 
+test('a note on a concern appears on the dashboard without a refresh', async () => {
+  const viewer = await addMember(owner, 'Dr. Patel', 'viewer');
+  observationId = (await saveRows(owner, { itemCode: 'fall' })).observations[0]!.id;
+  await launchInCircle(owner);
+  await screen.findByText('Fall');
+
+  await postNote(viewer, 'Get an X-ray');
+
+  expect(await screen.findByText('Dr. Patel wrote: “Get an X-ray”')).toBeVisible();
+});
+
 test('a note that failed to send is still there when the sheet reopens', async () => {
   const phone = await openEntry(owner);
   phone.setAirplaneMode(true);

@@ -108,7 +108,7 @@ async def test_hidden_entries_change_nothing(members):
 
 
 async def test_query_count_does_not_grow_with_the_data(owner, contributor, viewer, session_factory):
-    await save_observation(owner, "weight", 70)
+    await save_observation(owner, "heart_rate", 110)
     expected_count = await count_dashboard_queries(viewer, session_factory)
     await save_daily_values(owner, "heart_rate", [110] * 90)
     await save_daily_values(contributor, "blood_glucose", [60] * 90)

@@ -16,7 +16,7 @@ const RESOURCES_BY_SUBJECT: Record<string, CircleResource[] | undefined> = {
   extraction: ['messages'],
   medication: ['medications'],
   message: ['messages', 'observations'],
-  note: ['notes'],
+  note: ['notes', 'dashboard'],
 };
 
 /** Returns the prefixes of the query keys that `event` makes stale. */

@@ -6,6 +6,7 @@ from pydantic import Field
 
 from kithnote.catalog.enums import Category
 from kithnote.concerns.schemas import ConcernResponse
+from kithnote.notes.schemas import NoteResponse
 from kithnote.observations.schemas import ObservationResponse
 from kithnote.schemas import ApiModel, Timestamp
 from kithnote.trends.schemas import Trend
@@ -42,6 +43,7 @@ class ConcernGroup(ApiModel):
     concern: ConcernResponse = Field(description="The most severe of the group, then the newest.")
     concern_ids: list[UUID] = Field(description="All of them, to acknowledge or resolve together.")
     open_count: int = Field(description="How many of them nobody has acknowledged.")
+    latest_note: NoteResponse | None = Field(description="On any of them or their observations.")
 
 
 class ActivitySummary(ApiModel):

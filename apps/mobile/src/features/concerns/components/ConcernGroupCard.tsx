@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
+import { useAuthorName } from '@/features/observations';
 import type { ConcernGroup } from '@/services/api/types';
 import { useCurrentUser } from '@/store';
 import { spacing } from '@/theme';
@@ -11,6 +12,8 @@ import { spacing } from '@/theme';
 import { ConcernActions } from './ConcernActions';
 import { ConcernCard } from './ConcernCard';
 import { ConcernHeader } from './ConcernHeader';
+
+const MAX_NOTE_LINE_COUNT = 3;
 
 interface ConcernGroupCardProps {
   group: ConcernGroup;
@@ -21,7 +24,8 @@ interface ConcernGroupCardProps {
 export function ConcernGroupCard({ group, isExpanded }: ConcernGroupCardProps): ReactElement {
   const { t } = useTranslation('concerns');
   const navigation = useNavigation();
-  const { concern, concernIds } = group;
+  const getAuthorName = useAuthorName();
+  const { concern, concernIds, latestNote } = group;
   const { circleId, observationId } = concern;
   const isOpen = group.openCount > 0;
   const isAcknowledgedByUser = concern.acknowledgedById === useCurrentUser().id;
@@ -37,6 +41,11 @@ export function ConcernGroupCard({ group, isExpanded }: ConcernGroupCardProps): 
       {isExpanded && (
         <Text variant="detail" color="textSecondary">
           {concern.nextStep}
+        </Text>
+      )}
+      {latestNote && (
+        <Text variant="detail" numberOfLines={MAX_NOTE_LINE_COUNT}>
+          {t('latestNote', { authorName: getAuthorName(latestNote), text: latestNote.text })}
         </Text>
       )}
       {(isExpanded || isAcknowledgedByUser) && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, ListRow, useCallNumber } from '@/components/ui';
 import type { CareContactOutput } from '@/services/api/types';
+import { useIsLargeText } from '@/theme';
 
 interface ContactRowProps {
   contact: CareContactOutput;
@@ -14,10 +15,11 @@ interface ContactRowProps {
 export function ContactRow({ contact, action }: ContactRowProps): ReactElement {
   const { t } = useTranslation('concerns', { keyPrefix: 'contacts' });
   const callNumber = useCallNumber();
+  const isStacked = useIsLargeText();
   const { name, relationship, phone } = contact;
   return (
-    <View style={styles.row}>
-      <View style={styles.contact}>
+    <View style={!isStacked && styles.row}>
+      <View style={!isStacked && styles.contact}>
         <ListRow
           title={t('call', { name })}
           subtitle={relationship ? `${relationship}\n${phone}` : phone}
