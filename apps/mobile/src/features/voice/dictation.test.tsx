@@ -256,7 +256,7 @@ describe('without permission', () => {
     services.permissions.dictation.setStatus('denied');
     await renderComposer();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Open phone settings' }));
 
     expect(services.permissions.getOpenSettingsCount()).toBe(1);
   });

@@ -55,11 +55,13 @@ export class Outbox {
 
   /** Resolves once the item is acknowledged or rejected, an attempt fails, or `timeoutMs` ends. */
   waitForAttempt(id: string, timeoutMs: number): Promise<void> {
+    if (this.isSettled(id)) {
+      return Promise.resolve();
+    }
     return new Promise((resolve) => {
       const timer = setTimeout(stopWaiting, timeoutMs);
       const unsubscribe = this.store.subscribe(({ isRetrying }) => {
-        const item = this.findItem(id);
-        if (!item || item.rejection || isRetrying) {
+        if (this.isSettled(id) || isRetrying) {
           stopWaiting();
         }
       });
@@ -90,6 +92,11 @@ export class Outbox {
   subscribeToDeliveries(listener: DeliveryListener): () => void {
     this.deliveryListeners.add(listener);
     return () => this.deliveryListeners.delete(listener);
+  }
+
+  private isSettled(id: string): boolean {
+    const item = this.findItem(id);
+    return !item || item.rejection !== undefined;
   }
 
   private createWorker(isAssigned: (item: OutboxItem) => boolean): SerialWorker<OutboxItem> {
