@@ -1,5 +1,7 @@
 from io import BytesIO
+from uuid import uuid4
 
+import httpx
 import pytest
 from PIL import Image
 
@@ -79,3 +81,17 @@ async def test_contributor_cannot_delete_the_photo_of_another_author(owner, cont
     attachment = await attach_photo(owner, await save_observation(owner, "rash"))
 
     assert (await contributor.delete(get_attachment_path(attachment))).status_code == 403
+
+
+async def test_member_removed_during_an_upload_adds_no_photo(owner, contributor, observation):
+    upload = httpx.Request("POST", "/", data={"id": str(uuid4())}, files={"file": build_photo()})
+
+    async def stream_after_removal():
+        await owner.delete(f"members/{contributor.user_id}")
+        yield upload.read()
+
+    response = await contributor.post(
+        get_list_path(observation), headers=upload.headers, content=stream_after_removal()
+    )
+
+    assert response.json()["code"] == "circle_not_found"

@@ -7,7 +7,7 @@ from tests.factories.concerns import (
     reload_concern,
     resolve_concerns,
 )
-from tests.factories.observations import save_rows
+from tests.factories.observations import build_row, edit_observation, save_rows
 
 
 @pytest.fixture
@@ -45,6 +45,34 @@ async def test_concern_reopens_when_its_acknowledger_becomes_a_viewer(owner, con
     await owner.patch(f"members/{contributor.user_id}", json=body)
 
     assert (await reload_concern(owner, concern))["status"] == "open"
+
+
+async def test_concern_reopens_when_its_acknowledger_loses_sensitive_access(owner, contributor):
+    concern = await open_concern(owner, build_row("fall", sensitive=True))
+    await owner.patch(f"members/{contributor.user_id}", json={"sensitiveAccess": True})
+    (await acknowledge_concerns(contributor, concern)).raise_for_status()
+
+    await owner.patch(f"members/{contributor.user_id}", json={"sensitiveAccess": False})
+
+    assert (await reload_concern(owner, concern))["status"] == "open"
+
+
+async def test_concern_reopens_when_an_edit_hides_it_from_its_acknowledger(owner, contributor):
+    row = build_row("fall")
+    concern = await open_concern(owner, row)
+    await acknowledge_concerns(contributor, concern)
+
+    await edit_observation(owner, row, sensitive=True)
+
+    assert (await reload_concern(owner, concern))["status"] == "open"
+
+
+async def test_acknowledger_who_can_still_act_keeps_the_concern(owner, contributor, concern):
+    await acknowledge_concerns(contributor, concern)
+
+    await owner.patch(f"members/{contributor.user_id}", json={"sensitiveAccess": False})
+
+    assert (await reload_concern(owner, concern))["status"] == "acknowledged"
 
 
 async def test_acknowledging_does_not_reopen_a_resolved_concern(owner, concern):

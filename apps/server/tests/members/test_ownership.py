@@ -1,41 +1,5 @@
-import asyncio
-
-import pytest
-from sqlalchemy import text
-
-from kithnote.circles.service import lock_circle
-
-BLOCKED_QUERY_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
 async def transfer_ownership(owner, new_owner):
     return await owner.put("owner", json={"userId": str(new_owner.user_id)})
-
-
-async def wait_for_blocked_queries(session_factory, expected_count):
-    async with asyncio.timeout(20), session_factory() as session:
-        while await session.scalar(BLOCKED_QUERY_COUNT) < expected_count:
-            # pg_stat_activity does not change within a transaction.
-            await session.rollback()
-
-
-@pytest.fixture
-def run_concurrently(session_factory, owner):
-    """Let all requests read their membership, then run them in order and return their statuses."""
-
-    async def run_requests(*requests):
-        tasks = []
-        async with session_factory.begin() as session:
-            await lock_circle(session, owner.circle_id)
-            for request in requests:
-                tasks.append(asyncio.create_task(request))
-                await wait_for_blocked_queries(session_factory, len(tasks))
-        return [response.status_code for response in await asyncio.gather(*tasks)]
-
-    return run_requests
 
 
 async def test_transfer_makes_an_owner_with_sensitive_access(owner, viewer):

@@ -7,12 +7,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kithnote.attachments.images import EncodedImage
 from kithnote.attachments.models import Attachment, StoredImage
 from kithnote.attachments.storage import write_image
-from kithnote.circles.access import CircleAccess
-from kithnote.circles.service import lock_circle
+from kithnote.circles.access import (
+    CircleAccess,
+    get_circle_access,
+    require_author_or_owner,
+    require_contributor,
+)
 from kithnote.errors import ConflictError, NotFoundError
 from kithnote.events import Event, EventName, publish_event
 from kithnote.observations.models import Observation
-from kithnote.observations.writes import get_own_observation, require_author_or_owner
+from kithnote.observations.writes import get_own_observation
 
 MAX_ATTACHMENT_COUNT = 10
 
@@ -53,7 +57,9 @@ async def create_attachment(
     session.add(stored_image)
     await session.commit()
 
-    await lock_circle(session, access.circle.id)
+    # The membership can change during a slow upload.
+    access = await get_circle_access(session, access.user, access.circle.id, lock=True)
+    require_contributor(access)
     observation = await get_own_observation(session, access, observation_id)
     if existing := await session.get(Attachment, attachment_id):
         if existing.observation_id != observation.id:
@@ -78,7 +84,7 @@ async def create_attachment(
 async def delete_attachment(
     session: AsyncSession, access: CircleAccess, observation: Observation, attachment_id: UUID
 ) -> None:
-    require_author_or_owner(access, observation)
+    require_author_or_owner(access, observation.author_id)
     stored_image = await get_stored_image(session, observation, attachment_id)
     stored_image.attachment_id = None
     await _publish_change(session, observation)

@@ -22,6 +22,11 @@ _USER_ACCESS = (
 _SESSION_ACCESS = SESSION_USER.add_columns(Circle, Membership).where(
     _IS_MEMBER_OF_CIRCLE, Membership.user_id == User.id
 )
+# PostgreSQL locks in this order. The circle's lock serializes its writes, and locking the
+# membership makes a request that waited read the membership as the previous write left it.
+_LOCKED_TABLES = (Circle, Membership)
+_LOCKED_USER_ACCESS = _USER_ACCESS.with_for_update(of=_LOCKED_TABLES, key_share=True)
+_LOCKED_SESSION_ACCESS = _SESSION_ACCESS.with_for_update(of=_LOCKED_TABLES, key_share=True)
 
 
 class BoundMembership:
@@ -83,26 +88,45 @@ def is_visible_to(
 
 
 async def authenticate_member(
-    session: AsyncSession, claims: AccessClaims, circle_id: UUID
+    session: AsyncSession, claims: AccessClaims, circle_id: UUID, *, lock: bool = False
 ) -> CircleAccess:
-    """Check the auth session and the membership in one query."""
+    """Check the auth session and the membership in one query.
+
+    With `lock`, no other write to the circle or its memberships runs until `session` commits.
+    """
+    statement = _LOCKED_SESSION_ACCESS if lock else _SESSION_ACCESS
     parameters = {"auth_session_id": claims.auth_session_id, "circle_id": circle_id}
-    if row := (await session.execute(_SESSION_ACCESS, parameters)).first():
+    if row := (await session.execute(statement, parameters)).first():
         return CircleAccess(*row)
     # The separate checks raise the error of whichever one failed.
     user = await get_authenticated_user(session, claims)
-    return await get_circle_access(session, user, circle_id)
+    return await get_circle_access(session, user, circle_id, lock=lock)
 
 
-async def get_circle_access(session: AsyncSession, user: User, circle_id: UUID) -> CircleAccess:
-    result = await session.execute(_USER_ACCESS, {"circle_id": circle_id, "user_id": user.id})
-    row = result.first()
+async def get_circle_access(
+    session: AsyncSession, user: User, circle_id: UUID, *, lock: bool = False
+) -> CircleAccess:
+    statement = _LOCKED_USER_ACCESS if lock else _USER_ACCESS
+    row = (await session.execute(statement, {"circle_id": circle_id, "user_id": user.id})).first()
     if row is None:
         raise NotFoundError("circle_not_found", "circle_id is not one of the user's circles.")
     return CircleAccess(user, row.Circle, row.Membership)
 
 
-def require_role(access: CircleAccess, *allowed_roles: Role) -> None:
+def require_contributor(access: CircleAccess) -> None:
+    _require_role(access, Role.OWNER, Role.CONTRIBUTOR)
+
+
+def require_owner(access: CircleAccess) -> None:
+    _require_role(access, Role.OWNER)
+
+
+def require_author_or_owner(access: CircleAccess, author_id: UUID | None) -> None:
+    if author_id != access.user.id:
+        require_owner(access)
+
+
+def _require_role(access: CircleAccess, *allowed_roles: Role) -> None:
     if access.membership.role not in allowed_roles:
         raise ForbiddenError(
             "role_forbidden", f"This action requires role {' or '.join(allowed_roles)}."

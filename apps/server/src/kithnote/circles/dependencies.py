@@ -1,3 +1,5 @@
+"""Membership checks for routes. All but `MemberAccess` hold the circle's lock until commit."""
+
 from typing import Annotated
 from uuid import UUID
 
@@ -7,11 +9,9 @@ from kithnote.auth.dependencies import CurrentClaims
 from kithnote.circles.access import (
     CircleAccess,
     authenticate_member,
-    get_circle_access,
-    require_role,
+    require_contributor,
+    require_owner,
 )
-from kithnote.circles.models import Role
-from kithnote.circles.service import lock_circle
 from kithnote.http.dependencies import DatabaseSession
 
 
@@ -21,25 +21,23 @@ async def get_member_access(
     return await authenticate_member(session, claims, circle_id)
 
 
+async def lock_member_access(
+    circle_id: UUID, claims: CurrentClaims, session: DatabaseSession
+) -> CircleAccess:
+    return await authenticate_member(session, claims, circle_id, lock=True)
+
+
 MemberAccess = Annotated[CircleAccess, Depends(get_member_access)]
-
-
-async def lock_member_access(access: MemberAccess, session: DatabaseSession) -> CircleAccess:
-    await lock_circle(session, access.circle.id)
-    return await get_circle_access(session, access.user, access.circle.id)
-
-
-# Read again under the circle's lock, so no membership changes until the request commits.
 LockedMemberAccess = Annotated[CircleAccess, Depends(lock_member_access)]
 
 
-async def get_contributor_access(access: MemberAccess) -> CircleAccess:
-    require_role(access, Role.OWNER, Role.CONTRIBUTOR)
+async def get_contributor_access(access: LockedMemberAccess) -> CircleAccess:
+    require_contributor(access)
     return access
 
 
 async def get_owner_access(access: LockedMemberAccess) -> CircleAccess:
-    require_role(access, Role.OWNER)
+    require_owner(access)
     return access
 
 

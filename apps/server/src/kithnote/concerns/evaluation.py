@@ -14,6 +14,7 @@ from kithnote.concerns.lifecycle import build_concern, update_concern, withdraw_
 from kithnote.concerns.models import Concern
 from kithnote.concerns.rules.findings import collect_findings
 from kithnote.concerns.rules.types import Audience, CarePlan, Finding, ObservationSnapshot
+from kithnote.concerns.service import release_stale_acknowledgements
 from kithnote.concerns.write import Write
 from kithnote.events import EventName
 from kithnote.observations.models import Observation
@@ -44,6 +45,8 @@ async def evaluate_write(
     opened, unmatched = _apply_findings(findings, concerns, write, circle.id)
     _withdraw_affected(unmatched, affected_neighbors, write)
     await _store_changes(session, access, opened, previous_audiences)
+    if write.reclassified_ids:
+        await release_stale_acknowledgements(session, circle.id)
     return opened
 
 

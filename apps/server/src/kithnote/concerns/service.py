@@ -1,14 +1,13 @@
-"""What members do with concerns. Repeating an action changes nothing."""
+"""What members do with concerns, under the circle's lock. Repeating an action changes nothing."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import Update, update
+from sqlalchemy import Update, exists, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess, is_visible_to
-from kithnote.circles.models import Membership
-from kithnote.circles.service import lock_circle
+from kithnote.circles.models import Membership, Role
 from kithnote.concerns.enums import ConcernStatus
 from kithnote.concerns.events import publish_concern_events
 from kithnote.concerns.models import Concern
@@ -50,20 +49,24 @@ async def resolve_concerns(
     return await _update_concerns(session, access, concern_ids, statement)
 
 
-async def release_acknowledgements(session: AsyncSession, membership: Membership) -> None:
-    """Reopen what a member acknowledged and can no longer act on. The caller holds the lock."""
+async def release_stale_acknowledgements(session: AsyncSession, circle_id: UUID) -> None:
+    """Reopen each concern whose acknowledger can no longer see it or act on it."""
+    can_acknowledger_act = exists().where(
+        Membership.user_id == Concern.acknowledged_by_id,
+        Membership.role != Role.VIEWER,
+        is_visible_to(Concern, Membership),
+    )
     released = await session.scalars(
         update(Concern)
         .where(
-            Concern.circle_id == membership.circle_id,
+            Concern.circle_id == circle_id,
             Concern.status == ConcernStatus.ACKNOWLEDGED,
-            Concern.acknowledged_by_id == membership.user_id,
+            ~can_acknowledger_act,
         )
         .values(status=ConcernStatus.OPEN, acknowledged_by_id=None, acknowledged_at=None)
         .returning(Concern)
     )
-    updates = [(concern.id, concern.audience) for concern in released]
-    await publish_concern_events(session, EventName.CONCERN_UPDATED, membership.circle_id, updates)
+    await _publish_updates(session, circle_id, released)
 
 
 async def erase_resolution_notes(session: AsyncSession, user_id: UUID) -> None:
@@ -79,12 +82,17 @@ async def _update_concerns(
     session: AsyncSession, access: CircleAccess, concern_ids: Sequence[UUID], statement: Update
 ) -> list[ConcernResponse]:
     """Apply `statement` and return every concern. A missing id rolls the request back."""
-    await lock_circle(session, access.circle.id)
     updated = await session.scalars(
         statement.where(Concern.id.in_(concern_ids), is_visible_to(Concern, access.membership))
         .values(updated_by_id=access.user.id)
         .returning(Concern)
     )
-    updates = [(concern.id, concern.audience) for concern in updated]
-    await publish_concern_events(session, EventName.CONCERN_UPDATED, access.circle.id, updates)
+    await _publish_updates(session, access.circle.id, updated)
     return await get_concerns(session, access, concern_ids)
+
+
+async def _publish_updates(
+    session: AsyncSession, circle_id: UUID, concerns: Iterable[Concern]
+) -> None:
+    updates = [(concern.id, concern.audience) for concern in concerns]
+    await publish_concern_events(session, EventName.CONCERN_UPDATED, circle_id, updates)

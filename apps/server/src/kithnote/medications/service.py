@@ -4,7 +4,6 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.models import Circle
-from kithnote.circles.service import lock_circle
 from kithnote.database import get_current_time
 from kithnote.errors import ConflictError, NotFoundError
 from kithnote.events import Event, EventName, publish_event
@@ -36,7 +35,6 @@ async def list_active_medications(session: AsyncSession, circle: Circle) -> list
 async def create_medication(
     session: AsyncSession, circle: Circle, fields: MedicationCreate
 ) -> Medication:
-    await lock_circle(session, circle.id)
     if existing := await session.get(Medication, fields.id):
         _require_same_circle(existing, circle)
         return existing
@@ -72,7 +70,6 @@ async def list_allergies(session: AsyncSession, circle: Circle) -> list[Allergy]
 
 
 async def create_allergy(session: AsyncSession, circle: Circle, fields: AllergyCreate) -> Allergy:
-    await lock_circle(session, circle.id)
     if existing := await session.get(Allergy, fields.id):
         _require_same_circle(existing, circle)
         return existing

@@ -4,7 +4,6 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.models import Membership
-from kithnote.concerns.service import release_acknowledgements
 from kithnote.invites.models import Invite, InviteStatus
 from kithnote.invites.service import close_invites
 from kithnote.mail.models import OutgoingMail
@@ -16,7 +15,6 @@ from kithnote.users.models import User
 
 async def clean_up_after_demotion(session: AsyncSession, membership: Membership) -> None:
     """Discard what a viewer can neither save nor discard. Their messages stay readable to them."""
-    await release_acknowledgements(session, membership)
     await _delete_drafts(session, membership)
     await session.execute(
         update(ChatMessage)
@@ -34,7 +32,6 @@ async def clean_up_after_demotion(session: AsyncSession, membership: Membership)
 
 async def clean_up_after_removal(session: AsyncSession, membership: Membership) -> None:
     circle_id, user_id = membership.circle_id, membership.user_id
-    await release_acknowledgements(session, membership)
     await _delete_drafts(session, membership)
     await session.execute(
         delete(ChatMessage).where(

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kithnote.circles.access import CircleAccess
 from kithnote.circles.models import Membership, Role
 from kithnote.circles.service import publish_member_change, publish_removal_notice
+from kithnote.concerns.service import release_stale_acknowledgements
 from kithnote.errors import ConflictError, NotFoundError
 from kithnote.members.cleanup import clean_up_after_demotion, clean_up_after_removal
 from kithnote.members.schemas import MemberResponse, MemberUpdate
@@ -31,6 +32,7 @@ async def update_member(
         setattr(membership, field_name, value)
     if update.role == Role.VIEWER:
         await clean_up_after_demotion(session, membership)
+    await release_stale_acknowledgements(session, circle_id)
     await publish_member_change(session, circle_id, user_id)
     result = await session.execute(_select_members(circle_id).where(Membership.user_id == user_id))
     return MemberResponse.model_validate(result.one())
@@ -41,6 +43,7 @@ async def remove_member(session: AsyncSession, circle_id: UUID, user_id: UUID) -
     _require_non_owner(membership)
     await clean_up_after_removal(session, membership)
     await session.delete(membership)
+    await release_stale_acknowledgements(session, circle_id)
     await publish_member_change(session, circle_id, user_id)
     await publish_removal_notice(session, circle_id, user_id)
 

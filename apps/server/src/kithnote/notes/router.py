@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from kithnote.circles.dependencies import MemberAccess
+from kithnote.circles.dependencies import LockedMemberAccess, MemberAccess
 from kithnote.http.dependencies import DatabaseSession
 from kithnote.notes import reads, service
 from kithnote.notes.schemas import NoteCreate, NoteQuery, NoteResponse
@@ -30,7 +30,7 @@ async def list_notes(
 @router.post("", status_code=HTTPStatus.CREATED)
 async def create_note(
     body: NoteCreate,
-    access: MemberAccess,
+    access: LockedMemberAccess,
     session: DatabaseSession,
     rate_limiter: AppRateLimiter,
     schedule_deliveries: DeliveryScheduler,
@@ -42,5 +42,5 @@ async def create_note(
 
 
 @router.delete("/{note_id}", status_code=HTTPStatus.NO_CONTENT)
-async def delete_note(note_id: UUID, access: MemberAccess, session: DatabaseSession) -> None:
+async def delete_note(note_id: UUID, access: LockedMemberAccess, session: DatabaseSession) -> None:
     await service.delete_note(session, access, note_id)

@@ -4,9 +4,7 @@ from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import CircleAccess, require_role
-from kithnote.circles.models import Role
-from kithnote.circles.service import lock_circle
+from kithnote.circles.access import CircleAccess, require_author_or_owner
 from kithnote.errors import ConflictError
 from kithnote.events import Event, EventName, publish_event
 from kithnote.notes.models import Note
@@ -21,7 +19,6 @@ async def create_note(
     session: AsyncSession, access: CircleAccess, fields: NoteCreate
 ) -> tuple[NoteResponse, QueuedDeliveries]:
     """Add a note, and notify the circle's owner and the observation's author."""
-    await lock_circle(session, access.circle.id)
     subject = await get_subject(session, access, fields.observation_id, fields.concern_id)
     inserted_id = await session.scalar(
         insert(Note)
@@ -49,8 +46,7 @@ async def create_note(
 
 async def delete_note(session: AsyncSession, access: CircleAccess, note_id: UUID) -> None:
     note = await get_note(session, access, note_id)
-    if note.author_id != access.user.id:
-        require_role(access, Role.OWNER)
+    require_author_or_owner(access, note.author_id)
     await session.execute(update(Note).where(Note.id == note.id).values(text=None))
     subject = await get_subject(session, access, note.observation_id, note.concern_id)
     await _publish_change(session, note.id, subject)

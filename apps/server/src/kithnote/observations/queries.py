@@ -22,7 +22,7 @@ LOCAL_DATE = cast(func.timezone(bindparam("access_time_zone"), Observation.obser
 # With LIMIT, each message is looked up by id. A plain join can read all messages of the circle.
 READABLE_SOURCE_MESSAGE = (
     select(ChatMessage.id, ChatMessage.text)
-    .where(ChatMessage.id == Observation.source_message_id, is_message_readable_by(BoundMembership))  # type: ignore[arg-type]
+    .where(ChatMessage.id == Observation.source_message_id, is_message_readable_by(BoundMembership))
     .limit(1)
     .lateral()
 )
@@ -72,10 +72,6 @@ def is_same_reading_as(observation: Observation) -> ColumnElement[bool]:
         Observation.observed_at == observation.observed_at,
         Observation.created_at == observation.created_at,
     )
-
-
-def select_responses(access: CircleAccess) -> ResponseSelect:
-    return RESPONSES.params(access.build_parameters())
 
 
 def select_record(access: CircleAccess) -> ResponseSelect:

@@ -7,8 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import CircleAccess, require_role
-from kithnote.circles.models import Role
+from kithnote.circles.access import CircleAccess, require_author_or_owner
 from kithnote.database import get_current_time
 from kithnote.errors import ConflictError, ForbiddenError
 from kithnote.observations.medication_names import resolve_medication_names
@@ -82,11 +81,6 @@ async def get_own_observation(
     return observation
 
 
-def require_author_or_owner(access: CircleAccess, observation: Observation) -> None:
-    if observation.author_id != access.user.id:
-        require_role(access, Role.OWNER)
-
-
 async def apply_edits(
     session: AsyncSession,
     access: CircleAccess,
@@ -98,13 +92,9 @@ async def apply_edits(
     for observation, row, medication_name in zip(observations, rows, medication_names, strict=True):
         if row.medication_id != observation.medication_id:
             observation.medication_name = medication_name
-        apply_edit(observation, row)
-
-
-def apply_edit(observation: Observation, row: ObservationFields) -> None:
-    for column_name, value in build_column_values(row).items():
-        setattr(observation, column_name, value)
-    observation.updated_at = observation.edited_at = get_current_time()
+        for column_name, value in build_column_values(row).items():
+            setattr(observation, column_name, value)
+        observation.updated_at = observation.edited_at = get_current_time()
 
 
 async def mark_reading_deleted(
@@ -112,7 +102,7 @@ async def mark_reading_deleted(
 ) -> list[Observation]:
     """Mark an observation deleted, with the other half of a blood pressure, and return them."""
     requested = await get_observation(session, access, observation_id)
-    require_author_or_owner(access, requested)
+    require_author_or_owner(access, requested.author_id)
     statement = select(Observation).where(
         is_in_record_of(access.membership), is_same_reading_as(requested)
     )

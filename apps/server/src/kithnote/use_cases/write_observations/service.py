@@ -1,10 +1,11 @@
+"""The caller of each write holds the circle's lock."""
+
 from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess
-from kithnote.circles.service import lock_circle
 from kithnote.concerns.evaluation import evaluate_write
 from kithnote.concerns.history import take_snapshots
 from kithnote.concerns.models import Concern
@@ -31,7 +32,6 @@ async def save_observations(
     rows = separate_blood_pressure_pairs(request.observations)
     row_ids = [row.id for row in rows]
     validate_rows(rows, get_current_time())
-    await lock_circle(session, access.circle.id)
 
     message = None
     if request.source_message_id:
@@ -60,7 +60,6 @@ async def edit_observations(
     rows = request.observations
     row_ids = [row.id for row in rows]
     validate_rows(rows, get_current_time())
-    await lock_circle(session, access.circle.id)
 
     edited = [await writes.get_own_observation(session, access, row_id) for row_id in row_ids]
     previously_public_ids = {observation.id for observation in edited if not observation.sensitive}
@@ -82,7 +81,6 @@ async def edit_observations(
 async def delete_observation(
     session: AsyncSession, access: CircleAccess, observation_id: UUID
 ) -> QueuedDeliveries:
-    await lock_circle(session, access.circle.id)
     deleted = await writes.mark_reading_deleted(session, access, observation_id)
     await _unshare_sources(session, access, deleted)
     await _publish_changes(session, EventName.OBSERVATION_DELETED, deleted)
