@@ -13,8 +13,6 @@ import { ConcernActions } from './ConcernActions';
 import { ConcernCard } from './ConcernCard';
 import { ConcernHeader } from './ConcernHeader';
 
-const MAX_NOTE_LINE_COUNT = 3;
-
 interface ConcernGroupCardProps {
   group: ConcernGroup;
   /** Adds the next step and the actions, which are otherwise on the entry's screen. */
@@ -44,7 +42,7 @@ export function ConcernGroupCard({ group, isExpanded }: ConcernGroupCardProps): 
         </Text>
       )}
       {latestNote && (
-        <Text variant="detail" numberOfLines={MAX_NOTE_LINE_COUNT}>
+        <Text variant="detail">
           {t('latestNote', { authorName: getAuthorName(latestNote), text: latestNote.text })}
         </Text>
       )}
