@@ -33,7 +33,7 @@ const TIMER_APIS: FakeableAPI[] = [
 afterEach(() => jest.spyOn(endpoints, 'getDashboard').mockRestore());
 
 async function launchWithWeight() {
-  const owner = await createOwner({ timeZone: 'UTC' });
+  const owner = await createOwner();
   await saveRows(owner, WEIGHT_ROW);
   const phone = await launchInCircle(owner);
   await screen.findByText('71.0 kg');

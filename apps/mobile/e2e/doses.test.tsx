@@ -6,9 +6,15 @@ import * as endpoints from '@/services/api/endpoints/medications';
 
 import { sendMessage } from './support/flows';
 import { pressButton } from './support/interactions';
-import { addMedication, createCircleWithLasix, MIDDAY_TIME_ZONE } from './support/medications';
+import { addMedication, createCircleWithLasix } from './support/medications';
 import { launchInCircle, restartApp } from './support/phone';
-import { addMember, listSavedRows, saveRows, type Member } from './support/server';
+import {
+  addMember,
+  listSavedRows,
+  saveRows,
+  MIDDAY_TIME_ZONE,
+  type Member,
+} from './support/server';
 
 const GIVEN_BUTTON = /^Record Lasix .* as given$/;
 const MARIA_WARNING = 'Maria already recorded Lasix as given (8:05 AM).';

@@ -5,9 +5,15 @@ import * as endpoints from '@/services/api/endpoints/medications';
 import { ApiError } from '@/services/api/errors';
 
 import { enterText, pressButton, pressControl } from './support/interactions';
-import { createCircleWithLasix, MIDDAY_TIME_ZONE } from './support/medications';
+import { createCircleWithLasix } from './support/medications';
 import { launchInCircle, restartApp } from './support/phone';
-import { addMember, createOwner, getTimestampDaysAgo, type Member } from './support/server';
+import {
+  addMember,
+  createOwner,
+  getTimestampDaysAgo,
+  MIDDAY_TIME_ZONE,
+  type Member,
+} from './support/server';
 
 async function openMedications(member: Member) {
   const phone = await launchInCircle(member, 'Circle');

@@ -9,8 +9,7 @@ function buildGlucoseRow(valueNumber: number, daysAgo = 0) {
 }
 
 async function launchWithRows(...rows: Parameters<typeof saveRows>[1][]) {
-  // Without clock changes, rows 24 hours apart fall on consecutive days.
-  const owner = await createOwner({ timeZone: 'UTC' });
+  const owner = await createOwner();
   await saveRows(owner, ...rows);
   return launchInCircle(owner);
 }

@@ -20,6 +20,10 @@ import type {
 export const { TEST_API_URL: API_URL = '' } = process.env;
 export const PASSWORD = 'correct horse battery staple';
 
+// It is between 12:00 and 13:00 in this zone, whenever the tests run. Etc zones invert the sign.
+const hoursBehindUtc = new Date().getUTCHours() - 12;
+export const MIDDAY_TIME_ZONE = `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+
 const publicClient = createPublicClient(API_URL);
 
 export interface Account {
@@ -67,7 +71,7 @@ export async function createOwner(circleFields: Partial<CircleFields> = {}): Pro
   const account = await createAccount('Anna');
   const circle = await createCircle(account.client, {
     personName: 'Ruth',
-    timeZone: 'America/Chicago',
+    timeZone: MIDDAY_TIME_ZONE,
     conditions: ['heart_failure'],
     ...circleFields,
   });
