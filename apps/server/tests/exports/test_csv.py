@@ -29,12 +29,28 @@ async def test_value_in_the_readers_unit_is_not_rounded(owner):
     assert row["Converted value"] == "7.5"
 
 
+async def test_category_has_the_apps_label(owner):
+    await save_observation(owner, "lunch")
+
+    [row] = await get_csv_rows(owner)
+
+    assert row["Category"] == "Meals"
+
+
+async def test_included_sensitive_entry_is_marked(owner):
+    await save_observation(owner, "lunch", sensitive=True)
+
+    [row] = await get_csv_rows(owner, includeSensitive=True)
+
+    assert row["Sensitive"] == "Yes"
+
+
 async def test_absent_symptom_is_marked_not_present(owner):
     await save_observation(owner, "chest_pain", severity="none")
 
     [row] = await get_csv_rows(owner)
 
-    assert row["Severity"] == "Not present"
+    assert row["Severity as logged"] == "Not present"
 
 
 @pytest.mark.parametrize("text", ['said "no", twice', "line one\nline two", "café 咖啡", "2 eggs"])

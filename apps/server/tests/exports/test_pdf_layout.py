@@ -30,6 +30,12 @@ async def test_large_record_fits_on_two_pages(members):
     assert len(read_pdf_pages(await download_export(owner, "pdf"))) == 2
 
 
+async def test_table_that_fits_is_not_shortened(owner):
+    await save_rows(owner, *[build_row(item.code) for item in list_items(ItemKind.SYMPTOM)[:15]])
+
+    assert (await get_summary_text(owner)).count("1 day Mild") == 15
+
+
 async def test_no_medication_is_dropped_to_save_space(owner):
     for number in range(90):
         await create_medication(owner, name=f"Medicine {number}")

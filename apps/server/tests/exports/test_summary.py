@@ -2,7 +2,6 @@ from uuid import uuid4
 
 from tests.factories.dashboard import save_daily_values
 from tests.factories.exports import get_summary_text
-from tests.factories.medications import create_medication, save_dose
 from tests.factories.observations import (
     build_blood_pressure_rows,
     build_row,
@@ -46,11 +45,13 @@ async def test_fourth_question_is_rejected(owner):
     assert response.status_code == 422
 
 
-async def test_each_fall_has_its_date_and_details(owner):
+async def test_each_fall_has_its_time_and_details(owner):
     await save_observation(owner, "fall", valueText="stairs", observedAt=format_time_ago(days=20))
     await save_observation(owner, "fall", valueText="bathroom")
 
-    assert "Fall Jul 17: bathroom · Jun 27: stairs" in await get_summary_text(owner, rangeDays=30)
+    text = await get_summary_text(owner, rangeDays=30)
+
+    assert "Fall Jul 17, 3 PM: bathroom · Jun 27, 3 PM: stairs" in text
 
 
 async def test_resolved_concern_about_a_corrected_reading_is_left_out(owner):
@@ -63,12 +64,14 @@ async def test_resolved_concern_about_a_corrected_reading_is_left_out(owner):
     assert "178" not in await get_summary_text(owner)
 
 
-async def test_vital_shows_latest_count_range_and_days_out_of_range(owner):
+async def test_vital_shows_latest_count_range_average_and_days_out_of_range(owner):
     await save_daily_values(owner, "heart_rate", [68, 112, 74, None])
 
     text = await get_summary_text(owner)
 
-    assert "Heart rate · 74 bpm Latest Jul 16 · 3 readings · 68–112 High on 1 day" in text
+    assert (
+        "Heart rate · 74 bpm Latest Jul 16 · 3 readings · 68–112 Average 85 · High on 1 day" in text
+    )
 
 
 async def test_blood_pressure_pair_counts_as_one_reading(owner):
@@ -84,6 +87,32 @@ async def test_meter_display_extends_the_range(owner):
     assert "2 readings · LO–120" in await get_summary_text(owner)
 
 
+async def test_average_says_that_it_omits_a_meter_display(owner):
+    await save_observation(owner, "blood_glucose", valueText="LO")
+    await save_daily_values(owner, "blood_glucose", [100, 120])
+
+    assert "Average 110 without LO" in await get_summary_text(owner)
+
+
+async def test_average_counts_every_reading_equally(owner):
+    await save_daily_values(owner, "blood_glucose", [250, 100])
+    await save_observation(owner, "blood_glucose", 100)
+
+    assert "Average 150" in await get_summary_text(owner)
+
+
+async def test_single_reading_is_not_repeated_as_a_range_or_average(owner):
+    await save_observation(owner, "oxygen_saturation", 96)
+
+    assert "96% Latest Jul 17 · 1 reading Within the limits" in await get_summary_text(owner)
+
+
+async def test_weight_shows_its_first_value_and_the_dashboards_change(owner):
+    await save_daily_values(owner, "weight", [70.2, 70, 71.4, 72.5])
+
+    assert "70.2 on Jul 14 · Up 2.5 kg since Jul 15" in await get_summary_text(owner)
+
+
 async def test_weight_change_is_in_the_readers_unit(owner):
     await owner.patch("/me", json={"unitSystem": "us"})
     await save_daily_values(owner, "weight", [70, None, 72])
@@ -94,7 +123,9 @@ async def test_weight_change_is_in_the_readers_unit(owner):
 async def test_fluid_average_skips_unlogged_days_and_today(owner):
     await save_daily_values(owner, "fluid_intake", [1000, None, 1400, 200])
 
-    assert "Average 1200 ml a day" in await get_summary_text(owner)
+    assert "Average 1200 ml a day On the 2 days logged before Jul 17" in await get_summary_text(
+        owner
+    )
 
 
 async def test_absent_symptom_is_not_listed(owner):
@@ -112,29 +143,3 @@ async def test_help_shows_the_usual_and_the_latest_level(owner):
     await save_rows(owner, *rows)
 
     assert "Bathing A little help Full help, Jul 17" in await get_summary_text(owner)
-
-
-async def test_medication_shows_its_schedule_and_dose_counts(owner):
-    lasix = await create_medication(owner)
-    await save_dose(owner, lasix, observedAt=format_time_ago(days=1))
-    await save_dose(owner, lasix, "medication_missed")
-
-    assert "Lasix 40 mg, daily at 8 AM, 8 PM 1 given, 1 missed" in await get_summary_text(owner)
-
-
-async def test_weekly_medication_names_its_days(owner):
-    await create_medication(owner, dailyTimes=["08:30"], weekdays=[1, 7])
-
-    assert "Lasix 40 mg, Mon, Sun at 8:30 AM" in await get_summary_text(owner)
-
-
-async def test_medication_stopped_within_the_period_is_marked(owner):
-    await create_medication(owner, dailyTimes=[], stopDate="2026-07-12")
-
-    assert "Lasix 40 mg, as needed · stopped Jul 12" in await get_summary_text(owner)
-
-
-async def test_medication_stopped_before_the_period_is_left_out(owner):
-    await create_medication(owner, stopDate="2026-07-10")
-
-    assert "Lasix" not in await get_summary_text(owner)

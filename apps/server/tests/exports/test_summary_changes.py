@@ -33,11 +33,18 @@ async def test_small_difference_is_not_a_change(owner):
     assert "No clear change in what was logged." in await get_summary_text(owner)
 
 
-async def test_weight_change_shows_both_values(owner):
+async def test_weight_change_shows_both_values_with_their_dates(owner):
     await save_in_previous_period(owner, "weight", 70)
     await save_observation(owner, "weight", 72.5)
 
-    assert "Weight, latest 70.0 kg 72.5 kg (Up 2.5 kg)" in await get_summary_text(owner)
+    assert "Weight, latest 70.0 kg on Jul 10 72.5 kg on Jul 17" in await get_summary_text(owner)
+
+
+async def test_average_change_shows_the_difference(owner):
+    await save_in_previous_period(owner, "heart_rate", 70)
+    await save_observation(owner, "heart_rate", 85)
+
+    assert "Heart rate, average 70 bpm 85 bpm (Up 15 bpm)" in await get_summary_text(owner)
 
 
 async def test_blood_pressure_is_compared_as_a_pair(owner):

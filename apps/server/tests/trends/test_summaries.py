@@ -23,10 +23,10 @@ async def test_weight_summary_prefers_a_recent_change(owner, weights, expected_s
 @pytest.mark.parametrize(
     ("heart_rates", "expected_summary"),
     [
-        ([50, None, 100], "Every reading within Ruth’s usual range"),
-        ([112, 78], "Above Ruth’s usual range on 1 day"),
-        ([45, 48], "Below Ruth’s usual range on 2 days"),
-        ([45, 112, 120], "Below Ruth’s usual range on 1 day, above it on 2"),
+        ([50, None, 100], "Every reading within the limits"),
+        ([112, 78], "Above the upper limit on 1 day"),
+        ([45, 48], "Below the lower limit on 2 days"),
+        ([45, 112, 120], "Outside the limits: low on 1 day and high on 2 days"),
     ],
 )
 async def test_vital_summary_counts_days_outside_the_range(owner, heart_rates, expected_summary):
@@ -44,7 +44,19 @@ async def test_steady_weight_outside_the_personal_range_is_not_called_steady(own
 async def test_fluid_average_excludes_unlogged_days_and_today(owner):
     await save_daily_values(owner, "fluid_intake", [1000, None, None, 1400, 200])
     trend = await get_trend(owner, "fluid_intake")
-    assert trend["summary"] == "About 1.2 litres a day over 2 days logged"
+    assert trend["summary"] == "About 1.2 litres a day on the 2 days logged before today"
+
+
+async def test_fluid_average_is_rounded_once_in_the_readers_unit(owner):
+    await owner.patch("/me", json={"unitSystem": "us"})
+    await save_daily_values(owner, "fluid_intake", [16.4, None], unit="fl oz")
+    assert (await get_trend(owner, "fluid_intake"))["summary"].startswith("About 16 fl oz")
+
+
+async def test_meal_average_counts_every_meal_equally(owner):
+    await save_daily_values(owner, "lunch", [100, 10])
+    await save_observation(owner, "breakfast", 10)
+    assert (await get_trend(owner, "meals"))["summary"].startswith("About 40%")
 
 
 async def test_meal_average_excludes_unlogged_days(owner):
@@ -65,3 +77,15 @@ async def test_symptom_summary_names_the_symptom_of_the_most_days(owner):
         *[build_row("confusion", observedAt=format_time_ago(days=days)) for days in (1, 2)],
     )
     assert (await get_trend(owner, "symptoms"))["summary"] == "Confusion was noted most, on 2 days"
+
+
+@pytest.mark.parametrize(
+    ("item_codes", "expected_summary"),
+    [
+        (["headache"], "Headache was noted on 1 day"),
+        (["headache", "cough", "nausea"], "Cough and 2 others were each noted on 1 day"),
+    ],
+)
+async def test_lone_or_tied_symptom_is_not_called_most_noted(owner, item_codes, expected_summary):
+    await save_rows(owner, *map(build_row, item_codes))
+    assert (await get_trend(owner, "symptoms"))["summary"] == expected_summary

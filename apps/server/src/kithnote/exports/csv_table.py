@@ -7,6 +7,7 @@ from collections.abc import AsyncIterable, AsyncIterator, Iterable
 from decimal import Decimal
 from io import StringIO
 
+from kithnote.catalog.enums import Category
 from kithnote.catalog.units import convert_from_canonical, get_preferred_unit
 from kithnote.circles.access import CircleAccess
 from kithnote.exports.record import Entry, ExportScope
@@ -20,14 +21,22 @@ _HEADERS = [
     "Value",
     "Unit",
     "Help needed",
-    "Severity",
+    "Severity as logged",
     "Medication",
     "Details",
     "Logged by",
     "Converted value",
     "Converted unit",
     "Item code",
+    "Sensitive",
 ]
+_CATEGORY_LABELS = {
+    Category.PHYSICAL: "Physical",
+    Category.NUTRITION: "Meals",
+    Category.ACTIVITY: "Activity",
+    Category.MOOD: "Mood",
+    Category.INCIDENT: "Incidents",
+}
 
 _FORMULA_PREFIXES = tuple("=+-@＝＋－＠")
 _MONTH = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}"
@@ -40,8 +49,8 @@ async def render_csv(
 ) -> AsyncIterator[bytes]:
     # Excel reads a file without a byte order mark in the system's legacy encoding.
     yield BOM_UTF8
-    # In a header cell, the notice survives sorting and filtering and adds no row to the table.
-    yield _encode_rows([[*_HEADERS, f"Sensitive ({scope.sensitive_notice})"]])
+    # As the header of an empty column, the notice survives sorting and filtering and adds no row.
+    yield _encode_rows([[*_HEADERS, scope.sensitive_notice]])
     async for entries in entry_batches:
         yield _encode_rows(_build_row(entry, scope.access) for entry in entries)
 
@@ -58,7 +67,7 @@ def _build_row(entry: Entry, access: CircleAccess) -> list[object]:
         entry.local_date,
         f"{local_time:%H:%M}",
         f"UTC{local_time:%z}",
-        entry.category.capitalize(),
+        _CATEGORY_LABELS[entry.category],
         entry.item.label,
         _format_number(entry.value_number),
         entry.unit,
@@ -70,6 +79,7 @@ def _build_row(entry: Entry, access: CircleAccess) -> list[object]:
         *_convert_to_reader_unit(entry, access),
         entry.item_code,
         "Yes" if entry.sensitive else "No",
+        None,
     ]
 
 

@@ -38,6 +38,7 @@ class Entry(NamedTuple):
     severity: Severity
     medication_id: UUID | None
     medication_name: str | None
+    scheduled_at: datetime | None
     observed_at: datetime
     local_date: date
     sensitive: bool

@@ -1,8 +1,8 @@
 from calendar import day_abbr
-from datetime import date, time
+from datetime import date, datetime, time
 
 from kithnote.medications.models import ALL_WEEKDAYS, Medication
-from kithnote.trends.summaries import format_short_date
+from kithnote.trends.wording import format_short_date
 
 
 def describe_dosage(medication: Medication) -> str:
@@ -17,8 +17,8 @@ def format_full_date(day: date) -> str:
     return f"{format_short_date(day)}, {day.year}"
 
 
-def format_count(count: int, singular: str, plural: str) -> str:
-    return f"{count:,} {singular if count == 1 else plural}"
+def format_date_and_time(local_time: datetime) -> str:
+    return f"{format_short_date(local_time)}, {_format_time(local_time.time())}"
 
 
 def _format_time(value: time) -> str:

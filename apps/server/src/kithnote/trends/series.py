@@ -1,6 +1,6 @@
 """The logged days of a chart, with the reader's unit and the person's range."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -9,7 +9,7 @@ from functools import cached_property
 from kithnote.catalog.schemas import Unit
 from kithnote.catalog.units import convert_from_canonical, format_quantity
 from kithnote.circles.access import CircleAccess
-from kithnote.circles.care_plan import NormalRange, get_normal_ranges
+from kithnote.circles.care_plan import NormalRange, VitalRange, get_normal_ranges
 from kithnote.trends.aggregates import DailyAggregate
 from kithnote.trends.charts import Chart, sort_charts
 
@@ -19,6 +19,8 @@ class Series:
     code: str
     days: list[DailyAggregate]
     normal_range: NormalRange | None
+    has_personal_range: bool
+    """False if `normal_range` is the catalog's."""
 
     @cached_property
     def dates_below_range(self) -> set[date]:
@@ -54,6 +56,10 @@ class ChartData:
     def format_value(self, canonical_value: Decimal) -> str:
         return format_quantity(convert_from_canonical(canonical_value, self.unit), self.unit)
 
+    def format_numbers(self, canonical_values: Iterable[Decimal]) -> str:
+        """Format one value per series, without the unit: "72", "132/78"."""
+        return "/".join(str(convert_from_canonical(value, self.unit)) for value in canonical_values)
+
     def format_change(self, earlier: Decimal, later: Decimal) -> str:
         """Return "Up 2.5 kg", as the difference between the two values that the reader sees."""
         start, end = (convert_from_canonical(value, self.unit) for value in (earlier, later))
@@ -65,14 +71,19 @@ def build_chart_data(
 ) -> list[ChartData]:
     """Return the charts that have data, in the order that the person's conditions call for."""
     normal_ranges = get_normal_ranges(access.circle)
+    personal_codes = {
+        VitalRange.model_validate(fields).item_code for fields in access.circle.vital_ranges
+    }
+
+    def build_series(code: str) -> Series:
+        days = aggregates_by_series.get(code, [])
+        return Series(code, days, normal_ranges.get(code), code in personal_codes)
+
     return [
         ChartData(
             chart,
             chart.get_unit(access.user.unit_preferences),
-            [
-                Series(code, aggregates_by_series.get(code, []), normal_ranges.get(code))
-                for code in chart.series_codes
-            ],
+            [build_series(code) for code in chart.series_codes],
         )
         for chart in sort_charts(access.circle.conditions)
         if any(code in aggregates_by_series for code in chart.series_codes)

@@ -14,7 +14,7 @@ from kithnote.trends.aggregates import DailyAggregate, load_daily_aggregates
 from kithnote.trends.charts import ADL, BLOOD_PRESSURE, SYMPTOMS
 from kithnote.trends.schemas import ChartType, Trend, TrendPoint, TrendSeries, ValueRange
 from kithnote.trends.series import ChartData, Series, build_chart_data
-from kithnote.trends.summaries import find_most_frequent_symptom, get_adl_label, summarize_chart
+from kithnote.trends.summaries import get_adl_label, rank_symptoms, summarize_chart
 
 
 async def list_trends(
@@ -49,8 +49,11 @@ def build_trend(data: ChartData, person_name: str, date_range: DateRange) -> Tre
 
 def _get_category(data: ChartData) -> Category:
     """Symptoms span three categories, so their chart opens the one that its summary names."""
-    most_frequent = find_most_frequent_symptom(data) if data.chart is SYMPTOMS else None
-    return ITEMS_BY_CODE[most_frequent[0]].category if most_frequent else data.chart.category
+    symptoms = rank_symptoms(data)
+    if not symptoms:
+        return data.chart.category
+    item_code, _ = symptoms[0]
+    return ITEMS_BY_CODE[item_code].category
 
 
 def _format_latest(data: ChartData, day: DailyAggregate) -> str:

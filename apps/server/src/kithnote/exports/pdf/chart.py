@@ -15,12 +15,15 @@ from kithnote.exports.pdf.text import (
     WARNING_COLOR,
 )
 from kithnote.trends.schemas import ChartType, Trend, TrendPoint, TrendSeries, ValueRange
-from kithnote.trends.summaries import format_short_date
+from kithnote.trends.wording import format_short_date
 
 _HEIGHT = 66
 _PLOT_LEFT = 20
 _PLOT_BOTTOM = 12
 _PLOT_TOP = _HEIGHT - 7
+_SMALL_DOT_RADIUS = 1.1
+_LARGE_DOT_RADIUS = 1.9
+_WARNING_DOT_RADIUS = 2.4
 _SPREAD_COLOR = HexColor("#7FBDB6")
 
 
@@ -84,16 +87,22 @@ def _draw_line(drawing: Drawing, series: TrendSeries, scale: _Scale) -> None:
             end = scale.get_x(index + 1), scale.get_y(next_point.value)
             drawing.add(Line(*start, *end, strokeColor=PRIMARY_COLOR, strokeWidth=0.8))
     for index, point in enumerate(series.points):
-        _draw_point(drawing, point, scale.get_x(index), scale)
+        window = series.points[max(index - 1, 0) : index + 2]
+        is_isolated = sum(neighbor.value is not None for neighbor in window) == 1
+        _draw_point(drawing, point, scale.get_x(index), scale, is_isolated)
 
 
-def _draw_point(drawing: Drawing, point: TrendPoint, x: float, scale: _Scale) -> None:
+def _draw_point(
+    drawing: Drawing, point: TrendPoint, x: float, scale: _Scale, is_isolated: bool
+) -> None:
     if point.low is not None and point.high is not None and point.low < point.high:
         low, high = scale.get_y(point.low), scale.get_y(point.high)
         color = WARNING_COLOR if point.is_out_of_range else _SPREAD_COLOR
         drawing.add(Line(x, low, x, high, strokeColor=color, strokeWidth=0.4))
     if point.value is not None:
-        radius, color = (2, WARNING_COLOR) if point.is_out_of_range else (0.9, PRIMARY_COLOR)
+        radius, color = (_LARGE_DOT_RADIUS if is_isolated else _SMALL_DOT_RADIUS), PRIMARY_COLOR
+        if point.is_out_of_range:
+            radius, color = _WARNING_DOT_RADIUS, WARNING_COLOR
         drawing.add(Circle(x, scale.get_y(point.value), radius, fillColor=color, strokeColor=None))
     for text_reading in point.text_readings:
         y = _PLOT_TOP - 6 if text_reading == "HI" else _PLOT_BOTTOM + 1

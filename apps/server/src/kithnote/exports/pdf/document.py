@@ -17,7 +17,7 @@ from kithnote.exports.pdf.text import build_paragraph, shorten_text
 from kithnote.exports.summary.types import VisitSummary
 
 _MAX_PAGE_COUNT = 2
-_ROW_LIMITS = (8, 6, 4, 3, 2)
+_ROW_LIMITS = (20, 12, 8, 5, 3, 2)
 _BASELINE_LENGTH_PER_ROW = 250
 _MARGIN = 40
 _FOOTER_HEIGHT = 14

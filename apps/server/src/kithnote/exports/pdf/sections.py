@@ -10,7 +10,7 @@ _CHART_COLUMN_COUNT = 3
 _CHART_GAP = 14
 _CHART_LEGEND = (
     "Dots are daily means, thin lines the day’s range, bars totals. "
-    "Shading is the usual range; red is outside it. Gaps were not logged."
+    "Shading is within the limits; red is outside them. Gaps were not logged."
 )
 
 

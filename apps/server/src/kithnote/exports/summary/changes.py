@@ -1,28 +1,23 @@
 """What differs from the period of equal length before. A day without entries counts for nothing."""
 
 from collections.abc import Iterator
-from decimal import Decimal
+from datetime import date
 
 from kithnote.catalog.enums import ItemKind
 from kithnote.exports.record import Entry
-from kithnote.exports.summary.measurements import (
-    compute_averages,
-    format_values,
-    list_daily_weights,
-)
 from kithnote.exports.summary.tables import find_usual_adl_level, find_worst_severity
 from kithnote.exports.summary.types import Period, TableRow, TableSection, count_days
 from kithnote.trends.charts import BLOOD_PRESSURE, FLUIDS, MEALS, WEIGHT
 from kithnote.trends.series import ChartData
-from kithnote.trends.summaries import (
+from kithnote.trends.statistics import (
     NOTABLE_WEIGHT_CHANGE_KG,
-    format_day_count,
-    format_short_date,
+    compute_averages,
+    get_weights_by_date,
 )
+from kithnote.trends.wording import format_day_count, format_short_date
 
 # In canonical units. They keep noise off the page and are not clinical thresholds.
 _MIN_CHANGES_BY_CHART = {
-    WEIGHT.code: NOTABLE_WEIGHT_CHANGE_KG,
     BLOOD_PRESSURE.code: 10,
     FLUIDS.code: 200,
     MEALS.code: 15,
@@ -51,24 +46,38 @@ def build_changes(previous: Period, current: Period) -> TableSection:
 
 
 def _compare_measurements(previous: Period, current: Period) -> Iterator[TableRow]:
-    previous_values = {
-        data.chart.code: _get_compared_values(data, previous) for data in previous.measurements
-    }
+    previous_data_by_code = {data.chart.code: data for data in previous.measurements}
     for data in current.measurements:
-        before, now = previous_values.get(data.chart.code, []), _get_compared_values(data, current)
-        differences = [abs(later - earlier) for earlier, later in zip(before, now, strict=False)]
-        if max(differences, default=0) < _MIN_CHANGES_BY_CHART[data.chart.code]:
-            continue
-        statistic = "latest" if data.chart is WEIGHT else "average"
-        change = f" ({data.format_change(before[0], now[0])})" if len(now) == 1 else ""
-        yield TableRow(
-            f"{data.chart.title}, {statistic}",
-            [format_values(data, before), f"{format_values(data, now)}{change}"],
-        )
+        previous_data = previous_data_by_code.get(data.chart.code)
+        if previous_data and data.chart is WEIGHT:
+            yield from _compare_weights(previous_data, data)
+        elif previous_data:
+            yield from _compare_averages(previous_data, data, today=current.date_range.last_date)
 
 
-def _get_compared_values(data: ChartData, period: Period) -> list[Decimal]:
-    return list_daily_weights(data)[-1:] if data.chart is WEIGHT else compute_averages(data, period)
+def _compare_weights(previous: ChartData, current: ChartData) -> Iterator[TableRow]:
+    """The row has dates and no difference, which would compete with that of the chart's caption."""
+    last_weights = dict(max(get_weights_by_date(data).items()) for data in (previous, current))
+    before, now = last_weights.values()
+    if abs(now - before) >= NOTABLE_WEIGHT_CHANGE_KG:
+        values = [
+            f"{current.format_value(weight)} on {format_short_date(day)}"
+            for day, weight in last_weights.items()
+        ]
+        yield TableRow(f"{WEIGHT.title}, latest", values)
+
+
+def _compare_averages(previous: ChartData, current: ChartData, today: date) -> Iterator[TableRow]:
+    before, now = compute_averages(previous, today), compute_averages(current, today)
+    differences = [abs(later - earlier) for earlier, later in zip(before, now, strict=False)]
+    if max(differences, default=0) < _MIN_CHANGES_BY_CHART[current.chart.code]:
+        return
+    if current.chart is BLOOD_PRESSURE:
+        values = [f"{current.format_numbers(pair)} {current.unit.symbol}" for pair in (before, now)]
+    else:
+        change = current.format_change(before[0], now[0])
+        values = [current.format_value(before[0]), f"{current.format_value(now[0])} ({change})"]
+    yield TableRow(f"{current.chart.title}, average", values)
 
 
 def _compare_adl_levels(previous: Period, current: Period) -> Iterator[TableRow]:

@@ -7,7 +7,7 @@ from kithnote.circles.models import Circle
 from kithnote.exports.summary.types import Period
 from kithnote.exports.wording import format_full_date
 from kithnote.medications.models import Allergy
-from kithnote.trends.summaries import format_day_count
+from kithnote.trends.wording import format_day_count
 
 
 def describe_person(circle: Circle, current_year: int) -> str:

@@ -1,66 +1,67 @@
 """Vitals and intake, as charts with their key figures."""
 
-from decimal import Decimal
-from statistics import mean
+from datetime import date
 
-from kithnote.catalog.units import convert_from_canonical
 from kithnote.exports.summary.types import CaptionedChart, Period
-from kithnote.exports.wording import format_count
-from kithnote.local_time import get_today
-from kithnote.trends.charts import FLUIDS, WEIGHT
+from kithnote.trends.charts import FLUIDS, MEALS, WEIGHT
 from kithnote.trends.series import ChartData, Series
 from kithnote.trends.service import build_trend
-from kithnote.trends.summaries import format_day_count, format_short_date
+from kithnote.trends.statistics import (
+    compute_averages,
+    count_days_out_of_range,
+    find_notable_weight_change,
+    get_weights_by_date,
+    list_complete_totals,
+)
+from kithnote.trends.wording import format_count, format_day_count, format_short_date
 
 
 def build_captioned_chart(data: ChartData, period: Period, person_name: str) -> CaptionedChart:
+    """Build the chart of `period`, which ends today."""
+    today = period.date_range.last_date
     trend = build_trend(data, person_name, period.date_range)
-    if not data.chart.is_vital:
-        return CaptionedChart(trend, trend.title, _describe_intake(data, period))
-    reading_count = max(sum(day.reading_count for day in series.days) for series in data.series)
-    ranges = [_format_range(data, series) for series in data.series]
-    return CaptionedChart(
-        trend,
-        f"{trend.title} · {trend.latest_text}",
-        [
-            f"Latest {format_short_date(trend.latest_date)} · "
-            f"{format_count(reading_count, 'reading', 'readings')} · {' / '.join(ranges)}",
-            _describe_weight_change(data) if data.chart is WEIGHT else _describe_outliers(data),
-        ],
-    )
-
-
-def compute_averages(data: ChartData, period: Period) -> list[Decimal]:
-    """Return each series' mean over its logged days, or nothing if a series has no number."""
-    today = get_today(period.date_range.time_zone)
-    daily_values = [
-        # Today's total is incomplete and would lower the average.
-        [day.total for day in series.days if day.total is not None and day.date < today]
-        if data.chart is FLUIDS
-        else [day.mean for day in series.days if day.mean is not None]
-        for series in data.series
+    if data.chart is FLUIDS:
+        return CaptionedChart(trend, trend.title, _describe_fluids(data, today))
+    if data.chart is MEALS:
+        return CaptionedChart(trend, trend.title, _describe_meals(data, today))
+    lines = [
+        [f"Latest {format_short_date(trend.latest_date)}", *_describe_readings(data)],
+        _describe_weight(data)
+        if data.chart is WEIGHT
+        else [*_describe_average(data, today), *_describe_outliers(data)],
     ]
-    return [mean(values) for values in daily_values] if all(daily_values) else []
+    captions = [" · ".join(phrases) for phrases in lines]
+    return CaptionedChart(trend, f"{trend.title} · {trend.latest_text}", captions)
 
 
-def format_values(data: ChartData, canonical_values: list[Decimal]) -> str:
-    """Format one value per series: "72 bpm", "132/78 mmHg"."""
-    *leading_values, last_value = canonical_values
-    numbers = [str(convert_from_canonical(value, data.unit)) for value in leading_values]
-    return "/".join([*numbers, data.format_value(last_value)])
-
-
-def list_daily_weights(data: ChartData) -> list[Decimal]:
-    return [day.latest for day in data.days if day.latest is not None]
-
-
-def _describe_intake(data: ChartData, period: Period) -> list[str]:
-    averages = compute_averages(data, period)
-    suffix = "a day" if data.chart is FLUIDS else "of each meal eaten"
+def _describe_fluids(data: ChartData, today: date) -> list[str]:
+    day_count = len(list_complete_totals(data, today))
+    if not day_count:
+        return ["No daily average yet", "Only today is logged so far"]
+    [average] = compute_averages(data, today)
     return [
-        f"Average {format_values(data, averages)} {suffix}" if averages else "Today so far",
-        f"Logged on {format_day_count(len(data.days))}",
+        f"Average {data.format_value(average)} a day",
+        f"On the {format_day_count(day_count)} logged before {format_short_date(today)}",
     ]
+
+
+def _describe_meals(data: ChartData, today: date) -> list[str]:
+    [average] = compute_averages(data, today)
+    return [
+        f"Average {data.format_value(average)} of each meal eaten",
+        f"On the {format_day_count(len(data.days))} logged",
+    ]
+
+
+def _count_readings(data: ChartData) -> int:
+    return max(sum(day.reading_count for day in series.days) for series in data.series)
+
+
+def _describe_readings(data: ChartData) -> list[str]:
+    if _count_readings(data) == 1:
+        return ["1 reading"]
+    ranges = " / ".join(_format_range(data, series) for series in data.series)
+    return [format_count(_count_readings(data), "reading"), ranges]
 
 
 def _format_range(data: ChartData, series: Series) -> str:
@@ -68,29 +69,40 @@ def _format_range(data: ChartData, series: Series) -> str:
     text_readings = {reading for day in series.days for reading in day.text_readings or ()}
     readings = [
         *(text_readings & {"LO"}),
-        *[str(convert_from_canonical(value, data.unit)) for value in sorted(values)],
+        *[data.format_numbers([value]) for value in sorted(values)],
         *(text_readings & {"HI"}),
     ]
     return "–".join(dict.fromkeys(readings[:1] + readings[-1:])) or "none"
 
 
-def _describe_weight_change(data: ChartData) -> str:
-    weights = list_daily_weights(data)
+def _describe_average(data: ChartData, today: date) -> list[str]:
+    averages = compute_averages(data, today)
+    if not averages or _count_readings(data) == 1:
+        return []
+    text_readings = sorted({reading for day in data.days for reading in day.text_readings or ()})
+    exclusion = f" without {'/'.join(text_readings)}" if text_readings else ""
+    return [f"Average {data.format_numbers(averages)}{exclusion}"]
+
+
+def _describe_weight(data: ChartData) -> list[str]:
+    weights = get_weights_by_date(data)
     if len(weights) == 1:
-        return "Logged on 1 day"
-    is_unchanged = data.format_value(weights[0]) == data.format_value(weights[-1])
-    change = "Unchanged" if is_unchanged else data.format_change(weights[0], weights[-1])
-    return f"{change} since {format_short_date(data.days[0].date)}"
+        return ["Too few days to show a change"]
+    first_date = min(weights)
+    first_weight = (
+        f"{data.format_numbers([weights[first_date]])} on {format_short_date(first_date)}"
+    )
+    change = find_notable_weight_change(data)
+    if change is None:
+        return [first_weight, "Steady"]
+    amount = data.format_change(change.start_weight, change.end_weight)
+    return [first_weight, f"{amount} since {format_short_date(change.start_date)}"]
 
 
-def _describe_outliers(data: ChartData) -> str:
-    dates_by_direction = {
-        "Low": {day for series in data.series for day in series.dates_below_range},
-        "High": {day for series in data.series for day in series.dates_above_range},
-    }
+def _describe_outliers(data: ChartData) -> list[str]:
     phrases = [
-        f"{direction} on {format_day_count(len(dates))}"
-        for direction, dates in dates_by_direction.items()
-        if dates
+        f"{direction} on {format_day_count(day_count)}"
+        for direction, day_count in zip(["Low", "High"], count_days_out_of_range(data), strict=True)
+        if day_count
     ]
-    return " · ".join(phrases) or "All within the usual range"
+    return phrases or ["Within the limits"]

@@ -6,10 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kithnote.concerns.models import Concern
 from kithnote.concerns.reads import VISIBLE_CONCERNS, fetch_concerns
 from kithnote.concerns.schemas import ConcernResponse
+from kithnote.database import get_current_time
 from kithnote.exports.record import ExportScope, stream_entries
 from kithnote.exports.summary import header, tables
 from kithnote.exports.summary.changes import build_changes
 from kithnote.exports.summary.measurements import build_captioned_chart
+from kithnote.exports.summary.medications import build_medication_table
 from kithnote.exports.summary.types import Period, VisitSummary
 from kithnote.local_time import DateRange, get_range_ending_today
 from kithnote.medications.service import list_allergies, list_medications
@@ -30,6 +32,8 @@ async def load_visit_summary(
     previous_range = replace(combined_range, last_date=current_range.first_date - timedelta(days=1))
     previous = await _load_period(session, scope, previous_range)
     current = await _load_period(session, scope, current_range)
+    concerns = await _load_concerns(session, scope, current_range)
+    medications = await list_medications(session, circle)
     return VisitSummary(
         person_name=circle.person_name,
         profile=header.describe_person(circle, current_range.last_date.year),
@@ -37,14 +41,14 @@ async def load_visit_summary(
         coverage=header.describe_coverage(current),
         questions=[question for question in questions if question],
         changes=build_changes(previous, current),
-        concerns=tables.build_concern_table(await _load_concerns(session, scope, current_range)),
+        concerns=tables.build_concern_table(concerns, circle.zone_info),
         charts=[
             build_captioned_chart(data, current, circle.person_name)
             for data in current.measurements
         ],
         symptoms=tables.build_symptom_table(current),
         adl_levels=tables.build_adl_table(current),
-        medications=tables.build_medication_table(await list_medications(session, circle), current),
+        medications=build_medication_table(medications, current, get_current_time()),
         baseline_notes=circle.baseline_notes,
         disclaimer=f"{_DISCLAIMER} {scope.sensitive_notice}",
     )

@@ -1,28 +1,18 @@
-"""The concerns, symptoms, help levels and medications of one period."""
+"""The concerns, symptoms and help levels of one period."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from statistics import multimode
+from zoneinfo import ZoneInfo
 
 from kithnote.catalog.enums import AdlLevel, ItemKind, Severity
 from kithnote.concerns.enums import ConcernRule, ConcernStatus
 from kithnote.concerns.schemas import ConcernResponse
 from kithnote.exports.record import Entry
 from kithnote.exports.summary.types import Period, TableRow, TableSection, count_days
-from kithnote.exports.wording import describe_dosage
-from kithnote.medications.models import Medication
-from kithnote.observations.normalization import (
-    DOSE_GIVEN_CODE,
-    DOSE_MISSED_CODE,
-    DOSE_REFUSED_CODE,
-)
-from kithnote.trends.summaries import format_day_count, format_short_date
+from kithnote.exports.wording import format_date_and_time
+from kithnote.trends.wording import format_day_count, format_short_date
 
 _MAX_OCCURRENCE_COUNT = 3
-_DOSE_OUTCOMES = {
-    DOSE_GIVEN_CODE: "given",
-    DOSE_MISSED_CODE: "missed",
-    DOSE_REFUSED_CODE: "refused",
-}
 
 
 def find_worst_severity(entries: list[Entry]) -> Severity:
@@ -36,7 +26,7 @@ def find_usual_adl_level(entries: list[Entry]) -> AdlLevel | None:
     return min(modes, key=lambda level: level.score, default=None)
 
 
-def build_concern_table(concerns: list[ConcernResponse]) -> TableSection:
+def build_concern_table(concerns: list[ConcernResponse], time_zone: ZoneInfo) -> TableSection:
     """Group repeats on one row, the most severe and then the newest first."""
     groups = defaultdict(list)
     for concern in sorted(
@@ -45,14 +35,14 @@ def build_concern_table(concerns: list[ConcernResponse]) -> TableSection:
         # Titles tell low from high readings, but each weight gain has its own.
         key = concern.rule if concern.rule == ConcernRule.WEIGHT_GAIN else concern.title
         groups[key].append(concern)
-    rows = [_build_concern_row(group) for group in groups.values()]
-    headers = ["", "When and what", "Status"]
+    rows = [_build_concern_row(group, time_zone) for group in groups.values()]
+    headers = ["", "When and what", "Kithnote’s rating, status"]
     return TableSection("Concerns and incidents", headers, rows, "None logged.")
 
 
-def _build_concern_row(concerns: list[ConcernResponse]) -> TableRow:
+def _build_concern_row(concerns: list[ConcernResponse], time_zone: ZoneInfo) -> TableRow:
     occurrences = [
-        f"{format_short_date(concern.local_date)}: {concern.facts}"
+        f"{format_date_and_time(concern.observed_at.astimezone(time_zone))}: {concern.facts}"
         for concern in concerns[:_MAX_OCCURRENCE_COUNT]
     ]
     if len(concerns) > _MAX_OCCURRENCE_COUNT:
@@ -95,37 +85,3 @@ def build_adl_table(period: Period) -> TableSection:
             scored_rows.append((latest_level.score, TableRow(label, [usual_level.label, latest])))
     rows = [row for _, row in sorted(scored_rows, key=lambda scored_row: -scored_row[0])]
     return TableSection("Help needed", ["", "Usually", "Latest"], rows)
-
-
-def build_medication_table(medications: list[Medication], period: Period) -> TableSection:
-    """List every medication that was not stopped before `period`."""
-    first_date = period.date_range.first_date
-    rows = [
-        TableRow(
-            medication.name,
-            [_describe_course(medication, period), _describe_doses(medication, period)],
-        )
-        for medication in medications
-        if (medication.stop_date or first_date) >= first_date
-    ]
-    return TableSection("Medications", ["", "As listed", "Doses logged"], rows, "None listed.")
-
-
-def _describe_course(medication: Medication, period: Period) -> str:
-    today = period.date_range.last_date
-    phrases = [describe_dosage(medication)]
-    if medication.start_date and medication.start_date >= period.date_range.first_date:
-        verb = "starts" if medication.start_date > today else "started"
-        phrases.append(f"{verb} {format_short_date(medication.start_date)}")
-    if medication.stop_date:
-        verb = "stopped" if medication.stop_date < today else "until"
-        phrases.append(f"{verb} {format_short_date(medication.stop_date)}")
-    return " · ".join(phrases)
-
-
-def _describe_doses(medication: Medication, period: Period) -> str:
-    counts = Counter(
-        entry.item_code for entry in period.entries if entry.medication_id == medication.id
-    )
-    phrases = [f"{counts[code]} {word}" for code, word in _DOSE_OUTCOMES.items() if counts[code]]
-    return ", ".join(phrases) or "None"
