@@ -26,7 +26,7 @@ _SAVED_MESSAGES = [
 async def write_chat(session: AsyncSession, access: CircleAccess, timeline: Timeline) -> None:
     for days_ago, local_time, text in _SAVED_MESSAGES:
         with time_machine.travel(timeline.get_instant(days_ago, local_time)):
-            await _save_drafts(session, access, await _send_text(session, access, text))
+            await send_and_save_text(session, access, text)
     with time_machine.travel(timeline.get_instant(1, time(15, 15))):
         await _send_text(session, access, "When did she last fall?")
 
@@ -38,9 +38,8 @@ async def _send_text(session: AsyncSession, access: CircleAccess, text: str) -> 
     return await send_message(session, access, RuleBasedExtractor(), request)
 
 
-async def _save_drafts(
-    session: AsyncSession, access: CircleAccess, exchange: ExchangeResponse
-) -> None:
+async def send_and_save_text(session: AsyncSession, access: CircleAccess, text: str) -> None:
+    exchange = await _send_text(session, access, text)
     request = SaveRequest(
         source_message_id=exchange.message.id,
         share_message=True,
