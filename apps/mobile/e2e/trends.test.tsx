@@ -56,8 +56,8 @@ test('a screen reader gets the summary and the extreme values of a chart', async
   await launchWithRows(buildGlucoseRow(55, 2), buildGlucoseRow(185, 2), buildGlucoseRow(110));
 
   const name =
-    'Blood sugar, 110 mg/dL, Today. Below Ruth’s usual range on 1 day. ' +
-    'Lowest 55, highest 185 mg/dL. Usual range 70 to 300 mg/dL.';
+    'Blood sugar, 110 mg/dL, Today. Below the lower limit on 1 day. ' +
+    'Lowest 55, highest 185 mg/dL. Limits 70 to 300 mg/dL.';
   expect(await screen.findByRole('button', { name })).toBeVisible();
 });
 
@@ -68,7 +68,7 @@ test('a screen reader steps over a gap to the previous logged day', async () => 
   await fireEventAsync(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
   expect(chart).toHaveAccessibilityValue({
-    text: /: average 120 mg\/dL, 55 to 185, outside the usual range$/,
+    text: /: average 120 mg\/dL, 55 to 185, outside the limits$/,
   });
 });
 
@@ -91,7 +91,7 @@ test('each kind of chart words the value of a day as a caregiver would', async (
     'Today: 132/78 mmHg',
     'Today: 71.0 kg',
     'Today: A lot of help',
-    'Today: meter showed LO, outside the usual range',
+    'Today: meter showed LO, outside the limits',
     'Today: no symptoms',
   ]);
 });

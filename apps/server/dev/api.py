@@ -29,7 +29,8 @@ def serve_api(settings: DevSettings) -> None:
             allow_headers=["*"],
             expose_headers=["*"],
         )
-        uvicorn.run(app, host=settings.api_host, port=settings.api_port)
+        # A test client with a blocked event loop would reuse a connection closed after 5 seconds.
+        uvicorn.run(app, host=settings.api_host, port=settings.api_port, timeout_keep_alive=600)
 
 
 if __name__ == "__main__":

@@ -1,13 +1,10 @@
 import { configure } from '@testing-library/react-native';
 import { setMaxListeners } from 'node:events';
-import { globalAgent } from 'node:http';
 import { Linking } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 // Every pending request listens to one abort signal, which Node.js would report as a leak.
 setMaxListeners(100);
-// The server can close an idle connection while Jest blocks the event loop, failing its next use.
-Object.assign(globalAgent, { keepAlive: false });
 
 beforeEach(() => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);

@@ -9,7 +9,7 @@ import { getExtent, isLogged, listPointsOn } from '../points';
 
 interface TrendText {
   formatTick: (value: number) => string;
-  /** "Yesterday: average 120 mg/dL, 55 to 185, outside the usual range". */
+  /** "Yesterday: average 120 mg/dL, 55 to 185, outside the limits". */
   describeDay: (date: string) => string;
   /** What a screen reader says in place of the drawing. */
   describeChart: () => string;
