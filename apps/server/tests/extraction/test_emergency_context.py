@@ -24,6 +24,42 @@ def test_question_or_request_reports_its_sign(text):
 
 
 @pytest.mark.parametrize(
+    "text",
+    [
+        "Any chest pain?",
+        "Has he had a stroke?",
+        "Has Joan had a stroke?",
+        "Did she have chest pain yesterday?",
+        "How many seizures has she had?",
+        "Has anyone recorded slurred speech?",
+        "any fainting, seizures or chest pain?",
+        "Any chest pain? Any seizures?",
+        "Show me his seizures",
+    ],
+)
+def test_question_about_the_record_is_no_emergency(text):
+    assert not is_emergency(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Is he having a stroke?",
+        "Did she just have a stroke?",
+        "Has he stopped breathing?",
+        "Has he had a stroke? His face is drooping",
+        "has he had a stroke face drooping speech slurred",
+        "Any idea why her lips are blue?",
+        "Does he need an ambulance for chest pain?",
+        "Has just had a stroke",
+        "Has Chest Pain and sweating?",
+    ],
+)
+def test_report_that_opens_like_a_record_question_is_an_emergency(text):
+    assert is_emergency(text)
+
+
+@pytest.mark.parametrize(
     ("text", "expected"),
     [
         ("call if she gets chest pain or she can't breathe", False),

@@ -12,6 +12,9 @@ from tests.factories.extraction import METRIC_UNITS, extract_severities, extract
         ("just served lunch", "she ate half of it", ["lunch 50 %"]),
         ("she won't take her pills", "she finally took them", ["medication_taken"]),
         ("her sugar is 250", "the bill was 140", []),
+        ("sugar 55", "update: 82 👍", ["blood_glucose 82 mg/dL"]),
+        ("weight 150", "*105", ["weight 105 lb"]),
+        ("pulse 110 temp 101", "now 99.5", ["temperature 99.5 °F"]),
         ("nice weather", "It's 140 now", []),
         ("BG 310", "sorry that should be 130 not 310", ["blood_glucose 130 mg/dL"]),
     ],
@@ -43,3 +46,13 @@ async def test_bare_answer_refers_to_the_assistants_question(asked_item_code, te
     history = [HistoryMessage("assistant", "A question?", asked_item_code)]
 
     assert await extract_values(text, history=history, units=METRIC_UNITS) == expected
+
+
+async def test_question_for_a_reading_stays_open_past_another_reply():
+    history = [
+        HistoryMessage("assistant", "Do you have a pulse reading?", "heart_rate"),
+        HistoryMessage("user", "sure, one moment"),
+        HistoryMessage("assistant", "Okay."),
+    ]
+
+    assert await extract_values("84", history=history) == ["heart_rate 84 bpm"]

@@ -52,7 +52,7 @@ async def test_time_is_relative_to_the_time_of_sending(text, expected):
         ("weight 157 yesterday 159 today", ["Thu", "Fri"]),
         ("a headache on Saturday and again on Sunday", ["Sat", "Sun"]),
         ("Monday: weight 171. Tired. Tuesday: weight 173", ["Mon", "Mon", "Tue"]),
-        ("Weight 160, up from 158 yesterday. Pulse 80", ["Fri", "Fri"]),
+        ("Weight 160, up from 158 yesterday. Pulse 80", ["Fri", "Thu", "Fri"]),
     ],
 )
 async def test_day_reaches_only_as_far_as_the_narrative(text, expected):

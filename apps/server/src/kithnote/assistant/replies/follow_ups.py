@@ -40,7 +40,7 @@ _UNCERTAINTY = re.compile(
     re.IGNORECASE,
 )
 _CONFIRMATION = re.compile(
-    r"(?:yes|yeah|yep|definitely(?! not)|(?:much |a bit )?worse)\b", re.IGNORECASE
+    r"(?:yes|yeah|yea|yep|yup|definitely(?! not)|(?:much |a bit )?worse)\b", re.IGNORECASE
 )
 
 

@@ -3,6 +3,7 @@
 import re
 from datetime import time
 
+from kithnote.catalog.service import SYSTOLIC_CODE
 from kithnote.extraction.rule_based.findings import is_vital
 from kithnote.extraction.rule_based.parsing.types import (
     CLOCK_WORD,
@@ -62,5 +63,22 @@ def _is_vital_value(message: Message, cue: Match, index: int) -> bool:
     return (
         len(token.text) == len("130")
         and any(is_vital(mention.label) for mention in find_topic_clause(message, clause).mentions)
-        and message.words[clause.start : clause.end].count(NUMBER_WORD) == 1
+        and not _has_other_value(message, clause, index)
     )
+
+
+def _has_other_value(message: Message, clause: Clause, index: int) -> bool:
+    """Return whether the vital around `index` has a number that cannot be a time."""
+    # A blood pressure has two numbers, so the 130 of "BP at 130 and pulse 80" is not its value.
+    label_starts = [
+        mention.start
+        for mention in clause.mentions
+        if is_vital(mention.label) and mention.label != SYSTOLIC_CODE
+    ]
+    start, end = clause.start, clause.end
+    if label_starts and label_starts[0] < index:
+        start = max(label_start for label_start in label_starts if label_start < index)
+        end = min((label_start for label_start in label_starts if label_start > index), default=end)
+    clock_indexes = {other for cue in clause.get_cues("time", "clock") for other in cue.indexes}
+    other_indexes = set(range(start, end)) - clock_indexes
+    return any(message.words[other] == NUMBER_WORD for other in other_indexes)

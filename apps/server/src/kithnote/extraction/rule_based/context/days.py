@@ -3,9 +3,9 @@
 from datetime import UTC, datetime, timedelta
 
 from kithnote.extraction.rule_based.context.dates import count_days_since
-from kithnote.extraction.rule_based.findings import TOPIC
+from kithnote.extraction.rule_based.findings import TOPIC, is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
-from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
+from kithnote.extraction.rule_based.parsing.types import NUMBER_WORD, Clause, Match, Message
 from kithnote.extraction.rule_based.proximity import find_nearest_match
 
 # An absurd "999999 weeks ago" would leave the range of datetime.
@@ -13,6 +13,7 @@ MAX_ELAPSED_TIME = timedelta(days=366)
 
 _WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 _DAYS_AGO_BY_LABEL = {"today": 0, "yesterday": 1, "last_night": 1, "two_days_ago": 2}
+_READING_LABELS = ("reading", "pair", "percent")
 _DURATIONS_BY_UNIT = {
     "minute": timedelta(minutes=1),
     "min": timedelta(minutes=1),
@@ -29,8 +30,12 @@ def list_day_cues(clause: Clause) -> list[Match]:
 
 def find_day_cue(message: Message, anchor: Match, clause: Clause) -> Match | None:
     """A clause keeps one order: "yesterday 156 today 158" or "156 yesterday 158 today"."""
-    cues = [cue for cue in list_day_cues(clause) if can_date(message, cue, anchor)]
-    if not cues:
+    cues = [
+        cue
+        for cue in list_day_cues(clause)
+        if can_date(message, cue, anchor) and not _dates_earlier_value(message, cue, anchor)
+    ]
+    if not cues or (len(cues) == 1 and _closes_other_report(message, cues[0], anchor)):
         return None
     days_lead = _precedes_reports(cues[0], clause)
     ordered_cues = [
@@ -86,6 +91,38 @@ def resolve_day(message: Message, cue: Match, now: datetime) -> datetime:
     return now - timedelta(days=_DAYS_AGO_BY_LABEL[cue.label])
 
 
+def _dates_earlier_value(message: Message, cue: Match, anchor: Match) -> bool:
+    """The day is not the 174's in "174 (171 yesterday)" or "174 up from 171 yesterday"."""
+    words_between = message.words[anchor.end : cue.start]
+    if NUMBER_WORD not in message.get_words(anchor) or NUMBER_WORD not in words_between:
+        return False
+    text = message.get_text(anchor.start, cue.end)
+    is_in_parentheses = text.count("(") > text.count(")")
+    return is_in_parentheses or words_between[0] in WORD_CLASSES["earlier_value_opener"]
+
+
+def _closes_other_report(message: Message, cue: Match, anchor: Match) -> bool:
+    """The reading is today's in "slept well last night weight 150"."""
+    clause = message.get_clause(cue)
+    label_starts = [mention.start for mention in clause.mentions if is_vital(mention.label)]
+    return (
+        cue.label == "last_night"
+        and cue.end <= min(label_starts, default=0) <= anchor.start
+        and not _precedes_reports(cue, clause)
+        and "was" not in message.words[cue.end : anchor.start]
+    )
+
+
+def _gives_reading_for(clause: Clause, earlier: Clause) -> bool:
+    """The second clause completes the first in "she had a fever last night, 101.2"."""
+    codes, earlier_codes = (
+        {mention.label for mention in member.mentions if is_vital(mention.label)}
+        for member in (clause, earlier)
+    )
+    lacks_reading = bool(earlier_codes) and not earlier.get_cues("quantity", *_READING_LABELS)
+    return lacks_reading and clause.index == earlier.index + 1 and codes <= earlier_codes
+
+
 def _precedes_reports(cue: Match, clause: Clause) -> bool:
     statements = [mention for mention in clause.mentions if mention.group != TOPIC]
     return all(cue.start <= report.start for report in [*statements, *clause.get_cues("quantity")])
@@ -110,6 +147,7 @@ def _extends_to(message: Message, cue: Match, clause: Clause) -> bool:
     is_same_sentence = cue_clause.sentence_index == clause.sentence_index
     if _precedes_reports(cue, cue_clause):
         return is_same_sentence or _is_heading(message, cue)
+    if clause.get_cues("quantity", *_READING_LABELS):
+        return is_same_sentence and _gives_reading_for(clause, cue_clause)
     is_narrative = not WORD_CLASSES["narrative_verb"].isdisjoint(words)
-    has_reading = bool(clause.get_cues("quantity", "reading", "pair", "percent"))
-    return is_same_sentence and is_narrative and not has_reading and cue.label != "last_night"
+    return is_same_sentence and is_narrative and cue.label != "last_night"

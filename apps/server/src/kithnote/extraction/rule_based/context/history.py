@@ -15,6 +15,7 @@ from kithnote.extraction.types import HistoryMessage
 
 MAX_HISTORY_MESSAGE_COUNT = 3
 MAX_HISTORY_TEXT_LENGTH = 500
+MAX_REPLY_LOOKBACK = 2
 OPENING_CLAUSE_COUNT = 2
 
 
@@ -26,6 +27,13 @@ class Conversation:
     def asked_code(self) -> str | None:
         code = self._history[-1].asked_item_code if self._history else None
         return code if code in ITEMS_BY_CODE else None
+
+    @property
+    def asked_vital_codes(self) -> list[str]:
+        """A question for a reading stays open past a reply such as "let me check"."""
+        entries = [entry for entry in self._history if entry.sender == "assistant"]
+        codes = [entry.asked_item_code for entry in reversed(entries[-MAX_REPLY_LOOKBACK:])]
+        return [code for code in codes if code and is_vital(code)]
 
     @cached_property
     def recent_codes(self) -> Sequence[str]:

@@ -36,6 +36,19 @@ def is_disjunction(message: Message, clause: Clause) -> bool:
     return False
 
 
+def is_noun_list(message: Message, head: Clause, clause: Clause) -> bool:
+    """Return whether only names of symptoms follow the "no" of `head`: "no cough, wheeze"."""
+    words = message.words[head.start : clause.end]
+    if "no" not in words:
+        return False
+    start = head.start + words.index("no") + 1
+    # Only a first "chest pain" is denied, because "no fever, chest pain" can be an emergency.
+    if message.get_word(start) == "chest":
+        start += 1
+    list_words = set(message.words[start : clause.end]) - {",", "/", ".", ";"}
+    return WORD_CLASSES["symptom_noun"].issuperset(list_words)
+
+
 def has_only_items(message: Message, clause: Clause, start: int, end: int) -> bool:
     """Return whether the tokens from `start` to `end` say little beyond naming items."""
     return _count_unrelated_words(message, clause, start, end) <= MAX_UNRELATED_WORD_COUNT

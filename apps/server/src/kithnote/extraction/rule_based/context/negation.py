@@ -8,6 +8,7 @@ from kithnote.extraction.rule_based.context.lists import (
     find_list_head,
     has_only_items,
     is_disjunction,
+    is_noun_list,
 )
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
@@ -96,12 +97,13 @@ def _is_in_compound_subject(message: Message, cue: Match, mention: Match) -> boo
 
 
 def _find_list_negation(message: Message, mention: Match) -> Match | None:
-    """Unlike "denies pain, nausea" and "no pain, nausea or cough", "no pain, tired" denies one."""
+    """Unlike "no cough, wheeze" and "not dizzy, tired or pale", "no pain, tired" denies one."""
     clause = message.get_clause(mention)
     head = find_list_head(message, clause)
     if head is None or _follows_list(message, mention):
         return None
-    labels = ["before_list", "before"] if is_disjunction(message, clause) else ["before_list"]
+    is_certain_list = is_disjunction(message, clause) or is_noun_list(message, head, clause)
+    labels = ["before_list", "before"] if is_certain_list else ["before_list"]
     return next(reversed(head.get_cues("negation", *labels)), None)
 
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import UTC, datetime, time, timedelta
 
+from kithnote.catalog.enums import ItemKind
 from kithnote.extraction.rule_based.context.clock import list_clock_cues, read_clock_times
 from kithnote.extraction.rule_based.context.days import (
     find_day_cue,
@@ -22,8 +23,11 @@ DAY_PART_HOUR_COUNT = 3
 MAX_AFTERTHOUGHT_CLAUSE_COUNT = 3
 MAX_CLOCK_CLAUSE_COUNT = 8
 MAX_CLOCK_DISTANCE = 8
+# Before this hour, "this evening" still belongs to the day that ended at midnight.
+WAKING_HOUR = 4
 
 _HOURS_BY_DAY_PART = {"morning": 8, "noon": 12, "afternoon": 14, "evening": 18, "night": 22}
+_FIRST_HOURS_BY_DAY_PART = {"morning": 1, "noon": 10, "afternoon": 11, "evening": 11, "night": 12}
 _DAY_PARTS_BY_MEAL = {"breakfast": "morning", "lunch": "noon", "dinner": "evening"}
 
 
@@ -46,19 +50,38 @@ def _assign_times_of_day(
 ) -> list[Finding]:
     day = resolve_day(message, day_cue, now) if day_cue else None
     day_part = _find_day_part(message, finding.anchor, clause, day_cue)
+    usual_day_part = day_part or _DAY_PARTS_BY_MEAL.get(finding.item.code)
+    if day in (None, now) and _refers_to_previous_day(message, finding, usual_day_part, now):
+        day = now - timedelta(days=1)
     clock_moments = [
         _resolve_clock(read_clock_times(message, cue), day, day_part, now)
         for cue in _find_clock_cues(message, finding, clause)
     ]
-    day_part = day_part or _DAY_PARTS_BY_MEAL.get(finding.item.code)
     return [
         replace(
             finding,
             observed_at=min(moment.astimezone(UTC), now.astimezone(UTC)),
             has_clock_time=bool(clock_moments),
         )
-        for moment in clock_moments or [_resolve_day_part(day or now, day_part, now)]
+        for moment in clock_moments or [_resolve_day_part(day or now, usual_day_part, now)]
     ]
+
+
+def _refers_to_previous_day(
+    message: Message, finding: Finding, day_part: str | None, now: datetime
+) -> bool:
+    """A day part that has not begun is yesterday's: "at bedtime" at 08:00, "tonight" at 00:30."""
+    if day_part is None or now.hour >= _FIRST_HOURS_BY_DAY_PART[day_part]:
+        return False
+    clause = message.get_clause(finding.anchor)
+    end = max([finding.anchor.end + 1, *(cue.start for cue in clause.get_cues("day_part"))])
+    if not WORD_CLASSES["non_past_word"].isdisjoint(message.words[clause.start : end]):
+        return False
+    if now.hour < WAKING_HOUR:
+        return True
+    # With other items, a day part may not be a time: "took her evening pills by mistake".
+    names_day = any(message.get_words(cue) != ["now"] for cue in list_day_cues(clause))
+    return finding.item.kind == ItemKind.VITAL and not names_day
 
 
 def _find_time_clause(message: Message, clause: Clause) -> Clause:

@@ -28,6 +28,8 @@ def resolve_ambiguities(tokens: Sequence[Token]) -> list[Token]:
             resolved_tokens[index] = replace(token, word="no")
         elif _is_military_time(tokens, index):
             resolved_tokens[index] = replace(token, word=CLOCK_WORD)
+        elif _is_correction_mark(tokens, index):
+            resolved_tokens[index] = replace(token, word="correction")
     return resolved_tokens
 
 
@@ -61,6 +63,15 @@ def _is_military_time(tokens: Sequence[Token], index: int) -> bool:
         and tokens[index - 1].word in WORD_CLASSES["before_military_time"]
         and tokens[index + 1].word not in WORD_CLASSES["after_count"]
     )
+
+
+def _is_correction_mark(tokens: Sequence[Token], index: int) -> bool:
+    """One asterisk corrects in "pulse 78 *87". Several are bullets or emphasis."""
+    if tokens[index].word != "*" or tokens[index + 1].word != NUMBER_WORD:
+        return False
+    nearby_tokens = tokens[max(index - MAX_SIGN_DISTANCE, 0) : index + MAX_SIGN_DISTANCE]
+    follows_space = tokens[index - 1].end_offset != tokens[index].start_offset
+    return follows_space and sum(token.word == "*" for token in nearby_tokens) == 1
 
 
 def _is_minus_sign(tokens: Sequence[Token], index: int) -> bool:

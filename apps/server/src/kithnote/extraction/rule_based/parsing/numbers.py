@@ -13,6 +13,7 @@ _ONES = "zero one two three four five six seven eight nine"
 _TEENS = "ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen"
 _TENS = "twenty thirty forty fifty sixty seventy eighty ninety"
 _DIGITS_BY_WORD = {word: value for value, word in enumerate(_ONES.split())}
+_WORDS_BY_DIGIT = {str(value): word for word, value in _DIGITS_BY_WORD.items()}
 _TEENS_BY_WORD = {word: value for value, word in enumerate(_TEENS.split(), 10)}
 _TENS_BY_WORD = {word: 10 * value for value, word in enumerate(_TENS.split(), 2)}
 _VALUES_BY_WORD = _DIGITS_BY_WORD | _TEENS_BY_WORD | _TENS_BY_WORD
@@ -52,6 +53,9 @@ def _read_number(words: list[str]) -> tuple[Decimal, int]:
 def _read_whole_part(words: list[str]) -> tuple[Decimal, int]:
     if _GROUPED_THOUSANDS.fullmatch(words[0]):
         return Decimal(words[0].replace(",", "")), 1
+    # Dictation mixes digits with words: "2 hundred", "2 oh 5".
+    if words[0] in _WORDS_BY_DIGIT and words[1:2] in (["hundred"], ["oh"]):
+        words = [_WORDS_BY_DIGIT.get(word, word) for word in words]
     if _WRITTEN_NUMBER.fullmatch(words[0]):
         return Decimal(words[0].replace(",", ".")), 1
     value, length = _read_spoken_integer(words)
@@ -60,9 +64,9 @@ def _read_whole_part(words: list[str]) -> tuple[Decimal, int]:
 
 def _read_fraction(words: list[str]) -> tuple[Decimal, int]:
     match words:
-        case ["point", digit, *_] if digit in _DIGITS_BY_WORD:
+        case ["point" | "dot", digit, *_] if digit in _DIGITS_BY_WORD:
             return Decimal(f"0.{_DIGITS_BY_WORD[digit]}"), 2
-        case ["point", digits, *_] if re.fullmatch("[0-9]{1,2}", digits):
+        case ["point" | "dot", digits, *_] if re.fullmatch("[0-9]{1,2}", digits):
             return Decimal(f"0.{digits}"), 2
         case ["and", "a", "half", *_]:
             return Decimal("0.5"), 3
@@ -81,9 +85,11 @@ def _read_spoken_integer(words: list[str]) -> tuple[int, int]:
             remainder, remainder_length = _read_remainder(rest, _MULTIPLIERS_BY_WORD[multiplier])
             total = value * _MULTIPLIERS_BY_WORD[multiplier] + remainder
             return total, length + 1 + remainder_length
-        # Readings are spoken without "hundred": "one oh two", "one forty five".
+        # Readings are spoken without "hundred": "one oh two", "one two six", "one forty five".
         case ["oh" | "o", digit, *_] if 0 < value < 10 and digit in _DIGITS_BY_WORD:
             return value * 100 + _DIGITS_BY_WORD[digit], length + 2
+        case [tens, ones, *_] if 0 < value < 10 and {tens, ones} <= _DIGITS_BY_WORD.keys():
+            return value * 100 + _DIGITS_BY_WORD[tens] * 10 + _DIGITS_BY_WORD[ones], length + 2
         case rest if 0 < value <= 12 and (tail := _read_below_hundred(rest))[0] >= 10:
             return value * 100 + tail[0], length + tail[1]
     return value, length

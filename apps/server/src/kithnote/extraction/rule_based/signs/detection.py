@@ -11,6 +11,7 @@ from kithnote.extraction.rule_based.pipeline import extract_findings
 from kithnote.extraction.rule_based.signs.context import SignContext
 from kithnote.extraction.rule_based.signs.cues import add_sign_cues
 from kithnote.extraction.rule_based.signs.lexicon import SIGN_LIMITS
+from kithnote.extraction.rule_based.signs.record_questions import has_only_record_questions
 from kithnote.extraction.rule_based.signs.thresholds import list_threshold_signs
 from kithnote.extraction.types import ExtractionInput
 
@@ -20,6 +21,8 @@ ANTICOAGULANT = "anticoagulant"
 def find_signs(extraction_input: ExtractionInput) -> dict[str, int]:
     """Return each sign with the token index of its last occurrence, or 0 if it is background."""
     message = add_sign_cues(parse_message(extraction_input.text, extraction_input.medication_names))
+    if has_only_record_questions(message):
+        return {}
     context = SignContext(message, extraction_input.sent_at.astimezone(extraction_input.time_zone))
     findings = [
         finding

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from itertools import pairwise
 
+from kithnote.extraction.rule_based.findings import is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
 from kithnote.extraction.rule_based.parsing.types import NUMBER_WORD, Match, Message
@@ -33,11 +34,24 @@ def is_trailing_label(message: Message, label: Match, reading: Reading) -> bool:
         reading.cue.end <= label.start
         and reading.value not in range(10)
         and WORD_CLASSES["before_trailing_label"].issuperset(words_between)
-        and (not has_own_reading or opens_list)
+        and (not has_own_reading or opens_list or _has_readings_first(message, label))
+    )
+
+
+def _has_readings_first(message: Message, label: Match) -> bool:
+    """A clause such as "96 oxygen 72 pulse" starts with a reading and ends with a label."""
+    clause = message.get_clause(label)
+    last_mention = clause.mentions[-1]
+    return (
+        message.words[clause.start] == NUMBER_WORD
+        and is_vital(last_mention.label)
+        and NUMBER_WORD not in message.words[last_mention.start : clause.end]
     )
 
 
 def is_within_reach(message: Message, label: Match, reading: Reading) -> bool:
     if message.get_clause(label) is message.get_clause(reading.cue):
-        return is_standalone(message, reading)
+        words_between = message.words[label.end : reading.cue.start]
+        is_linked = WORD_CLASSES["reading_link"].issuperset(words_between) and "to" in words_between
+        return is_linked or is_standalone(message, reading)
     return is_unnamed(message, reading)

@@ -20,6 +20,7 @@ MIN_ADULT_WEIGHT_KG = 28
 # The noun is counted in "temp 2 days", but starts a new phrase in "pulse 72 feet swollen".
 MAX_TYPICAL_COUNT = 30
 TYPICAL_AGES = range(55, 106)
+WHOLE_NUMBER_CODES = frozenset({"heart_rate", "oxygen_saturation", "respiratory_rate"})
 
 _CODES_BY_UNIT_WORD = {
     "kg": "weight",
@@ -58,6 +59,8 @@ def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
         words, numbers = message.get_words(cue), message.get_numbers(cue)
         if cue.indexes[words.index(NUMBER_WORD)] in used_indexes or "/10" in words:
             continue
+        if _is_undated_earlier_value(message, clause, cue):
+            continue
         if cue.label == "pair":
             yield Reading(cue, numbers[0], diastolic_value=numbers[1])
         elif cue.label == "stone":
@@ -69,14 +72,32 @@ def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
             yield Reading(cue, numbers[0], words[-1] if words[-1] in _CODES_BY_UNIT_WORD else None)
 
 
+def _is_undated_earlier_value(message: Message, clause: Clause, cue: Match) -> bool:
+    """The 185 of "up from 185" is from an unknown day, unlike that of "up from 185 yesterday"."""
+    is_dated = any(time_cue.start == cue.end for time_cue in clause.get_cues("time"))
+    return _is_earlier_value(message, cue) and not is_dated
+
+
+def _is_earlier_value(message: Message, cue: Match) -> bool:
+    direction, preposition = message.get_word(cue.start - 2), message.get_word(cue.start - 1)
+    return direction in ("up", "down") and preposition == "from"
+
+
 def is_standalone(message: Message, reading: Reading) -> bool:
     """A number that is followed by a noun counts something else: "92 birthday cards"."""
     next_word = message.get_word(reading.cue.end)
-    return bool(reading.implied_code) or next_word in WORD_CLASSES["after_reading"]
+    if reading.implied_code or next_word in WORD_CLASSES["after_reading"]:
+        return True
+    # Without punctuation, an item, a past verb or an emoji follows: "down to 140 called the nurse".
+    is_mention = reading.cue.end in message.get_clause(reading.cue).mention_indexes
+    starts_phrase = is_mention or next_word.endswith("ed") or not next_word.isascii()
+    return starts_phrase and reading.value not in range(MAX_TYPICAL_COUNT)
 
 
 def is_unnamed(message: Message, reading: Reading) -> bool:
     """An earlier vital can continue in "it was 180", but not in "cholesterol was 180"."""
+    if _is_earlier_value(message, reading.cue):
+        return message.get_word(reading.cue.start - 3) in WORD_CLASSES["before_comparison"]
     clause = message.get_clause(reading.cue)
     day_indexes = {index for cue in list_day_cues(clause) for index in cue.indexes}
     preceding_words = [
@@ -86,6 +107,18 @@ def is_unnamed(message: Message, reading: Reading) -> bool:
     ]
     word = next((word for word in preceding_words if word not in WORD_CLASSES["reading_link"]), ".")
     return word in WORD_CLASSES["before_reading"] and is_standalone(message, reading)
+
+
+def is_worded_as_reading(message: Message, reading: Reading) -> bool:
+    """This holds for "he was 198", "142 at bedtime" and "188.4 today", but not "90 today!"."""
+    clause = message.get_clause(reading.cue)
+    if message.get_word(reading.cue.start - 1) == "was" or clause.get_cues("day_part"):
+        return True
+    return reading.value not in TYPICAL_AGES and any(
+        min(cue.start, reading.cue.start) == clause.start
+        and not message.get_words_between(cue, reading.cue)
+        for cue in list_day_cues(clause)
+    )
 
 
 def is_bodily(message: Message, reading: Reading) -> bool:
@@ -131,6 +164,8 @@ def select_unit(reading: Reading, item: CatalogItem, preferences: UnitPreference
 def is_plausible(reading: Reading, code: str, preferences: UnitPreferences) -> bool:
     if reading.implied_code not in (None, code):
         return False
+    if reading.value % 1 and code in WHOLE_NUMBER_CODES:
+        return False
     unit = select_unit(reading, ITEMS_BY_CODE[code], preferences)
     if code == "weight" and reading.value * unit.factor < MIN_ADULT_WEIGHT_KG:
         return False
@@ -139,21 +174,3 @@ def is_plausible(reading: Reading, code: str, preferences: UnitPreferences) -> b
         if not min_diastolic_value <= (reading.diastolic_value or 0) < reading.value:
             return False
     return unit.min <= reading.value <= unit.max
-
-
-def join_readings(message: Message, first: Reading, second: Reading, code: str) -> Reading | None:
-    """Return the one reading that two numbers make for `code`: "138 and 82", "ninety eight six"."""
-    words_between = message.words[first.cue.end : second.cue.start]
-    if first.implied_code or second.implied_code or len(words_between) > 1:
-        return None
-    cue = Match(first.cue.group, first.cue.label, (*first.cue.indexes, *second.cue.indexes))
-    is_pair = WORD_CLASSES["pair_separator"].issuperset(words_between)
-    if code == SYSTOLIC_CODE and is_pair and second.value < first.value:
-        return Reading(cue, first.value, diastolic_value=second.value)
-    # An oximeter also shows a pulse, so the 78 of "sats 94 and 78" may not be a saturation.
-    if code == "oxygen_saturation" and is_pair and message.get_word(cue.end) in (".", ","):
-        return Reading(cue, first.value)
-    is_tenths = not words_between and first.value % 1 == 0 and second.value in range(10)
-    if code == "temperature" and is_tenths:
-        return Reading(cue, first.value + second.value / 10)
-    return None

@@ -21,10 +21,11 @@ from kithnote.extraction.rule_based.values.readings import (
     is_plausible,
     is_portion_or_score,
     is_unnamed,
-    join_readings,
+    is_worded_as_reading,
     list_readings,
     select_unit,
 )
+from kithnote.extraction.rule_based.values.split_readings import join_readings
 from kithnote.extraction.rule_based.values.vital_sets import infer_code_in_set
 from kithnote.extraction.types import ExtractionInput
 
@@ -71,7 +72,10 @@ class VitalReader:
         labels = self._list_preceding_labels(first)
         if find_first_listed_label(self._message, labels, first):
             return None
-        code = labels[0].label if labels else next(self._list_recent_codes(), None)
+        unlabeled_code = second.implied_code or first.implied_code
+        code = (
+            labels[0].label if labels else unlabeled_code or next(self._list_recent_codes(), None)
+        )
         return join_readings(self._message, first, second, code) if code else None
 
     def _list_preceding_labels(self, reading: Reading) -> list[Match]:
@@ -145,11 +149,11 @@ class VitalReader:
         yield from self._read_codes
         yield from filter(is_vital, filter(None, [self._conversation.asked_code]))
         yield from filter(is_vital, self._conversation.recent_codes)
+        yield from self._conversation.asked_vital_codes
 
     def _list_routine_codes(self, reading: Reading) -> list[str]:
         """With heart failure, "he was 198 this morning" is a weight, if nothing else fits."""
-        follows_verb = self._message.get_word(reading.cue.start - 1) == "was"
-        if not follows_verb and not self._message.get_clause(reading.cue).get_cues("day_part"):
+        if not is_worded_as_reading(self._message, reading):
             return []
         codes = {
             code

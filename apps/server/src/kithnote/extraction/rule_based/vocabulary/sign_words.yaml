@@ -105,3 +105,12 @@ strained: exhausted, overwhelmed, drained, tired, stressed, struggling, drowning
 emphasis: $degree, just, feeling, honestly, getting, beyond, absolutely, utterly, been, always,
   constantly, bone, dead, bloody, damn, physically, mentally, emotionally, a, all, also, like, such,
   simply, truly, seriously, literally
+
+# Questions about the record
+record_auxiliary: has, have, did, does, was, were
+record_question_filler: $sentence_end, $determiner, $number, $weekday, $month, $person, $pronoun,
+  has, have, had, did, does, was, were, been, get, got, there, ever, before, last, past, first,
+  recent, recently, lately, today, yesterday, overnight, morning, night, day, week, month, months,
+  year, in, on, of, since, at, all, so, far, more, other, new, episode, episodes, history, times,
+  record*, report*, mention*, note*, log*, notice*, complain*, severe, bad, speech
+urgent_word: now, just, still, stop*, overdose*, too, not

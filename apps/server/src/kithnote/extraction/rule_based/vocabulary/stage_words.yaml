@@ -55,6 +55,10 @@ state_adjective: confused, tired, drowsy, lethargic, agitated, anxious, restless
 statement_word: $be, $have, $pronoun, $seem, $degree, $past_verb, $number, $subordinator, i, just,
   only, still, some, a, mild, slight, complains, reports, endorses, positive, +, continues, present,
   $state_adjective, $simple_past_verb, once, twice, noted
+symptom_noun: pain, fever, fevers, chills, cough, wheeze, wheezes, wheezing, nausea, vomiting,
+  diarrhea, constipation, dizziness, headache, headaches, rash, swelling, edema, redness, bruising,
+  drainage, odor, warmth, congestion, sputum, phlegm, confusion, agitation, fatigue, itching, short,
+  dyspnea, shortness, of, breath, palpitations, sweats, bloating, tenderness, burning, urgency
 disjunct_word: $state_adjective, a, feeling, being, having
 history_end: has, develops, developed, reports, notes, describes, arrives, comes, wakes, woke, now,
   today
@@ -63,6 +67,8 @@ history_end: has, develops, developed, reports, notes, describes, arrives, comes
 narrative_verb: was, were, had, got, went, took, gave, fell, did, slid, slipped, tripped, hit,
   bumped, banged, hurt, landed, scraped, found, vomited, refused, would, could, needed, said, kept
 phrase_link: and, from, after, despite, that
+non_past_word: $present_verb, will, can
+earlier_value_opener: was, up, down
 repetition: and, again, another, more, once, $number
 before_military_time: $sentence_end, recheck*, repeat*, again
 after_count: $counted, $other_unit, $beverage, $sentence_end, ml, oz, lb, so, total, today, /, in,
@@ -82,6 +88,7 @@ after_label: $be, of, at, a, about, around, only, just, now, today, still, level
   read, reads, says, said, shows, showed, came, in, -, rate, this, morning, evening, tonight,
   $comma, currently, measured, recorded, noted, stable, elevated, sitting, checked, holding,
   running, steady, orally, oral, slightly, low, high
+before_comparison: $separator, $number, $day_word, $day_part, -, %, lb, kg, so, is, that, way
 before_trailing_label: on, the, for, her, his, of
 starts_own_reading: $number, $be, of
 reading_link: $be, $have, $say, $go, $day_word, $day_part, to, at, about, around, read*, show*, got,
@@ -89,7 +96,7 @@ reading_link: $be, $have, $say, $go, $day_word, $day_part, to, at, about, around
   fell, in, climb*, dip*, jump*, spike*, improve*, recover*, out, as, over, under, a, of, already,
   should, all, the, way, settle*, slow*, ease*, steady*, crept, increase*, decrease*, return*,
   measure*, reach*, peak*, stay*, holding, stuck, higher, lower, better, rising, falling, finally,
-  barely, shot
+  barely, shot, hover*, new
 before_reading: $sentence_end, $comma, $pronoun, $person, $number, $clock, and, then, but, so, -,
   try, time, recheck*, retest*, repeat*, check*, retook, redid, mean, meant, actually, sorry, wait,
   typo, wrong, correction, oops, that, it, they, yes, yeah, no, ok, breakfast, lunch, dinner,
@@ -98,7 +105,7 @@ before_reading: $sentence_end, $comma, $pronoun, $person, $number, $clock, and, 
   attempt, arm, seated, supine, vitals, vs, obs, cuff, machine, manual, manually, $clinician,
   $staff, %, bpm, lb, kg, f, degrees, home, clinic, office, hospital, with, ra, waking, reading,
   readings, numbers, nap, walk, shower, dialysis, pp, ppbs, pc, ac, hs, fasting, random,
-  postprandial, versus, compared
+  postprandial, versus, compared, latest, update, third, pre, post, left, right
 after_reading: $sentence_end, $comma, $preposition, $subordinator, $pronoun, $possessive, $day_word,
   $be, $past_verb, and, so, this, last, i, we, it, the, that, again, still, not, no, -, fasting,
   pre, post, sitting, standing, lying, resting, regular, irregular, first, up, down, as, sorry,
@@ -106,7 +113,7 @@ after_reading: $sentence_end, $comma, $preposition, $subordinator, $pronoun, $po
   $number, $clock, once, upon, all, both, or, under, $day_part, ish, exactly, even, steady, fasted,
   bedtime, noon, teatime, per, breaths, taken, using, via, temporal, rectal, rectally, manual,
   manually, unlabored, strong, thready, with, walking, sleeping, climbing, eating, talking, going,
-  getting, coming, doing, awake, asleep
+  getting, coming, doing, awake, asleep, thank, thankfully, phew, finally, yay, ugh, correction
 metric_volume: ml, liter, l
 detail_link: $determiner, on, in, to, of, at, under, over, noted, again, down, getting, $day_word
 

@@ -152,6 +152,8 @@ minute: minutes, mins
 one hundred: a hundred
 one thousand: a thousand
 point 0: point zero, point oh
+one oh: one zero
+two oh: two zero
 0 /10: zero out of ten, zero out of 10
 no: zero, (-), -ve
 forty: fourty
@@ -228,7 +230,8 @@ sats: spo2, sp02, sao2, o2 sat, o2 sats, 02 sat, 02 sats, pulse ox, pulse oximet
   oxygen saturation, oxygen sat, saturation, saturations, pox, satting, saturating
 temperature: temp, temps, temp., tmax, 🌡
 temperature and pulse and respirations: tpr
-sugar: sugars, blood sugar, blood sugars
+sugar: sugars, blood sugar, blood sugars, suger, blood suger
+pulse: puls, pluse
 respirations: resps, respiration, respiratory rate, resp rate, breathing rate, respiration rate
 water: h2o, h20
 er: a&e, a and e, a & e, e.r., emergency room, emergency department, emergency dept, emerg,

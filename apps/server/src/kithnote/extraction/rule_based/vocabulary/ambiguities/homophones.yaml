@@ -31,3 +31,6 @@ week:
   weak:
     - very|really|so|too|pretty|bit|$feel|seem*|look* week, $pronoun|legs $be week
     - tired|dizzy|shaky and week, week and tired|dizzy|shaky|pale
+slash:
+  /:
+    - $number slash $number

@@ -181,7 +181,7 @@ modality:
     - not know|remember|tell ... how|what|when (much|many|is|was|long)
     - $pronoun|$person $auxiliary not know|remember|tell if|whether
     - not tell if $pronoun is breathing, that|this should be|say|read $number
-    - that|this should have been|said $number
+    - that|this should have been|said $number, make correction
 
 correction:
   marker:
@@ -238,3 +238,21 @@ complaint:
     - $pronoun|$person ($be|has) (been) (still) $have ($degree) (a) (lot) (of) trouble|difficulty
     - need* (a) (lot) (of) more help, need* help with everything
     - $pronoun|$person can not ... anymore
+    - $pronoun|$person|and (still) can|could not|$hardly (even) walk|climb|dress
+    - $pronoun|$person (is|was) not able to walk|stand|climb|dress
+    - $pronoun|$person|and (still) can|could not (even) stand|sit|get up
+    - $pronoun|$person (still) can|could not (even) get out|off|into|onto (of) (the|$possessive)
+      $seat|$toilet|bath|tub|car
+    - $pronoun|$person (still) can|could not manage|do the|$possessive stairs|steps|buttons|zipper
+    - struggle* getting|walking|standing|climbing|dressing, not walking as far|well|much
+    - $pronoun|$person has|had (got) a problem|issue with $possessive ($side) $body|$back|$organ
+    - something (is) wrong with $object|$person $separator|$day_word
+    - something is wrong with $possessive ($side) $body|$back|$organ
+    - $pronoun|$person (is|was|has) (been) suffer* with|from, $have a|another <flaring>|flare
+    - $pronoun|$person (is|has) (been) deteriorate*
+    - a strange|odd|weird|funny|new mark|spot|growth|mole
+    - patch|bandage|dressing|sensor (has) fell|fallen|came|come off
+    - dentures|brace|cast|splint|stockings (is|are) rub*|pinch*|digging
+    - $pronoun|$person (is|was) (been) snoring ($degree) loudly|heavily|more
+  ignored:
+    - $pronoun|$person|and (still) can|could not walk the|$possessive $pet

@@ -5,7 +5,7 @@ time:
     - today, tonight, now, currently, this $day_part|shift, at the moment, earlier today
     - still has|is|hurts|sore, as of now, is|are still
   yesterday:
-    - yesterday ($day_part), last evening
+    - yesterday ($day_part), last evening, readings|numbers|vitals for|from yesterday
   last_night:
     - last night
   two_days_ago:
@@ -13,6 +13,7 @@ time:
     - couple (of) day|night ago|back, a couple (of) day|night ago|back, the other day|night
   weekday:
     - $weekday ($day_part), on|last $weekday ($day_part), this past $weekday
+    - readings|numbers|vitals for|from $weekday
   elapsed:
     - $number|a minute|min|hour|day|night|week ago, $number day|week back, last week
   clock:
@@ -48,7 +49,6 @@ time:
     - since|than|from|like|unlike|until|till|as|to|versus|vs (on|over|last) (the) $past_day
       ($day_part)
     - than|as (it|she|he|they) was|were|did (on|over|last) (the) $past_day|week|night
-    - up|down from $number (/|over) ($number) (%|kg|lb) (on|last) $past_day|week|night
     - since|until|till|from|for (the) $month (the) $number ($ordinal_suffix)
     - since|until|till|from|for (the) $number $ordinal_suffix (of) $month
     - on the $number $ordinal_suffix floor|try|attempt|step|day|time|reading|check

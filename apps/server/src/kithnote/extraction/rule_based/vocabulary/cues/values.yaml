@@ -66,7 +66,21 @@ quantity:
     - room|stage|type|day|age|aged|turned|turning|turns|grade|x|q|cycle|round|channel $number
     - not $number (/|over) ($number) (%|kg|lb), instead of $number, not half|all
     - usually|normally|usual|baseline|normal (is|around|about) $number (/|over) ($number) (%|kg|lb)
-    - up|down from $number (/|over) ($number) (%|kg|lb), $number of her|his|the|them|those|us
+    - usually|normally|typically|generally|always (she|he|it) (is|runs|sits) (around|about|at)
+      $number (/|over) ($number) (%|kg|lb)
+    - most day|mornings (she|he|it) (is) (around|about) $number (/|over) ($number) (%|kg|lb)
+    - $comma|but $number (/|over|to|-) ($number) (%|kg|lb) is normal|usual|typical|fine|ok for
+    - $comma|but $number (/|over|to|-) ($number) (%|kg|lb) is $possessive|the
+      normal|usual|baseline|goal|target|limit
+    - $number of her|his|the|them|those|us, high|low|out|away|asleep|awake from $number to $number
+    - up|down|rose|risen|fell|drop*|jump*|increase*|decrease*|climb* by (about|another) $number
+      (%|bpm|mmol|mmhg|degrees)
+    - went|gone|came up|down (about|another) $number (bpm|mmol|mmhg)
+    - $number (bpm|degrees|%) higher|lower $sentence_end|$comma|$day_word|this|after|on|when
+    - temperature|fever ... not|never ... over|above $number
+    - temperature|fever ... stay*|remain* under|below $number
+    - sats|oxygen ... not|never ... under|below $number (%)
+    - sats|oxygen (has|have) stayed|remained over|above $number (%)
     - $number (degrees) (c|f) out|outside|outdoors, $number degrees in the|here|her|his
     - on|at|oxygen $number l|liter, oxygen ... to|at $number l|liter, $number l|liter (of) oxygen|nc
     - turned|set|bumped ... to $number, the|this|that|which|little|loved|other|last $number
@@ -176,7 +190,7 @@ help:
   total:
     - total|full|complete (a|assist|help|care) (x1|x2), dependent (x1|x2), hoyer, hoist*, bed bath
     - mechanical|sling|ceiling lift, spoon fed|feed|feeding, fed|feed|feeding $object|$person
-    - be|was fed, did|do|doing ... everything, did|do ... for $object, did|do|doing it all
+    - be|was fed, need* feeding, did|do|doing ... everything, did|do ... for $object, did|do|doing it all
     - did|do|doing the entire|whole, did|do all (of) the|it, not help|assist|participate (at) (all)
     - not do any|anything, carried $object, completely, entirely
     - can|could not ... $reflexive at all, head to toe

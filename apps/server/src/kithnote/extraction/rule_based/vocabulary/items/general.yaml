@@ -4,7 +4,8 @@ statement:
     - sluggish, worn|wiped|tuckered|pooped|washed|tired|zonked out, shattered, knackered, bushed
     - run down, no|low|little|less energy, lack*|out (of|in) energy, energy ... low|gone|down|poor
     - not have|got (any|much|the) energy, out of steam|gas, done in, no get up and go, listless
-    - wiped, wore|wears $object out, is|was|seems (totally|completely|just) beat|spent|dragging
+    - wiped, wore|wears $object out, is|was|seems (totally|completely|just) beat|spent
+    - is|was|seems dragging $separator|$day_word|all|this|a
     - no stamina, running on empty|fumes, dead on $possessive feet
     - no|lost|lacks|little ($possessive) oomph|pep|zip|spark|vim, no go in, zapped, sapped, flagging
     - frazzle, is|was|just|so|totally (just|so|totally) pooped

@@ -36,6 +36,7 @@ statement:
     - tripped|slipped over|on|in ... and|but i|we|$pronoun caught|grabbed
     - slipped|tripped|wobbled but, caught|grabbed (hold) (of) the rail|counter|wall|banister|table
     - about fell|went, nearly|almost ended|landed (up) on the $floor, lost $possessive balance but
+    - nearly|almost went down|over in|on|at|by (the|$possessive) ($place|$toilet|$floor)
     - just saved $reflexive, like|liked to (have) fell|fallen
     - caught|grabbed (hold) (of|onto) the|my|a sink|door|doorframe|chair|bar|arm|dresser|walker ...
       time
@@ -230,6 +231,8 @@ ignored:
     - this|last|next fall, fall risk|precautions|prevention|alarm|mat|detector|weather|colors|leaves
     - fell|fall|falls|falling|fallen apart|behind|through|for|silent|short|ill|quiet
     - fell|falling in love, fall|falls|falling|fallen (back) asleep, fell back asleep
+    - patch|bandage|dressing|sensor|bag|catheter|tube|cannula|aid|dentures|glasses|pill|tablet (has)
+      fell|fallen off|out
     - fell|falling out with, falls clinic|team
     - $vital|snow|rain|night|prices|it|picture|phone|cup|glass|tree (has|is)
       fell|falling|fallen|falls

@@ -11,6 +11,7 @@ statement:
     - on tenterhooks, jittery about, spooked, rattled, petrified, obsess*, het up about, uptight
     - fussing about|over, worrier, nervousness, nerves ... tore|torn|raw|terrible|$nagging
   low_mood:
+    - $pronoun|$person|mood seem*|is|was (a) ($degree) flat $separator|$day_word|all|this
     - sad, sadder, sadness, depressed, tearful, teary, weepy, weeping, wept, cry*, sobbing, sobbed
     - tears, $feel|seem*|been|bit|very|really|pretty|so|quite|somewhat|little down|blue
     - down in the dumps|mouth, $feel|seem* (a) ($degree) low

@@ -19,17 +19,17 @@ statement:
     - good|big|light|small|hearty breakfast
     - bite|bites|spoonful|spoonfuls|mouthfuls|half|bowl|slice ~ $breakfast_food
     - a little|tiny|decent|proper|huge breakfast, breakfast ($number|some) $food
-    - breakfast went|was well|fine|good|ok|great
+    - breakfast went|was (down) well|fine|good|ok|great
   lunch:
     - $eat ~ lunch, $food ... for|at lunch, $eat ~ $food ... for|at lunch, lunch was|of|- ~ $food
     - ate|eat|eaten|polished|wolfed|picked ... lunch, $eat ... for lunch, lunch eaten|done
     - good|big|light|small|hearty lunch, a little|tiny|decent|proper|huge lunch
-    - lunch ($number|some) $food, lunch went|was well|fine|good|ok|great
+    - lunch ($number|some) $food, lunch went|was (down) well|fine|good|ok|great
   dinner:
     - $eat ~ dinner, $food ... for|at dinner|tea, $eat ~ $food ... for|at dinner|tea
     - dinner was|of|- ~ $food, dinner eaten|done, good|big|light|small|hearty dinner
     - ate|eaten|eat (all|half|most) (of) $possessive tea, a little|tiny|decent|proper|huge dinner
-    - dinner ($number|some) $food, dinner went|was well|fine|good|ok|great
+    - dinner ($number|some) $food, dinner went|was (down) well|fine|good|ok|great
   snack:
     - snack*, ate|snacked ... $snack_food, $eat ~ $snack_food, $eat ~ snack
     - $food ... for|as (a) snack, elevenses, $eat ~ $food ... for|as (a) snack
@@ -52,6 +52,7 @@ statement:
     - $number ml|oz taken|consumed|drunk, <shake> x1|x2
 
   poor_appetite:
+    - spat|spit|spits|spitting out ($possessive|the) $meal
     - no|poor|little|low|less|decreased|reduced|small|bad|diminished appetite, anorexia
     - appetite ... poor|down|gone|low|bad|off|terrible|decreased|reduced|worse|nonexistent|dropped
     - lost|losing|loss|lack (of|her|his) appetite, not (have|got|had) much|any|an (of) (an) appetite
@@ -125,6 +126,7 @@ statement:
     - taste* ... salty|sweet|sour|bad|gross|nasty|rotten to $object, sense of taste
     - food|everything is like cardboard|sawdust|paper|metal
   dehydration_signs:
+    - $refuse (all) ($possessive) drinks|fluids|liquids, had|have|having to push fluids
     - dehydrated, dehydration, eyes + sunken, skin ... tenting|tents, poor (skin) turgor, dried out
     - lips + cracked|dry|chapped, dry mucous membranes, not drinking (enough|much), $hardly drinking
     - not (had|drunk|drank|drink) much|enough|anything to drink

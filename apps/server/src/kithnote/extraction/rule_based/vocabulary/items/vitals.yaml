@@ -17,6 +17,7 @@ topic:
   respiratory_rate:
     - respirations, rr, resp, breaths, r $number, breathing (at|about) $number
     - breathing (at|about) $number times a|per minute
+    - breathing (is|was) fast|slow|rapid|quick ($comma) (at|about|around) $number a|per minute
     - breathing|respiratory|lungs ... $comma|and ($determiner) rate
   blood_glucose:
     - sugar, glucose, bg, bgl, bs, bsl, cbg, fsbs, fsbg, fbs, fbg, rbs, fs, gluc, glucometer, meter
@@ -25,7 +26,8 @@ topic:
     - prick*|stuck|poked $possessive finger
   weight:
     - weight, weigh*, wt, wgt, scale, scales, gain*|lost|up|down (about|another|by) $number|a lb|kg
-    - weights
+    - weights, put on (about|another) $number|a lb|kg, $number lb|kg heavier|lighter
+    - gained|lost|up|down another lb|kg
 
 statement:
   blood_glucose:
@@ -40,5 +42,6 @@ ignored:
     - arterial|venous|pulse|intracranial|eye|water|tire|airway pressure, fall|pain|coma|braden scale
     - room|house|water|bath|outside temperature, target|goal|dry|ideal weight, sliding scale
     - glucose|sugar tab|tabs|tablet|tablets|gel|cube|cubes|packet|packets|water|drink
+    - oxygen tank|bottle|cylinder (is|was) (at|down) (to) $number %
     - $vital (was|is) not done|taken|checked|obtained|measured|recorded
     - not (get|obtain|take|check|do) ($possessive|a) $vital

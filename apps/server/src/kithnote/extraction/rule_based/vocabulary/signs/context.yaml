@@ -173,3 +173,9 @@ idiom:
     - breath smell* $frightening, top* $self up, $thing (has) fell|fallen, $get|look* thinner
     - watch* ~ soap, in shock about|at|over, lost sight of, collapsed in|with giggles|laughter|tears
     - not want to live in|with|here|there|at|alone
+
+# These open a question about the record, and count only at the start of a sentence.
+record_question:
+  opening:
+    - any, $record_auxiliary $pronoun|$person|$possessive|there|anyone|anybody|someone|we|i
+    - how many|often, show|list (me)
