@@ -41,10 +41,14 @@ async def test_normal_mean_does_not_hide_a_low_glucose(owner):
 
 async def test_meter_display_without_a_number_is_out_of_range(owner):
     await save_observation(owner, "blood_glucose", valueText="lo")
-    trend = await get_trend(owner, "blood_glucose")
-    today = trend["series"][0]["points"][-1]
+    today = (await get_points(owner, "blood_glucose"))[-1]
     assert (today["value"], today["textReadings"], today["isOutOfRange"]) == (None, ["LO"], True)
-    assert trend["latestText"] == "LO"
+
+
+async def test_meter_display_is_the_latest_reading(owner):
+    await save_observation(owner, "blood_glucose", 120, observedAt=format_time_ago(hours=2))
+    await save_observation(owner, "blood_glucose", valueText="LO")
+    assert (await get_trend(owner, "blood_glucose"))["latestText"] == "LO"
 
 
 async def test_personal_range_replaces_the_catalog_range(owner):
@@ -123,12 +127,17 @@ async def test_deleted_entry_leaves_the_total(owner, viewer):
     assert (await get_points(viewer, "fluid_intake"))[-1]["value"] == 200
 
 
-async def test_blood_pressure_is_one_chart_with_the_latest_pair(owner):
+async def test_blood_pressure_is_one_chart_with_two_series(owner):
     await save_rows(owner, *build_blood_pressure_rows(132, 78))
     await save_rows(owner, *build_blood_pressure_rows(140, 90, observedAt=format_time_ago(hours=2)))
     trend = await get_trend(owner, "blood_pressure")
     assert [series["points"][-1]["value"] for series in trend["series"]] == [136, 84]
-    assert trend["latestText"] == "132/78 mmHg"
+
+
+async def test_back_dated_blood_pressure_is_not_the_latest(owner):
+    await save_rows(owner, *build_blood_pressure_rows(132, 78))
+    await save_rows(owner, *build_blood_pressure_rows(140, 90, observedAt=format_time_ago(hours=2)))
+    assert (await get_trend(owner, "blood_pressure"))["latestText"] == "132/78 mmHg"
 
 
 async def test_systolic_alone_is_not_paired_with_an_older_diastolic(owner):

@@ -34,6 +34,12 @@ async def test_vital_summary_counts_days_outside_the_range(owner, heart_rates, e
     assert (await get_trend(owner, "heart_rate"))["summary"] == expected_summary
 
 
+async def test_weight_that_rose_within_a_day_is_not_called_steady(owner):
+    await save_observation(owner, "weight", 70, observedAt=format_time_ago(days=1, hours=6))
+    await save_daily_values(owner, "weight", [72.5, 72.4])
+    assert (await get_trend(owner, "weight"))["summary"] == "Between 70.0 kg and 72.5 kg"
+
+
 async def test_steady_weight_outside_the_personal_range_is_not_called_steady(owner):
     vital_range = {"itemCode": "weight", "unit": "kg", "min": 66, "max": 69}
     await owner.put("vital-ranges", json={"vitalRanges": [vital_range]})

@@ -36,6 +36,13 @@ def list_complete_totals(data: ChartData, today: date) -> list[Decimal]:
     return [day.total for day in data.days if day.date < today and day.total is not None]
 
 
+def list_daily_extremes(series: Series) -> list[Decimal]:
+    """Return the lowest and the highest number of each day, all in ascending order."""
+    return sorted(
+        value for day in series.days for value in (day.low, day.high) if value is not None
+    )
+
+
 def count_days_out_of_range(data: ChartData) -> tuple[int, int]:
     """Return the number of days with a reading below the range, and with one above it."""
     return (

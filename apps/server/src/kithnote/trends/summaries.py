@@ -10,11 +10,13 @@ from kithnote.catalog.units import round_number
 from kithnote.trends.charts import ADL, FLUIDS, MEALS, SYMPTOMS, WEIGHT
 from kithnote.trends.series import ChartData
 from kithnote.trends.statistics import (
+    NOTABLE_WEIGHT_CHANGE_KG,
     WEEK,
     compute_averages,
     count_days_out_of_range,
     find_notable_weight_change,
     list_complete_totals,
+    list_daily_extremes,
 )
 from kithnote.trends.wording import format_count, format_day_count, format_short_date
 
@@ -63,6 +65,9 @@ def _summarize_weight(data: ChartData, person_name: str, today: date) -> str:
         return f"{amount} since {_format_past_date(change.start_date, today)}"
     if any(count_days_out_of_range(data)):
         return _summarize_against_range(data, person_name)
+    lowest, *_, highest = list_daily_extremes(data.series[0])
+    if highest - lowest >= NOTABLE_WEIGHT_CHANGE_KG:
+        return f"Between {data.format_value(lowest)} and {data.format_value(highest)}"
     if len(data.days) == 1:
         return "Logged on 1 day, too few to show a change"
     return f"Steady over {_format_logged_days(data)}"

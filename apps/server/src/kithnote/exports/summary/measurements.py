@@ -12,6 +12,7 @@ from kithnote.trends.statistics import (
     find_notable_weight_change,
     get_weights_by_date,
     list_complete_totals,
+    list_daily_extremes,
 )
 from kithnote.trends.wording import format_count, format_day_count, format_short_date
 
@@ -65,11 +66,10 @@ def _describe_readings(data: ChartData) -> list[str]:
 
 
 def _format_range(data: ChartData, series: Series) -> str:
-    values = [value for day in series.days for value in (day.low, day.high) if value is not None]
     text_readings = {reading for day in series.days for reading in day.text_readings or ()}
     readings = [
         *(text_readings & {"LO"}),
-        *[data.format_numbers([value]) for value in sorted(values)],
+        *[data.format_numbers([value]) for value in list_daily_extremes(series)],
         *(text_readings & {"HI"}),
     ]
     return "–".join(dict.fromkeys(readings[:1] + readings[-1:])) or "none"
@@ -87,14 +87,14 @@ def _describe_average(data: ChartData, today: date) -> list[str]:
 def _describe_weight(data: ChartData) -> list[str]:
     weights = get_weights_by_date(data)
     if len(weights) == 1:
-        return ["Too few days to show a change"]
+        return ["Logged on 1 day"]
     first_date = min(weights)
     first_weight = (
         f"{data.format_numbers([weights[first_date]])} on {format_short_date(first_date)}"
     )
     change = find_notable_weight_change(data)
     if change is None:
-        return [first_weight, "Steady"]
+        return [first_weight]
     amount = data.format_change(change.start_weight, change.end_weight)
     return [first_weight, f"{amount} since {format_short_date(change.start_date)}"]
 
