@@ -552,6 +552,7 @@ def upgrade() -> None:
                 "confusion",
                 "heart_failure_symptom",
                 "fever_with_cancer",
+                "wound_with_diabetes",
                 "incident",
                 "severe_symptom",
                 "weight_gain",
@@ -689,6 +690,7 @@ def upgrade() -> None:
     op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("observation_id", sa.Uuid(), nullable=False),
         sa.Column("concern_id", sa.Uuid(), nullable=True),
@@ -696,6 +698,9 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_notes_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_notes_circle_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
             ["concern_id"], ["concerns.id"], name=op.f("fk_notes_concern_id"), ondelete="CASCADE"
@@ -709,6 +714,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
     )
     op.create_index(op.f("ix_notes_author_id"), "notes", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_notes_circle_id_created_at"), "notes", ["circle_id", "created_at"], unique=False
+    )
     op.create_index(op.f("ix_notes_concern_id"), "notes", ["concern_id"], unique=False)
     op.create_index(op.f("ix_notes_observation_id"), "notes", ["observation_id"], unique=False)
     op.create_table(
@@ -741,6 +749,7 @@ def downgrade() -> None:
     op.drop_table("stored_images")
     op.drop_index(op.f("ix_notes_observation_id"), table_name="notes")
     op.drop_index(op.f("ix_notes_concern_id"), table_name="notes")
+    op.drop_index(op.f("ix_notes_circle_id_created_at"), table_name="notes")
     op.drop_index(op.f("ix_notes_author_id"), table_name="notes")
     op.drop_table("notes")
     op.drop_index(op.f("ix_concerns_updated_by_id"), table_name="concerns")
