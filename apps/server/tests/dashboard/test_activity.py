@@ -1,3 +1,7 @@
+import pytest
+
+from tests.factories.concerns import open_concern
+from tests.factories.notes import create_note
 from tests.factories.observations import (
     build_blood_pressure_rows,
     build_row,
@@ -49,7 +53,13 @@ async def test_reading_marks_nothing_seen(owner, viewer):
 async def test_marking_seen_clears_the_summary(owner, viewer):
     await save_observation(owner, "fall")
     await mark_all_seen(viewer)
-    expected = {"entryCount": 0, "authorNames": [], "concernCount": 0, "latestAt": None}
+    expected = {
+        "entryCount": 0,
+        "authorNames": [],
+        "concernCount": 0,
+        "noteCount": 0,
+        "latestAt": None,
+    }
     assert await get_summary(viewer) == expected
 
 
@@ -91,6 +101,49 @@ async def test_entries_from_before_a_member_joined_are_not_new(members, owner):
     await save_observation(owner, "lunch")
     new_member = await members.add_member(owner.circle_id, "viewer")
     assert (await get_summary(new_member))["entryCount"] == 0
+
+
+async def test_note_is_new_to_everyone_but_its_author(owner, viewer):
+    lunch = await save_observation(owner, "lunch")
+    await create_note(viewer, observationId=lunch["id"])
+    assert [(await get_summary(member))["noteCount"] for member in (owner, viewer)] == [1, 0]
+
+
+@pytest.mark.parametrize(
+    ("target_name", "concern_field"), [("concernId", "id"), ("observationId", "observationId")]
+)
+async def test_activity_lists_a_note_with_its_item(owner, viewer, target_name, concern_field):
+    concern = await open_concern(owner)
+    note = await create_note(viewer, **{target_name: concern[concern_field]})
+    assert (await owner.get_json("activity"))["notes"] == [note | {"itemCode": concern["itemCode"]}]
+
+
+async def test_marking_seen_clears_a_note(owner, viewer):
+    lunch = await save_observation(owner, "lunch")
+    await create_note(viewer, observationId=lunch["id"])
+    await mark_all_seen(owner)
+    assert (await owner.get_json("activity"))["notes"] == []
+
+
+async def test_deleted_note_is_not_new(owner, viewer):
+    lunch = await save_observation(owner, "lunch")
+    note = await create_note(viewer, observationId=lunch["id"])
+    await viewer.delete(f"notes/{note['id']}")
+    assert (await get_summary(owner))["latestAt"] is None
+
+
+async def test_note_on_a_hidden_entry_changes_nothing(owner, viewer):
+    expected_activity = await viewer.get_json("activity")
+    lunch = await save_observation(owner, "lunch", sensitive=True)
+    await create_note(owner, observationId=lunch["id"])
+    assert await viewer.get_json("activity") == expected_activity
+
+
+async def test_note_in_another_circle_changes_nothing(members, owner):
+    expected_activity = await owner.get_json("activity")
+    other_owner = await members.create_owner("Sam")
+    await create_note(other_owner, concernId=(await open_concern(other_owner))["id"])
+    assert await owner.get_json("activity") == expected_activity
 
 
 async def test_non_member_cannot_read_activity(non_member):

@@ -52,6 +52,7 @@ class ActivitySummary(ApiModel):
     entry_count: int
     author_names: list[str] = Field(description="Who logged those entries, the most active first.")
     concern_count: int = Field(description="Concerns that opened or changed.")
+    note_count: int
     latest_at: datetime | None = Field(
         description="Send it unchanged as seenUntil to mark all of this seen. Null if none."
     )
@@ -66,11 +67,16 @@ class DashboardResponse(ApiModel):
     trends: list[Trend] = Field(description="In display order, without charts that have no data.")
 
 
+class ActivityNote(NoteResponse):
+    item_code: str = Field(description="Of the concern or observation that the note is on.")
+
+
 class ActivityResponse(ApiModel):
     summary: ActivitySummary
     observations: list[ObservationResponse] = Field(description="Newest first.")
     has_more_observations: bool = Field(description="Whether older ones are left to Records.")
     concerns: list[ConcernResponse] = Field(description="The most recently changed first.")
+    notes: list[ActivityNote] = Field(description="Newest first.")
 
 
 class ActivitySeen(ApiModel):
