@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.factories.messages import build_message, post_message
 from tests.factories.observations import (
     build_row,
     edit_observation,
@@ -34,6 +35,19 @@ async def test_value_is_stored_as_entered_with_its_canonical_value(
 )
 async def test_default_severity(owner, item_code, expected):
     assert (await save_observation(owner, item_code))["severity"] == expected
+
+
+async def test_pain_score_of_zero_is_not_a_symptom(owner):
+    assert (await save_observation(owner, "chest_pain", 0))["severity"] == "none"
+
+
+async def test_drafts_saved_without_their_message_id_are_not_extracted_again(owner):
+    message = build_message()
+    await save_rows(owner, *(await post_message(owner, message))["observations"])
+
+    exchange = await post_message(owner, message)
+
+    assert exchange["observations"] == []
 
 
 async def test_viewer_cannot_save_observation(viewer):

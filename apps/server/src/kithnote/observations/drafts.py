@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete
+from sqlalchemy import and_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import BoundMembership, CircleAccess
@@ -21,6 +21,7 @@ _IS_LISTED_DRAFT = and_(Observation.id.in_(bindparam("draft_ids")), IS_OWN_DRAFT
 _UNEXPIRED_DRAFTS = RESPONSES.where(
     _IS_LISTED_DRAFT, Observation.updated_at > bindparam("expired_until")
 )
+_DRAFT_MESSAGE_ID = select(Observation.source_message_id).where(_IS_LISTED_DRAFT)
 _DELETE_DRAFTS = (
     delete(Observation).where(_IS_LISTED_DRAFT).execution_options(synchronize_session="fetch")
 )
@@ -34,6 +35,15 @@ async def list_drafts(
         draft_ids=list(draft_ids), expired_until=get_current_time() - DRAFT_LIFETIME
     )
     return await fetch_responses(session, _UNEXPIRED_DRAFTS, parameters)
+
+
+async def find_draft_message_id(
+    session: AsyncSession, access: CircleAccess, draft_ids: Collection[UUID]
+) -> UUID | None:
+    """Return the source message of a draft among `draft_ids`, if there is such a draft."""
+    return await session.scalar(
+        _DRAFT_MESSAGE_ID, access.build_parameters(draft_ids=list(draft_ids))
+    )
 
 
 async def delete_drafts(

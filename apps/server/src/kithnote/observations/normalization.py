@@ -60,8 +60,10 @@ def separate_blood_pressure_pairs(rows: Sequence[RowT]) -> list[RowT]:
 
 
 def _get_default_severity(row: ObservationFields, item: CatalogItem) -> Severity:
-    is_problem = item.kind == ItemKind.SYMPTOM or row.category == Category.INCIDENT
-    return Severity.MILD if is_problem else Severity.NONE
+    # A symptom's only number is a pain score, where 0 means no pain.
+    is_present_symptom = item.kind == ItemKind.SYMPTOM and row.value_number != 0
+    is_incident = row.category == Category.INCIDENT
+    return Severity.MILD if is_present_symptom or is_incident else Severity.NONE
 
 
 def _normalize_value_text(row: ObservationFields, item: CatalogItem) -> str | None:

@@ -25,7 +25,8 @@ class ObservationFields(ApiModel):
     value_text: Text | None = Field(default=None, max_length=MAX_MESSAGE_LENGTH)
     adl_level: AdlLevel | None = None
     severity: Severity | None = Field(
-        default=None, description="Defaults to mild for symptoms and incidents, otherwise none."
+        default=None,
+        description="Defaults to mild for incidents and symptoms not rated 0, otherwise none.",
     )
     sensitive: bool = False
     medication_id: UUID | None = Field(

@@ -13,7 +13,9 @@ from kithnote.schemas import ApiModel
 
 
 class SaveRequest(ApiModel):
-    source_message_id: UUID | None = None
+    source_message_id: UUID | None = Field(
+        default=None, description="Defaults to the message of the drafts whose ids the rows have."
+    )
     share_message: bool = Field(
         default=False,
         description="Share the source message, unless a row is sensitive or a draft was removed.",

@@ -17,7 +17,7 @@ from kithnote.messages.service import get_own_message, mark_message_saved, unsha
 from kithnote.notifications.models import NotificationKind
 from kithnote.notifications.queueing import QueuedDeliveries, Topic, queue_notifications
 from kithnote.observations import writes
-from kithnote.observations.drafts import delete_drafts
+from kithnote.observations.drafts import delete_drafts, find_draft_message_id
 from kithnote.observations.models import Observation
 from kithnote.observations.normalization import separate_blood_pressure_pairs
 from kithnote.observations.reads import list_observations_by_id
@@ -33,11 +33,12 @@ async def save_observations(
     row_ids = [row.id for row in rows]
     validate_rows(rows, get_current_time())
 
-    message = None
-    if request.source_message_id:
-        message = await get_own_message(session, access, request.source_message_id)
-    await delete_drafts(session, access, row_ids + (message.draft_ids if message else []))
-    inserted = await writes.insert_observations(session, access, rows, request.source_message_id)
+    # A message that stayed open would be extracted again, and its rows saved twice.
+    message_id = request.source_message_id or await find_draft_message_id(session, access, row_ids)
+    message = await get_own_message(session, access, message_id) if message_id else None
+    if message:
+        await delete_drafts(session, access, row_ids + message.draft_ids)
+    inserted = await writes.insert_observations(session, access, rows, message_id)
     if message and inserted:
         await _close_source_message(session, message, request)
 
