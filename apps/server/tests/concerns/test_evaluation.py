@@ -147,7 +147,7 @@ async def test_concern_stops_quoting_a_deleted_observation(owner):
 
     await owner.delete(f"observations/{concern['observationId']}")
 
-    assert (await reload_concern(owner, concern))["facts"] == "Logged as an incident"
+    assert (await reload_concern(owner, concern))["facts"] == "No further details"
 
 
 async def test_deletion_that_lowers_the_mode_opens_an_adl_decline(owner):

@@ -56,6 +56,16 @@ async def test_note_notifies_the_owner_and_the_author(
     }
 
 
+@pytest.mark.parametrize(("is_enabled", "expected"), [(True, ["New note about Ruth"]), (False, [])])
+async def test_note_is_mailed_if_concerns_are(owner, viewer, gateways, is_enabled, expected):
+    await owner.patch("/me", json={"notifyConcerns": is_enabled})
+    observation = await save_observation(owner, "cough")
+
+    await create_note(viewer, observationId=observation["id"])
+
+    assert [mail.subject for mail in gateways.mail.mails] == expected
+
+
 async def test_replayed_note_is_stored_and_notified_once(owner, viewer, observation, note):
     await create_note(viewer, id=note["id"], observationId=observation["id"])
 

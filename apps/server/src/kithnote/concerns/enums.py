@@ -8,6 +8,7 @@ class ConcernRule(StrEnum):
     CONFUSION = "confusion"
     HEART_FAILURE_SYMPTOM = "heart_failure_symptom"
     FEVER_WITH_CANCER = "fever_with_cancer"
+    WOUND_WITH_DIABETES = "wound_with_diabetes"
     INCIDENT = "incident"
     SEVERE_SYMPTOM = "severe_symptom"
     WEIGHT_GAIN = "weight_gain"

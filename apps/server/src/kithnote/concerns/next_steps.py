@@ -35,6 +35,9 @@ _STEPS_BY_RULE = {
         "Otherwise call the care team today."
     ),
     ConcernRule.FEVER_WITH_CANCER: "Take {name}’s temperature and call the cancer team now.",
+    ConcernRule.WOUND_WITH_DIABETES: (
+        "With diabetes, broken skin can get worse quickly. Call {name}’s care team today."
+    ),
     ConcernRule.WEIGHT_GAIN: "A fast gain can mean fluid build-up. Call {name}’s care team today.",
     ConcernRule.ADL_DECLINE: "Tell {name}’s care team about this change today.",
     ConcernRule.REPEATED_FALLS: "Call {name}’s care team today and ask how to prevent another.",

@@ -81,7 +81,7 @@ def _describe_incident(item: CatalogItem, evidence: Evidence) -> Description:
     title = "Incident" if item.code == OTHER_CODE else item.label
     # Mild is the default, so it may not be the author's assessment.
     is_rated = evidence.reported_severity.rank > Severity.MILD.rank
-    summary = f"Logged as {evidence.reported_severity if is_rated else 'an incident'}"
+    summary = f"Logged as {evidence.reported_severity}" if is_rated else "No further details"
     return Description(title, _format_quote(evidence) or summary)
 
 

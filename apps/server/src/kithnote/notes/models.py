@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kithnote.database import Base, get_current_time
@@ -9,8 +9,10 @@ from kithnote.database import Base, get_current_time
 
 class Note(Base):
     __tablename__ = "notes"
+    __table_args__ = (Index(None, "circle_id", "created_at"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    circle_id: Mapped[UUID] = mapped_column(ForeignKey("circles.id", ondelete="CASCADE"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     observation_id: Mapped[UUID] = mapped_column(
         ForeignKey("observations.id", ondelete="CASCADE"), index=True

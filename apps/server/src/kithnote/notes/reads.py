@@ -19,14 +19,14 @@ _IS_SUBJECT_VISIBLE = case(
     (Note.concern_id.is_(None), is_in_record_of(BoundMembership)),
     else_=is_visible_to(Concern, BoundMembership),
 )
-_VISIBLE_NOTES = (
+VISIBLE_NOTES = (
     select(*Note.__table__.columns, select_display_name(Note.author_id).label("author_name"))
     .join(Observation, Observation.id == Note.observation_id)
     .outerjoin(Concern, Concern.id == Note.concern_id)
     .where(Note.text.is_not(None), _IS_SUBJECT_VISIBLE)
 )
 _LATEST_NOTES = (
-    _VISIBLE_NOTES.where(Note.observation_id.in_(bindparam("observation_ids")))
+    VISIBLE_NOTES.where(Note.observation_id.in_(bindparam("observation_ids")))
     .ext(distinct_on(Note.observation_id, Note.concern_id))
     .order_by(Note.observation_id, Note.concern_id, Note.created_at.desc())
 )
@@ -36,7 +36,7 @@ async def list_notes(
     session: AsyncSession, access: CircleAccess, query: NoteQuery
 ) -> Page[NoteResponse]:
     subject = await get_subject(session, access, query.observation_id, query.concern_id)
-    statement = _VISIBLE_NOTES.where(Note.observation_id == subject.observation.id)
+    statement = VISIBLE_NOTES.where(Note.observation_id == subject.observation.id)
     if query.concern_id:
         statement = statement.where(
             or_(Note.concern_id == query.concern_id, Note.concern_id.is_(None))
@@ -61,7 +61,7 @@ async def list_latest_notes(
 
 async def get_note(session: AsyncSession, access: CircleAccess, note_id: UUID) -> NoteResponse:
     result = await session.execute(
-        _VISIBLE_NOTES.where(Note.id == note_id), access.build_parameters()
+        VISIBLE_NOTES.where(Note.id == note_id), access.build_parameters()
     )
     row = result.first()
     if row is None:

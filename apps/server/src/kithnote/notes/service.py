@@ -24,6 +24,7 @@ async def create_note(
         insert(Note)
         .values(
             id=fields.id,
+            circle_id=access.circle.id,
             author_id=access.user.id,
             observation_id=subject.observation.id,
             concern_id=fields.concern_id,

@@ -15,6 +15,9 @@ from kithnote.notifications.models import Notification, NotificationKind
 from kithnote.notifications.wording import format_title
 from kithnote.users.models import User
 
+# A notification cannot wake a closed app, so those that may need action are also mailed.
+_MAILED_KINDS = {NotificationKind.CONCERN, NotificationKind.NOTE}
+
 
 class _BoundRecord:
     circle_id = BoundMembership.circle_id
@@ -73,8 +76,8 @@ async def queue_notifications(
         notification = _build_notification(access, user, enabled_topics)
         session.add(notification)
         deliveries.notification_ids.append(notification.id)
-        if notification.kind == NotificationKind.CONCERN:
-            deliveries.mail_ids.append(_queue_concern_mail(session, access, user))
+        if notification.kind in _MAILED_KINDS and user.notify_concerns:
+            deliveries.mail_ids.append(_queue_mail(session, access, user, notification.kind))
     return deliveries
 
 
@@ -117,13 +120,15 @@ def _build_notification(access: CircleAccess, user: User, topics: Sequence[Topic
     )
 
 
-def _queue_concern_mail(session: AsyncSession, access: CircleAccess, user: User) -> UUID:
+def _queue_mail(
+    session: AsyncSession, access: CircleAccess, user: User, kind: NotificationKind
+) -> UUID:
     person_name = access.circle.person_name
     return queue_mail(
         session,
         recipient=user.email,
-        subject=format_title(NotificationKind.CONCERN, person_name),
-        template_path="notifications/templates/concern.txt",
+        subject=format_title(kind, person_name),
+        template_path=f"notifications/templates/{kind}.txt",
         context={"person_name": person_name},
         circle_id=access.circle.id,
     )

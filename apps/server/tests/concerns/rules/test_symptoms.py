@@ -95,3 +95,9 @@ def test_heart_failure_symptom_counts_from_moderate(item_code, conditions, sever
 @pytest.mark.parametrize(("conditions", "expected"), [([], []), (["cancer"], ["severe"])])
 def test_mild_fever_is_severe_with_cancer(conditions, expected):
     assert list_severities(build_row("fever"), conditions=conditions) == expected
+
+
+@pytest.mark.parametrize("item_code", ["pressure_sore", "wound"])
+@pytest.mark.parametrize(("conditions", "expected"), [([], []), (["diabetes"], ["moderate"])])
+def test_mild_wound_is_moderate_with_diabetes(item_code, conditions, expected):
+    assert list_severities(build_row(item_code), conditions=conditions) == expected

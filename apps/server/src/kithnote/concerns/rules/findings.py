@@ -23,8 +23,7 @@ _READING_CHECKS = (
     vitals.check_vital_range,
     symptoms.check_red_flag_symptom,
     symptoms.check_confusion,
-    symptoms.check_heart_failure_symptom,
-    symptoms.check_fever_with_cancer,
+    symptoms.check_symptom_with_condition,
     symptoms.check_incident,
     symptoms.check_severe_symptom,
 )

@@ -1,5 +1,6 @@
 """Rules on one symptom or incident."""
 
+from dataclasses import dataclass
 from decimal import Decimal
 
 from kithnote.catalog.enums import Category, ItemKind, Severity
@@ -20,7 +21,35 @@ _RED_FLAG_CODES = {
     "slurred_speech",
     "suicidal_thoughts",
 }
-_HEART_FAILURE_CODES = {"leg_swelling", "orthopnea", "shortness_of_breath"}
+
+
+@dataclass(frozen=True)
+class _ConditionRule:
+    """With `condition`, one of `item_codes` opens a concern from the severity `threshold` up."""
+
+    condition: str
+    item_codes: set[str]
+    threshold: Severity
+    min_concern_severity: Severity
+
+
+_CONDITION_RULES = {
+    ConcernRule.HEART_FAILURE_SYMPTOM: _ConditionRule(
+        "heart_failure",
+        {"leg_swelling", "orthopnea", "shortness_of_breath"},
+        threshold=Severity.MODERATE,
+        min_concern_severity=Severity.MODERATE,
+    ),
+    ConcernRule.FEVER_WITH_CANCER: _ConditionRule(
+        "cancer", {"fever"}, threshold=Severity.MILD, min_concern_severity=Severity.SEVERE
+    ),
+    ConcernRule.WOUND_WITH_DIABETES: _ConditionRule(
+        "diabetes",
+        {"pressure_sore", "wound"},
+        threshold=Severity.MILD,
+        min_concern_severity=Severity.MODERATE,
+    ),
+}
 
 # An incident without a stated severity is stored as mild, which would understate these.
 _MIN_INCIDENT_SEVERITIES = {
@@ -58,20 +87,13 @@ def check_confusion(reading: Reading, plan: CarePlan) -> Finding | None:
     return _build_finding(ConcernRule.CONFUSION, symptom, Severity.MODERATE)
 
 
-def check_heart_failure_symptom(reading: Reading, plan: CarePlan) -> Finding | None:
+def check_symptom_with_condition(reading: Reading, plan: CarePlan) -> Finding | None:
     symptom = reading[0]
-    is_relevant = "heart_failure" in plan.conditions and symptom.item_code in _HEART_FAILURE_CODES
-    if not is_relevant or symptom.severity.rank < Severity.MODERATE.rank:
-        return None
-    return _build_finding(ConcernRule.HEART_FAILURE_SYMPTOM, symptom, Severity.MODERATE)
-
-
-def check_fever_with_cancer(reading: Reading, plan: CarePlan) -> Finding | None:
-    symptom = reading[0]
-    is_relevant = "cancer" in plan.conditions and symptom.item_code == "fever"
-    if not is_relevant or symptom.severity == Severity.NONE:
-        return None
-    return _build_finding(ConcernRule.FEVER_WITH_CANCER, symptom, Severity.SEVERE)
+    for name, rule in _CONDITION_RULES.items():
+        is_relevant = rule.condition in plan.conditions and symptom.item_code in rule.item_codes
+        if is_relevant and symptom.severity.rank >= rule.threshold.rank:
+            return _build_finding(name, symptom, rule.min_concern_severity)
+    return None
 
 
 def check_incident(reading: Reading, plan: CarePlan) -> Finding | None:
