@@ -4,8 +4,8 @@ from dataclasses import dataclass
 
 from tests.factories.medications import build_medication
 from tests.factories.members import build_circle
+from tests.factories.messages import build_message
 from tests.factories.observations import build_row, format_time_ago
-from tests.factories.records import build_message
 
 ALLOWED = "allowed"
 

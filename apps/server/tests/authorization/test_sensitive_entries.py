@@ -2,7 +2,6 @@
 
 from datetime import timedelta
 from io import BytesIO
-from uuid import uuid4
 
 import pytest
 from pypdf import PdfReader
@@ -12,6 +11,8 @@ from tests.authorization.route_requests import get_entry_ids, send_request
 from tests.authorization.routes import CIRCLE, MEMBERS, ROUTES, Route
 from tests.factories.dashboard import NOW
 from tests.factories.medications import create_medication
+from tests.factories.messages import send_text
+from tests.factories.notes import create_note
 from tests.factories.observations import (
     build_blood_pressure_rows,
     build_row,
@@ -20,7 +21,7 @@ from tests.factories.observations import (
     save_observation,
     save_rows,
 )
-from tests.factories.records import create_entry, exchange_message, post_json
+from tests.factories.records import create_entry, post_json
 from tests.factories.sockets import serve_sockets
 
 READ_ROUTES = [
@@ -108,7 +109,7 @@ async def save_sensitive_rows(author):
 
 async def discuss_sensitive_entry(author):
     concern_id = (await create_entry(author, sensitive=True)).concern["id"]
-    await post_json(author, "notes", id=str(uuid4()), concernId=concern_id, text="Called the nurse")
+    await create_note(author, concernId=concern_id, text="Called the nurse")
     await post_json(author, "concerns/acknowledge", concernIds=[concern_id])
     await post_json(author, "concerns/resolve", concernIds=[concern_id], note="Settled")
 
@@ -135,7 +136,7 @@ async def read_everything(member, entry):
 
 
 async def list_replies(member):
-    replies = [(await exchange_message(member, text))["reply"] for text in MESSAGES]
+    replies = [(await send_text(member, text))["reply"] for text in MESSAGES]
     return [(reply["text"], reply["links"]) for reply in replies]
 
 

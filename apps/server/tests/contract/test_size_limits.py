@@ -9,8 +9,8 @@ from tests.authorization.route_requests import send_request
 from tests.authorization.routes import CIRCLE
 from tests.contract.routes import build_route
 from tests.factories.members import build_circle
+from tests.factories.messages import build_message
 from tests.factories.observations import build_row, post_rows, save_observation
-from tests.factories.records import build_message
 
 
 async def send_message_text(owner, length):

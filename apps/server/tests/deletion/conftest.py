@@ -8,8 +8,9 @@ from kithnote.notifications.gateway import SocketPushGateway
 from kithnote.notifications.models import DevicePlatform
 from tests.factories.invites import accept_invite, create_invite
 from tests.factories.medications import create_medication, save_dose
+from tests.factories.messages import send_text
 from tests.factories.observations import format_time_ago
-from tests.factories.records import create_entry, exchange_message, post_json
+from tests.factories.records import create_entry, post_json
 
 
 @pytest.fixture
@@ -37,7 +38,7 @@ async def use_every_feature(session_factory, member, words):
     concern_ids = [entry.concern["id"]]
     await post_json(member, "concerns/acknowledge", concernIds=concern_ids)
     await post_json(member, "concerns/resolve", concernIds=concern_ids, note=words)
-    await exchange_message(member, f"Her weight was 71.4 kg {words}")
+    await send_text(member, f"Her weight was 71.4 kg {words}")
     await member.put("activity/seen", json={"seenUntil": format_time_ago()})
     await member.post("/support", json={"message": words})
     await member.post("/auth/verification-codes", json={"email": member.email})
@@ -55,4 +56,4 @@ async def used_circle(session_factory, gateways, owner, contributor, non_member)
     await save_dose(contributor, await create_medication(owner))
     await use_every_feature(session_factory, owner, "in the conservatory")
     await use_every_feature(session_factory, contributor, "on the veranda")
-    await exchange_message(owner, "What was her last heart rate?")
+    await send_text(owner, "What was her last heart rate?")

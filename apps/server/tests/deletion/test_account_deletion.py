@@ -4,8 +4,9 @@ from sqlalchemy import delete
 from kithnote.circles.models import Role
 from kithnote.observations.models import Observation
 from tests.factories.members import build_circle
+from tests.factories.messages import send_text
 from tests.factories.observations import save_observation
-from tests.factories.records import exchange_message, post_json
+from tests.factories.records import post_json
 
 
 @pytest.mark.usefixtures("used_circle")
@@ -51,7 +52,7 @@ async def test_no_answer_keeps_the_author_of_a_purged_entry(
     session_factory, owner, contributor, find_tables
 ):
     await save_observation(contributor, "fall")
-    await exchange_message(owner, "When did she last fall?")
+    await send_text(owner, "When did she last fall?")
     async with session_factory.begin() as session:
         await session.execute(delete(Observation))
 
@@ -62,7 +63,7 @@ async def test_no_answer_keeps_the_author_of_a_purged_entry(
 
 async def test_answers_about_entries_of_other_members_are_kept(owner, contributor):
     await save_observation(owner, "fall")
-    exchange = await exchange_message(owner, "When did she last fall?")
+    exchange = await send_text(owner, "When did she last fall?")
 
     await contributor.delete("/me")
 

@@ -73,7 +73,7 @@ async def test_id_of_another_circles_invite_is_refused(owner, members):
 
     response = await owner.post("invites", json={"id": other_invite["id"], "role": "viewer"})
 
-    assert response.json()["code"] == "invite_id_taken"
+    assert response.json()["code"] == "id_in_use"
 
 
 async def test_invite_mails_are_rate_limited(owner):

@@ -3,12 +3,12 @@ from kithnote.messages.models import ChatMessage
 from kithnote.observations.models import Observation
 from tests.factories.database import count_rows
 from tests.factories.invites import create_invite
+from tests.factories.messages import send_text
 from tests.factories.observations import save_observation
-from tests.factories.records import exchange_message
 
 
 async def test_demoted_member_is_not_reminded_of_unsaved_messages(owner, contributor):
-    await exchange_message(contributor, "Her weight was 71.4 kg")
+    await send_text(contributor, "Her weight was 71.4 kg")
 
     await owner.patch(f"members/{contributor.user_id}", json={"role": "viewer"})
 
@@ -17,7 +17,7 @@ async def test_demoted_member_is_not_reminded_of_unsaved_messages(owner, contrib
 
 
 async def test_removal_deletes_unsaved_messages_and_drafts(session_factory, owner, contributor):
-    await exchange_message(contributor, "Her weight was 71.4 kg")
+    await send_text(contributor, "Her weight was 71.4 kg")
 
     await owner.delete(f"members/{contributor.user_id}")
 

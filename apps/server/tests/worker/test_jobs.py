@@ -8,8 +8,9 @@ from kithnote.rate_limits.models import RateLimitCounter
 from kithnote.worker import build_periodic_jobs
 from tests.factories.attachments import list_stored_files
 from tests.factories.database import count_rows
+from tests.factories.messages import send_text
 from tests.factories.observations import save_observation
-from tests.factories.records import create_entry, exchange_message
+from tests.factories.records import create_entry
 
 
 @pytest.fixture
@@ -25,7 +26,7 @@ def run_job_after(settings, gateways, session_factory, time_machine):
 async def test_draft_is_purged_after_24_hours(
     run_job_after, session_factory, owner, hours, expected_count
 ):
-    await exchange_message(owner, "Her weight was 71.4 kg")
+    await send_text(owner, "Her weight was 71.4 kg")
 
     await run_job_after("purge_expired_drafts", hours=hours)
 

@@ -7,6 +7,7 @@ from unittest.mock import Mock
 import pytest
 from celery import beat
 from sqlalchemy import table
+from sqlalchemy.orm import close_all_sessions
 
 import kithnote
 from kithnote.mail.service import queue_mail
@@ -21,6 +22,8 @@ REQUEST_TASK_NAMES = {"deliver_mail", "deliver_notifications"}
 def worker(settings, gateways):
     with create_worker(settings, gateways) as worker:
         yield worker
+    # The PostgreSQL broker leaves its session open.
+    close_all_sessions()
 
 
 def find_task_names():

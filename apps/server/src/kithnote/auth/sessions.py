@@ -10,10 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.auth.models import AuthSession
 from kithnote.auth.schemas import SessionResponse
-from kithnote.auth.tokens import AccessClaims, compute_keyed_hash, encode_access_token
+from kithnote.auth.tokens import AccessClaims, encode_access_token
 from kithnote.database import get_current_time
 from kithnote.errors import AuthenticationError
 from kithnote.events import Event, EventName, publish_event
+from kithnote.hashing import compute_keyed_hash
 from kithnote.users.models import User
 from kithnote.users.schemas import UserResponse
 

@@ -1,4 +1,3 @@
-import hmac
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -41,12 +40,6 @@ def decode_access_token(access_token: str, secret_key: SecretStr) -> AccessClaim
             "invalid_access_token", "The access token is missing, malformed or expired."
         ) from None
     return AccessClaims(UUID(payload["sub"]), UUID(payload["sid"]))
-
-
-def compute_keyed_hash(purpose: str, value: str, secret_key: SecretStr) -> str:
-    """Return an HMAC of `value`. `purpose` keeps a hash from being valid in another role."""
-    key = secret_key.get_secret_value().encode()
-    return hmac.new(key, f"{purpose}:{value}".encode(), "sha256").hexdigest()
 
 
 def _load_jwt_key(secret_key: SecretStr) -> jwt.Key:

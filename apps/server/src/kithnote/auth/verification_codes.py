@@ -9,9 +9,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.auth.models import VerificationCode
-from kithnote.auth.tokens import compute_keyed_hash
 from kithnote.database import get_current_time
 from kithnote.errors import AuthenticationError
+from kithnote.hashing import compute_keyed_hash
 from kithnote.mail.service import queue_mail
 
 CODE_LIFETIME = timedelta(minutes=10)

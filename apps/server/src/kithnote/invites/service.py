@@ -27,7 +27,7 @@ async def create_invite(
     """Return the invite, and the id of its mail if this call queued one."""
     if existing_invite := await session.get(Invite, fields.id):
         if existing_invite.circle_id != access.circle.id:
-            raise ConflictError("invite_id_taken", "id belongs to an invite of another circle.")
+            raise ConflictError("id_in_use", "id belongs to an invite of another circle.")
         return existing_invite, None
 
     await _check_member_limit(session, access.circle.id)

@@ -1,4 +1,3 @@
-import hmac
 from dataclasses import dataclass
 from datetime import timedelta
 from math import ceil
@@ -10,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from kithnote.database import get_current_time
 from kithnote.errors import RateLimitError
+from kithnote.hashing import compute_keyed_hash
 from kithnote.rate_limits.models import RateLimitCounter
 
 _IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
@@ -46,15 +46,14 @@ class RateLimiter:
     def __init__(self, engine: AsyncEngine, multiplier: int, secret_key: SecretStr) -> None:
         self._engine = engine
         self._multiplier = multiplier
-        # Without a key, a hashed email or IP address could be recovered by enumeration.
-        self._hash_key = secret_key.get_secret_value().encode()
+        self._secret_key = secret_key
 
     async def enforce_limit(self, limit: RateLimit, subject: object) -> None:
         """Count one request by `subject`, and raise `RateLimitError` if it exceeds `limit`."""
         now = get_current_time()
-        counter_key = f"{limit.name}:{subject}".encode()
         parameters = {
-            "key_hash": hmac.digest(self._hash_key, counter_key, "sha256").hex(),
+            # Without a key, a hashed email or IP address could be recovered by enumeration.
+            "key_hash": compute_keyed_hash(limit.name, str(subject), self._secret_key),
             "now": now,
             "window_end": now + limit.window,
         }
