@@ -32,6 +32,7 @@ async def test_similar_wording_about_something_else_gives_no_row(text):
     [
         ("she spat out her dinner", "poor_appetite"),
         ("she refused her drinks", "dehydration_signs"),
+        ("He couldn't get out of bed on his own", "transferring"),
         ("he seemed flat", "low_mood"),
         ("She needed feeding tonight", "eating"),
         ("he almost went down in the shower", "near_fall"),

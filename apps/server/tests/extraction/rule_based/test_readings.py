@@ -92,10 +92,17 @@ async def test_correction_replaces_the_reading(text, expected):
         ("sugar came down to 140 🙂", [140]),
         ("temp normal 98.4", [98.4]),
         ("96 oxygen 72 pulse", [96, 72]),
+        ("weight 190 lbs up 3", [190]),
+        ("vitals good 124/70", [124, 70]),
     ],
 )
 async def test_reading_needs_no_punctuation(text, expected):
     assert await extract_readings(text) == expected
+
+
+@pytest.mark.parametrize("link", ["->", "and a bit later", "then by evening", "and retake"])
+async def test_recheck_continues_the_vital(link):
+    assert await extract_readings(f"sugar was 210 {link} 160") == [210, 160]
 
 
 @pytest.mark.parametrize(
@@ -128,6 +135,8 @@ async def test_number_with_only_a_day_is_the_daily_vital(text, expected):
         (8, "she slept 6 hours last night weight 150", [0]),
         (8, "she had a fever last night, 101.2", [-1]),
         (8, "weight 174 (171 yesterday)", [0, -1]),
+        (8, "weight 174 (yesterday 171)", [0, -1]),
+        (8, "weight went from 171 yesterday to 174", [-1, 0]),
         (8, "weight 174 up from 171 yesterday", [0, -1]),
         (8, "readings for Wednesday: pulse 70", [-2]),
         (0, "weight this morning was 181", [-1]),

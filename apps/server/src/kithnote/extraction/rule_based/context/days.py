@@ -92,13 +92,17 @@ def resolve_day(message: Message, cue: Match, now: datetime) -> datetime:
 
 
 def _dates_earlier_value(message: Message, cue: Match, anchor: Match) -> bool:
-    """The day is not the 174's in "174 (171 yesterday)" or "174 up from 171 yesterday"."""
-    words_between = message.words[anchor.end : cue.start]
-    if NUMBER_WORD not in message.get_words(anchor) or NUMBER_WORD not in words_between:
+    """The day is not the 174's in "174 (171 yesterday)" or "from 171 yesterday to 174"."""
+    if NUMBER_WORD not in message.get_words(anchor):
         return False
+    if cue.start < anchor.end:
+        follows_from = "from" in message.words[message.get_clause(cue).start : cue.start]
+        return follows_from and message.get_words_between(cue, anchor) == ["to"]
     text = message.get_text(anchor.start, cue.end)
-    is_in_parentheses = text.count("(") > text.count(")")
-    return is_in_parentheses or words_between[0] in WORD_CLASSES["earlier_value_opener"]
+    if text.count("(") > text.count(")"):
+        return NUMBER_WORD in message.words[anchor.end : cue.end + 1]
+    words_between = message.words[anchor.end : cue.start]
+    return NUMBER_WORD in words_between and words_between[0] in WORD_CLASSES["earlier_value_opener"]
 
 
 def _closes_other_report(message: Message, cue: Match, anchor: Match) -> bool:

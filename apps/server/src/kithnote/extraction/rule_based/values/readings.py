@@ -53,8 +53,8 @@ class Reading:
 
 def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
     time_cues = [*list_clock_cues(message, clause), *clause.get_cues("time", "date")]
-    statements = [mention for mention in clause.mentions if mention.label.startswith("weight_")]
-    used_indexes = {index for match in [*time_cues, *statements] for index in match.indexes}
+    changes = [mention for mention in clause.mentions if _is_weight_change(message, mention)]
+    used_indexes = {index for match in [*time_cues, *changes] for index in match.indexes}
     for cue in clause.get_cues("quantity", "reading", "percent", "pair", "stone", "score", "count"):
         words, numbers = message.get_words(cue), message.get_numbers(cue)
         if cue.indexes[words.index(NUMBER_WORD)] in used_indexes or "/10" in words:
@@ -70,6 +70,13 @@ def list_readings(message: Message, clause: Clause) -> Iterator[Reading]:
                 yield Reading(replace(cue, indexes=cue.indexes[:1]), numbers[0])
         else:
             yield Reading(cue, numbers[0], words[-1] if words[-1] in _CODES_BY_UNIT_WORD else None)
+
+
+def _is_weight_change(message: Message, mention: Match) -> bool:
+    """The number is a change in "3 lb up", but the weight itself in "190 lb up 3"."""
+    first_token = message.tokens[mention.start]
+    starts_with_weight = first_token.word == NUMBER_WORD and first_token.number > MAX_TYPICAL_COUNT
+    return mention.label.startswith("weight_") and not starts_with_weight
 
 
 def _is_undated_earlier_value(message: Message, clause: Clause, cue: Match) -> bool:
@@ -89,7 +96,8 @@ def is_standalone(message: Message, reading: Reading) -> bool:
     if reading.implied_code or next_word in WORD_CLASSES["after_reading"]:
         return True
     # Without punctuation, an item, a past verb or an emoji follows: "down to 140 called the nurse".
-    is_mention = reading.cue.end in message.get_clause(reading.cue).mention_indexes
+    mentions = message.get_clause(reading.cue).mentions
+    is_mention = any(mention.start == reading.cue.end for mention in mentions)
     starts_phrase = is_mention or next_word.endswith("ed") or not next_word.isascii()
     return starts_phrase and reading.value not in range(MAX_TYPICAL_COUNT)
 
@@ -127,6 +135,8 @@ def is_bodily(message: Message, reading: Reading) -> bool:
     preceding_words = message.words[clause.start : reading.cue.start]
     if reading.implied_code == "temperature" and reading.value % 1 == 0 and "it" in preceding_words:
         return False
+    if not WORD_CLASSES["vital_set"].isdisjoint(preceding_words):
+        return True
     has_health_context = bool(clause.mentions or clause.get_cues("subject", "pronoun"))
     return has_health_context or bool(clause.get_cues("time")) or is_unnamed(message, reading)
 

@@ -1,6 +1,7 @@
 """The vital sign that each reading belongs to."""
 
 from collections.abc import Iterator
+from dataclasses import replace
 
 from kithnote.catalog.service import CONDITIONS_BY_CODE, DIASTOLIC_CODE, ITEMS_BY_CODE
 from kithnote.catalog.units import get_preferred_unit
@@ -43,6 +44,7 @@ class VitalReader:
         self._input = extraction_input
         self._open_labels: list[Match] = []
         self._read_codes: list[str] = []
+        self._weight_unit_word: str | None = None
 
     def read_findings(self) -> Iterator[Finding]:
         for clause in self._message.clauses:
@@ -181,6 +183,10 @@ class VitalReader:
         self, reading: Reading, code: str, evidence: list[Match]
     ) -> Iterator[Finding]:
         self._read_codes = list(dict.fromkeys([code, *self._read_codes]))
+        if code == "weight":
+            # Both units fit the 82.9 of "84.2 kg, 82.9 yesterday", so the stated one continues.
+            self._weight_unit_word = reading.unit_word or self._weight_unit_word
+            reading = replace(reading, unit_word=self._weight_unit_word)
         unit = select_unit(reading, ITEMS_BY_CODE[code], self._input.units)
         for item_code, value in [(code, reading.value), (DIASTOLIC_CODE, reading.diastolic_value)]:
             if value is not None:

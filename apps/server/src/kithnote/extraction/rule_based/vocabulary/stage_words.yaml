@@ -96,7 +96,7 @@ reading_link: $be, $have, $say, $go, $day_word, $day_part, to, at, about, around
   fell, in, climb*, dip*, jump*, spike*, improve*, recover*, out, as, over, under, a, of, already,
   should, all, the, way, settle*, slow*, ease*, steady*, crept, increase*, decrease*, return*,
   measure*, reach*, peak*, stay*, holding, stuck, higher, lower, better, rising, falling, finally,
-  barely, shot, hover*, new
+  barely, shot, hover*, new, counted, eventually, afterwards, afterward, by, bit, little, since, →
 before_reading: $sentence_end, $comma, $pronoun, $person, $number, $clock, and, then, but, so, -,
   try, time, recheck*, retest*, repeat*, check*, retook, redid, mean, meant, actually, sorry, wait,
   typo, wrong, correction, oops, that, it, they, yes, yeah, no, ok, breakfast, lunch, dinner,
@@ -105,7 +105,8 @@ before_reading: $sentence_end, $comma, $pronoun, $person, $number, $clock, and, 
   attempt, arm, seated, supine, vitals, vs, obs, cuff, machine, manual, manually, $clinician,
   $staff, %, bpm, lb, kg, f, degrees, home, clinic, office, hospital, with, ra, waking, reading,
   readings, numbers, nap, walk, shower, dialysis, pp, ppbs, pc, ac, hs, fasting, random,
-  postprandial, versus, compared, latest, update, third, pre, post, left, right
+  postprandial, versus, compared, latest, update, third, pre, post, retake, retaken, recent, follow,
+  while, hand
 after_reading: $sentence_end, $comma, $preposition, $subordinator, $pronoun, $possessive, $day_word,
   $be, $past_verb, and, so, this, last, i, we, it, the, that, again, still, not, no, -, fasting,
   pre, post, sitting, standing, lying, resting, regular, irregular, first, up, down, as, sorry,

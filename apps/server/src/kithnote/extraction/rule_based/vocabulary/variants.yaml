@@ -242,3 +242,4 @@ independent: indep, independently, ind, independant, indep.
 incontinent: incont, incont.
 repositioned: t&p, t&r
 unilateral: one side, one sided, 1 side
+→: '->, -->'

@@ -93,6 +93,7 @@ negation:
     - stopped by|in|over|at|for|to|and, not (been) this|so bad, not too|that bad, no i mean|meant
     - not (really) $eat|$drink|have (very|too|that) much, no sooner, not long after|before|ago
     - not dress|wash|feed|bathe|shower|shave|toilet|turn|walk|get|stand|transfer|do ... $reflexive
+    - can|could not get|stand|walk|dress|wash|shower ... on $possessive own
     - not do any of, not help but, $meal|$food (is|was) all gone
     - no|without (any) trouble|problem|problems|difficulty (with)
       getting|walking|dressing|showering|eating|standing|transferring
@@ -170,7 +171,7 @@ modality:
     - got|was|is|been moved|pushed, invoice|bill|paperwork came|arrived|is, is sending, as needed
   ignored:
     - as if, going to the|bed|church|sleep|her|his, next to|door|thing|day|morning, the next
-    - keep|keeps|kept going to, picked up a cough|cold|bug
+    - keep|keeps|kept going to, picked up a cough|cold|bug, picked up to
     - have|has to help|feed|lift|do|hold|stop|turn|lean|wash|dress|remind|carry
     - have|has to sleep|sit|be, needs to be, did not want (to|a), does not want (to|a)
     - limited assist, like she|he is|was going to, have to say, next $number

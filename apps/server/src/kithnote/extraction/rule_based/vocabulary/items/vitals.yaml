@@ -1,7 +1,7 @@
 topic:
   heart_rate:
     - pulse (rate), heart (rate), heartrate, heartbeat, hr, p, pr, apical, tachycardic, tachy, brady
-    - ticker, rhythm ... rate, rate (of|is|was) $number ($comma|and) regular|irregular
+    - ticker, ap $number, rhythm ... rate, rate (of|is|was) $number ($comma|and) regular|irregular
     - sinus tach|brady|rhythm, palpitations|afib|fib|flutter|tachycardia (with) (a) rate
     - heart|cardiac ... $comma|and ($determiner) rate
   blood_pressure_systolic:
@@ -10,7 +10,8 @@ topic:
     - diastolic, dbp, bottom|lower number, bottom $number, on the bottom
   temperature:
     - temperature, t, thermometer, fever, fevers, febrile, pyrexia, feverish, burning up
-    - feels|felt ($degree) hot|warm, running (a) $number
+    - feels|felt ($degree) hot|warm, running a $number
+    - $pronoun|$person (is|was|has) (been|still) running $number
   oxygen_saturation:
     - sats, sat, oxygen, oximeter, ox, desat*, desaturate*, room air, ra
     - finger thing|thingy|clip|monitor|gadget|probe|reader
