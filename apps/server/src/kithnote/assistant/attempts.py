@@ -13,7 +13,6 @@ from kithnote.assistant.drafts import DraftRows, build_draft_rows
 from kithnote.assistant.replies.composition import compose_reply
 from kithnote.assistant.replies.reply import Reply, store_reply
 from kithnote.circles.access import CircleAccess, get_circle_access
-from kithnote.circles.service import lock_circle
 from kithnote.events import EventName
 from kithnote.extraction.coverage import is_fully_captured
 from kithnote.extraction.emergency import detect_emergency
@@ -64,8 +63,7 @@ async def attempt_extraction(
     drafts = await _extract_drafts(extractor, extraction_input, medications, message.id)
 
     # Meanwhile, the membership can change, the message can close, or another attempt can finish.
-    await lock_circle(session, access.circle.id)
-    access = await get_circle_access(session, access.user, access.circle.id)
+    access = await get_circle_access(session, access.user, access.circle.id, lock=True)
     message = await get_own_message(session, access, message.id)
     if not await needs_extraction(session, access, message):
         return

@@ -7,7 +7,6 @@ from kithnote.assistant.attempts import ATTEMPT_LEASE, attempt_extraction, needs
 from kithnote.assistant.reads import get_exchange
 from kithnote.assistant.schemas import ExchangeResponse, ExtractRequest
 from kithnote.circles.access import CircleAccess
-from kithnote.circles.service import lock_circle
 from kithnote.database import get_current_time
 from kithnote.errors import ConflictError, NotFoundError
 from kithnote.events import EventName
@@ -32,7 +31,6 @@ async def send_message(
 
 async def discard_message(session: AsyncSession, access: CircleAccess, message_id: UUID) -> None:
     """Drop the drafts of an open message and close it. A closed message stays as it is."""
-    await lock_circle(session, access.circle.id)
     message = await get_own_message(session, access, message_id)
     if message.review_status == ReviewStatus.OPEN:
         await delete_drafts(session, access, message.draft_ids)
