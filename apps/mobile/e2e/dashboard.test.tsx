@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -7,6 +8,7 @@ import { AppState, RefreshControl } from 'react-native';
 import { createCircle } from '@/services/api/endpoints/circles';
 import { resolveConcerns } from '@/services/api/endpoints/concerns';
 import * as endpoints from '@/services/api/endpoints/dashboard';
+import { createNote } from '@/services/api/endpoints/notes';
 import { ApiError } from '@/services/api/errors';
 
 import { enterReading, sendMessage } from './support/flows';
@@ -112,6 +114,20 @@ test('the handoff lists an open concern before a newer resolved one', async () =
   expect(screen.getAllByRole('button', { name: /^(Chest pain|Fall)/ })[0]).toHaveTextContent(
     /Chest pain/
   );
+});
+
+test('a note in the handoff opens its entry', async () => {
+  const owner = await createOwner();
+  const doctor = await addMember(owner, 'Dr. Patel', 'viewer');
+  const { observations } = await saveRows(owner, WEIGHT_ROW);
+  const note = { id: randomUUID(), observationId: observations[0]!.id, text: 'Weigh her daily' };
+  await createNote(doctor.client, doctor.circleId, note);
+  await launchInCircle(owner);
+  await pressButton(/1 note/);
+
+  await pressButton(/Dr. Patel · Weight/);
+
+  expect(await screen.findByText('Weigh her daily')).toBeVisible();
 });
 
 test('leaving the handoff marks it seen', async () => {

@@ -11,6 +11,7 @@ import type { RootNavigation } from '@/navigation/types';
 import type { ActivityResponse } from '@/services/api/types';
 
 import { useActivityDescription } from '../hooks/useActivityDescription';
+import { ActivityNoteRow } from './ActivityNoteRow';
 
 export function ActivityList({ activity }: { activity: ActivityResponse }): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -33,6 +34,16 @@ export function ActivityList({ activity }: { activity: ActivityResponse }): Reac
           <ListCard>
             {concerns.map((concern) => (
               <ConcernRow key={concern.id} concern={concern} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {activity.notes.length > 0 && (
+        <>
+          <SectionHeading title={t('activity.notesHeading')} />
+          <ListCard>
+            {activity.notes.map((note) => (
+              <ActivityNoteRow key={note.id} note={note} />
             ))}
           </ListCard>
         </>
