@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,15 +8,11 @@ from kithnote.circles.access import CircleAccess, get_circle_access
 from kithnote.circles.care_plan import CareContactsUpdate, VitalRangesUpdate
 from kithnote.circles.models import Circle, Membership, Role
 from kithnote.circles.schemas import CircleCreate, CircleFields
-from kithnote.errors import ConflictError, NotFoundError
+from kithnote.errors import ConflictError
 from kithnote.events import Event, EventName, publish_event
 from kithnote.users.models import User
 
 MAX_OWNED_CIRCLE_COUNT = 50
-
-_CIRCLE_LOCK = (
-    select(Circle.id).where(Circle.id == bindparam("circle_id")).with_for_update(key_share=True)
-)
 
 
 async def create_circle(session: AsyncSession, owner: User, fields: CircleCreate) -> CircleAccess:
@@ -83,10 +79,3 @@ async def publish_removal_notice(session: AsyncSession, circle_id: UUID, user_id
 async def count_members(session: AsyncSession, circle_id: UUID) -> int:
     result = await session.execute(select(func.count()).where(Membership.circle_id == circle_id))
     return result.scalar_one()
-
-
-async def lock_circle(session: AsyncSession, circle_id: UUID) -> None:
-    """Serialize writes to one circle until `session` commits."""
-    locked_id = await session.scalar(_CIRCLE_LOCK, {"circle_id": circle_id})
-    if locked_id is None:
-        raise NotFoundError("circle_not_found", "circle_id was deleted during the request.")

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from kithnote.observations.normalization import DOSE_GIVEN_CODE, DOSE_MISSED_CODE, DOSE_REFUSED_CODE
 from kithnote.schemas import ApiModel
 
 
@@ -11,6 +12,13 @@ class DoseOutcome(StrEnum):
     GIVEN = "given"
     MISSED = "missed"
     REFUSED = "refused"
+
+
+OUTCOMES_BY_ITEM_CODE = {
+    DOSE_GIVEN_CODE: DoseOutcome.GIVEN,
+    DOSE_MISSED_CODE: DoseOutcome.MISSED,
+    DOSE_REFUSED_CODE: DoseOutcome.REFUSED,
+}
 
 
 class RecordedDose(ApiModel):

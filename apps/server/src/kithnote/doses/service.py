@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kithnote.circles.access import CircleAccess
 from kithnote.database import get_current_time
 from kithnote.doses.schedule import build_day, find_slot_time
-from kithnote.doses.schemas import DoseOutcome, DoseSchedule, RecordedDose
+from kithnote.doses.schemas import OUTCOMES_BY_ITEM_CODE, DoseSchedule, RecordedDose
 from kithnote.local_time import get_day_start, get_local_date
 from kithnote.medications.models import Medication
 from kithnote.medications.service import list_medications
@@ -15,19 +15,16 @@ from kithnote.observations.models import Observation
 from kithnote.observations.normalization import (
     DOSE_CODES,
     DOSE_GIVEN_CODE,
-    DOSE_MISSED_CODE,
-    DOSE_REFUSED_CODE,
 )
 from kithnote.observations.queries import is_in_record_of
 from kithnote.users.service import select_display_name
 
 FUTURE_DAY_COUNT = 6
 
-_OUTCOMES_BY_ITEM_CODE = {
-    DOSE_GIVEN_CODE: DoseOutcome.GIVEN.value,
-    DOSE_MISSED_CODE: DoseOutcome.MISSED.value,
-    DOSE_REFUSED_CODE: DoseOutcome.REFUSED.value,
-}
+_OUTCOME = case(
+    {item_code: outcome.value for item_code, outcome in OUTCOMES_BY_ITEM_CODE.items()},
+    value=Observation.item_code,
+)
 
 
 async def get_dose_schedule(session: AsyncSession, access: CircleAccess) -> DoseSchedule:
@@ -62,7 +59,7 @@ async def _list_doses(
             Observation.id.label("observation_id"),
             Observation.medication_id,
             func.coalesce(Observation.medication_name, Observation.value_text).label("description"),
-            case(_OUTCOMES_BY_ITEM_CODE, value=Observation.item_code).label("outcome"),
+            _OUTCOME.label("outcome"),
             Observation.author_id,
             select_display_name(Observation.author_id).label("author_name"),
             Observation.observed_at,

@@ -4,24 +4,13 @@ from collections import Counter, defaultdict
 from datetime import datetime, timedelta
 
 from kithnote.doses.schedule import build_day, find_slot_time
-from kithnote.doses.schemas import DoseOutcome, RecordedDose
+from kithnote.doses.schemas import OUTCOMES_BY_ITEM_CODE, DoseOutcome, RecordedDose
 from kithnote.exports.record import Entry
 from kithnote.exports.summary.types import Period, TableRow, TableSection
 from kithnote.exports.wording import describe_dosage
 from kithnote.local_time import DateRange, get_local_date
 from kithnote.medications.models import Medication
-from kithnote.observations.normalization import (
-    DOSE_GIVEN_CODE,
-    DOSE_MISSED_CODE,
-    DOSE_REFUSED_CODE,
-)
 from kithnote.trends.wording import format_short_date
-
-_OUTCOMES_BY_ITEM_CODE = {
-    DOSE_GIVEN_CODE: DoseOutcome.GIVEN,
-    DOSE_MISSED_CODE: DoseOutcome.MISSED,
-    DOSE_REFUSED_CODE: DoseOutcome.REFUSED,
-}
 
 
 def build_medication_table(
@@ -37,7 +26,7 @@ def build_medication_table(
     }
     doses_by_medication_id, other_doses_by_name = defaultdict(list), defaultdict(list)
     for entry in period.entries:
-        if entry.item_code not in _OUTCOMES_BY_ITEM_CODE:
+        if entry.item_code not in OUTCOMES_BY_ITEM_CODE:
             continue
         if entry.medication_id in listed_medications:
             doses_by_medication_id[entry.medication_id].append(_build_dose(entry))
@@ -60,7 +49,7 @@ def _build_dose(entry: Entry) -> RecordedDose:
         observation_id=entry.id,
         medication_id=entry.medication_id,
         description=entry.medication_name or entry.value_text,
-        outcome=_OUTCOMES_BY_ITEM_CODE[entry.item_code],
+        outcome=OUTCOMES_BY_ITEM_CODE[entry.item_code],
         author_id=entry.author_id,
         author_name=entry.author_name,
         observed_at=entry.observed_at,
