@@ -1,3 +1,4 @@
+from kithnote.observations import sync
 from tests.factories.observations import edit_observation, format_time_ago, save_observation
 
 
@@ -42,3 +43,19 @@ async def test_newly_hidden_observation_leaves_the_cache(owner, viewer):
     await edit_observation(owner, observation, sensitive=True)
 
     assert await sync_days(viewer, cached_days) == []
+
+
+async def test_observation_saved_during_a_sync_can_leave_the_cache(owner, monkeypatch):
+    load_days = sync._load_days
+
+    async def save_and_load_days(*arguments):
+        await save_observation(owner, "nausea")
+        return await load_days(*arguments)
+
+    cough = await save_observation(owner, "cough")
+    with monkeypatch.context() as patch:
+        patch.setattr(sync, "_load_days", save_and_load_days)
+        cached_days = await sync_days(owner)
+    await owner.delete(f"observations/{cached_days[0]['observations'][0]['id']}")
+
+    assert [day["observations"] for day in await sync_days(owner, cached_days)] == [[cough]]
