@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 
 import structlog
 from psycopg import AsyncConnection, sql
@@ -26,9 +26,9 @@ async def run_listener(database_url: str, server: RealtimeServer) -> AsyncIterat
         await first_attempt_done.wait()
         yield
     finally:
-        task.cancel()
-        with suppress(asyncio.CancelledError):
-            await task
+        # On Python 3.11, `asyncio.wait_for` drops a cancellation that coincides with its result.
+        while task.cancel():
+            await asyncio.wait([task], timeout=RECONNECT_DELAY_SECONDS)
 
 
 async def _forward_events(
