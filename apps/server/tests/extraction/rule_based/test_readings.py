@@ -15,6 +15,10 @@ async def extract_readings(text, **overrides):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("temp 99. 8", [99.8]),
+        ("temp 99 .8 F", [99.8]),
+        ("weight 150. 5 lbs today", [150.5]),
+        ("Temp 99. 8 visitors came", [99]),
         ("100 and 52 pounds", [152]),
         ("weight a hundred and 52", [152]),
         ("weight 1 hundred 52", [152]),

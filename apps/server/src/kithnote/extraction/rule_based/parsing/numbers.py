@@ -18,6 +18,7 @@ _TEENS_BY_WORD = {word: value for value, word in enumerate(_TEENS.split(), 10)}
 _TENS_BY_WORD = {word: 10 * value for value, word in enumerate(_TENS.split(), 2)}
 _VALUES_BY_WORD = _DIGITS_BY_WORD | _TEENS_BY_WORD | _TENS_BY_WORD
 _MULTIPLIERS_BY_WORD = {"hundred": 100, "thousand": 1000}
+_WORDS_AFTER_FRACTION = {".", ",", "and", "this", "today", "c", "f", "degrees", "kg", "lb"}
 
 _CLOCK_TIME = re.compile(r"[0-9]{1,2}:[0-5][0-9]|0[0-9][0-5][0-9]")
 _GROUPED_THOUSANDS = re.compile(r"[1-9][0-9]?,[0-9]{3}")
@@ -68,6 +69,13 @@ def _read_fraction(words: list[str]) -> tuple[Decimal, int]:
             return Decimal(f"0.{_DIGITS_BY_WORD[digit]}"), 2
         case ["point" | "dot", digits, *_] if re.fullmatch("[0-9]{1,2}", digits):
             return Decimal(f"0.{digits}"), 2
+        # A keyboard adds a space after the point: "99. 8", but not "99. 8 hours of sleep".
+        case [".", digit, end, *_] if digit in _WORDS_BY_DIGIT and end in _WORDS_AFTER_FRACTION:
+            return Decimal(f"0.{digit}"), 2
+        case [fraction, end, *_] if (
+            re.fullmatch(r"\.[0-9]", fraction) and end in _WORDS_AFTER_FRACTION
+        ):
+            return Decimal(fraction), 1
         case ["and", "a", "half", *_]:
             return Decimal("0.5"), 3
         case ["½", *_]:
