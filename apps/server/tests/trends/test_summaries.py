@@ -50,7 +50,7 @@ async def test_steady_weight_outside_the_personal_range_is_not_called_steady(own
 async def test_fluid_average_excludes_unlogged_days_and_today(owner):
     await save_daily_values(owner, "fluid_intake", [1000, None, None, 1400, 200])
     trend = await get_trend(owner, "fluid_intake")
-    assert trend["summary"] == "About 1.2 litres a day on the 2 days logged before today"
+    assert trend["summary"] == "About 1.2 liters a day on the 2 days logged before today"
 
 
 async def test_fluid_average_is_rounded_once_in_the_readers_unit(owner):

@@ -80,7 +80,7 @@ def _summarize_fluids(data: ChartData, today: date) -> str:
     [average] = compute_averages(data, today)
     amount = data.format_value(average)
     if data.unit.symbol == "ml" and average >= ML_PER_LITRE:
-        amount = f"{round_number(average / ML_PER_LITRE, 1)} litres"
+        amount = f"{round_number(average / ML_PER_LITRE, 1)} liters"
     return f"About {amount} a day on the {format_day_count(day_count)} logged before today"
 
 
