@@ -12,6 +12,8 @@ from tests.factories.sockets import TIMEOUT_SECONDS, serve_sockets
 class ExtractorSpy:
     """Records the inputs of a real extractor, and can make it fail or block."""
 
+    reads_context_summary = True
+
     def __init__(self, extractor):
         self.inputs = []
         self.error = None

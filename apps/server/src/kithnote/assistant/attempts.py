@@ -53,7 +53,9 @@ async def attempt_extraction(
     The first commit makes the message durable and frees the connection for the extraction.
     """
     medications = await list_active_medications(session, access.circle)
-    extraction_input = await build_extraction_input(session, access, message, medications)
+    extraction_input = await build_extraction_input(
+        session, access, message, medications, includes_summary=extractor.reads_context_summary
+    )
     emergency_kind = detect_emergency(extraction_input)
     if emergency_kind and message.sync_state == SyncState.QUEUED:
         # The advice reaches the phone with message:new, without waiting for a slow model.

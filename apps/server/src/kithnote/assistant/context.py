@@ -39,7 +39,10 @@ async def build_extraction_input(
     access: CircleAccess,
     message: ChatMessage,
     medications: Sequence[Medication],
+    *,
+    includes_summary: bool,
 ) -> ExtractionInput:
+    summary = await _build_context_summary(session, access, message) if includes_summary else ""
     return ExtractionInput(
         text=message.text,
         sent_at=message.sent_at,
@@ -47,7 +50,7 @@ async def build_extraction_input(
         units=access.user.unit_preferences,
         catalog=CATALOG,
         history=await _load_history(session, message),
-        context_summary=await _build_context_summary(session, access, message),
+        context_summary=summary,
         conditions=access.circle.conditions,
         medication_names=[medication.name for medication in medications],
     )

@@ -57,6 +57,9 @@ class ExtractionError(Exception):
 
 
 class Extractor(Protocol):
+    reads_context_summary: bool
+    """If false, the caller saves a query by leaving `context_summary` empty."""
+
     async def extract_observations(
         self, extraction_input: ExtractionInput
     ) -> list[ExtractedObservation]:

@@ -23,6 +23,8 @@ _RESPONSE_FORMAT = {
 
 
 class ModelExtractor:
+    reads_context_summary = True
+
     def __init__(
         self,
         base_url: str,

@@ -10,6 +10,8 @@ from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 
 
 class RuleBasedExtractor:
+    reads_context_summary = False
+
     async def extract_observations(
         self, extraction_input: ExtractionInput
     ) -> list[ExtractedObservation]:

@@ -17,9 +17,10 @@ def parse_message(text: str, medication_names: Sequence[str] = ()) -> Message:
     return _parse_text(text, _find_unknown_first_words(medication_names))
 
 
-def normalize_medication_name(name: str) -> set[str]:
+@lru_cache(maxsize=1024)
+def normalize_medication_name(name: str) -> frozenset[str]:
     """Return the words of `name`, with a brand replaced by its class and generic name."""
-    return {token.text for token in tokenize_text(name, _find_unknown_first_words([name]))}
+    return frozenset(token.text for token in tokenize_text(name, _find_unknown_first_words([name])))
 
 
 # Emergency detection, extraction and the reply each parse the same message.

@@ -77,7 +77,7 @@ def _continues_list(message: Message, mention: Match, index: int) -> bool:
 
 
 def _name_dose(
-    message: Message, finding: Finding, drug: Match, words_by_name: Mapping[str, set[str]]
+    message: Message, finding: Finding, drug: Match, words_by_name: Mapping[str, frozenset[str]]
 ) -> Finding:
     """A drug that fits no listed medication, or several, keeps the author's word for it."""
     drug_words = {message.tokens[index].text for index in drug.indexes}
