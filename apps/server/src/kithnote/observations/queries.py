@@ -26,7 +26,7 @@ READABLE_SOURCE_MESSAGE = (
     .limit(1)
     .lateral()
 )
-READABLE_SOURCE_TEXT = case((READABLE_SOURCE_MESSAGE.c.id.is_not(None), Observation.source_text))
+_READABLE_SOURCE_TEXT = case((READABLE_SOURCE_MESSAGE.c.id.is_not(None), Observation.source_text))
 
 _UNRESTRICTED_COLUMNS = [
     column
@@ -37,7 +37,7 @@ _UNRESTRICTED_COLUMNS = [
 RESPONSES: ResponseSelect = select(
     *_UNRESTRICTED_COLUMNS,
     READABLE_SOURCE_MESSAGE.c.id.label("source_message_id"),
-    READABLE_SOURCE_TEXT.label("source_text"),
+    _READABLE_SOURCE_TEXT.label("source_text"),
     select_display_name(Observation.author_id).label("author_name"),
     LOCAL_DATE.label("local_date"),
 ).outerjoin_from(Observation, READABLE_SOURCE_MESSAGE, true())

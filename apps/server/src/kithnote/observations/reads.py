@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.service import search_item_codes
@@ -13,7 +13,6 @@ from kithnote.observations.models import Observation
 from kithnote.observations.queries import (
     IS_IN_RECORD,
     READABLE_SOURCE_MESSAGE,
-    READABLE_SOURCE_TEXT,
     RESPONSES,
     fetch_responses,
     is_same_reading_as,
@@ -85,5 +84,8 @@ def _build_filters(query: ObservationQuery, circle: Circle) -> Iterator[ColumnEl
             Observation.item_code.in_(search_item_codes(term)),
             Observation.value_text.icontains(term, autoescape=True),
             Observation.medication_name.icontains(term, autoescape=True),
-            READABLE_SOURCE_TEXT.icontains(term, autoescape=True),
+            and_(
+                Observation.source_text.icontains(term, autoescape=True),
+                READABLE_SOURCE_MESSAGE.c.id.is_not(None),
+            ),
         )
