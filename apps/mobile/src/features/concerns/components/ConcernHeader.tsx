@@ -20,11 +20,12 @@ interface ConcernHeaderProps {
 export function ConcernHeader({ concern, subtitle, onPress }: ConcernHeaderProps): ReactElement {
   const { timeZone } = useCircle();
   const statusText = useStatusText(concern);
-  const { formatDay, formatTime } = useFormatters();
+  const { formatDay, formatDayAndTime, formatTime } = useFormatters();
   const day = formatDay(concern.localDate, timeZone);
   const isToday = concern.localDate === getToday(timeZone);
+  const time = (isToday ? formatTime : formatDayAndTime)(concern.observedAt, timeZone);
   const subtitlesByStatus = {
-    open: joinDetails(isToday ? formatTime(concern.observedAt, timeZone) : day, concern.facts),
+    open: joinDetails(time, concern.facts),
     acknowledged: joinDetails(day, statusText),
     resolved: `${day}\n${statusText}`,
   };
