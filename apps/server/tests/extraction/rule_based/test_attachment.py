@@ -78,6 +78,7 @@ async def test_severity_follows_the_words_or_the_score(text, expected):
         ("Shaved himself, no help needed", {"grooming": "independent"}),
         ("transfers mod I", {"transferring": "independent"}),
         ("transfers mod assist", {"transferring": "extensive"}),
+        ("walked with me holding her up", {"ambulation": "extensive"}),
         ("dressed himself with reminders", {"dressing": "supervision"}),
         ("shower min assist x2", {"bathing": "limited"}),
         ("Hoyer transfer", {"transferring": "total"}),

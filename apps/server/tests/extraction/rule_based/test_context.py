@@ -149,3 +149,8 @@ async def test_readings_at_two_times_are_not_a_correction():
 
 async def test_past_history_ends_at_the_main_verb():
     assert await extract_codes("she has a history of falls and now has a cough") == ["cough"]
+
+
+@pytest.mark.parametrize("text", ["she didn't recognize me", "he does not recognise us today"])
+async def test_denial_inside_a_symptom_also_denies_its_reassuring_opposite(text):
+    assert await extract_codes(text) == ["confusion"]

@@ -14,12 +14,20 @@ from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.overlaps import is_list_separator
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 
+_REASSURING_CODES = {"good_mood", "normal_alertness"}
+
 
 def find_negation(message: Message, mention: Match) -> Match | None:
     """Return the cue that denies `mention`, if there is one."""
     clause = message.get_clause(mention)
     # The "no" of "no appetite" is part of a mention, and denies nothing.
-    used_indexes = clause.mention_indexes.union(mention.indexes)
+    used_indexes = set(clause.mention_indexes)
+    if mention.label in _REASSURING_CODES:
+        # The "not" of "did not recognize me" gives a symptom, and still denies "recognize me".
+        for other in clause.mentions:
+            if not set(other.indexes).isdisjoint(mention.indexes):
+                used_indexes.difference_update(other.indexes)
+    used_indexes.update(mention.indexes)
     for cue in clause.get_cues("negation"):
         denies = _denies_preceding if cue.label == "after" else _denies_following
         if cue.start not in used_indexes and denies(message, cue, mention):

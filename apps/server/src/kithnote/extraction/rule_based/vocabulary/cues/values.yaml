@@ -184,6 +184,7 @@ help:
     - mod, haul*, heave*, practically|half|basically lift*|carry*, had to lift|pull
     - assist of $number, can|could not ... $reflexive, practically|half|basically carried $object
     - $hardly help*, all my strength, can|could not ... by $reflexive
+    - hold*|held|prop* $object up|upright
     - can|could not ... on $possessive own, took|needed|takes both me and
     - x2 a|assist|help|transfer|lift|to, assist|help (of) x2, with|took|takes|need*|require* x2
     - transfer* x2, x2 walked|got|lifted|moved|turned|had, can|could not get ... on $possessive own
