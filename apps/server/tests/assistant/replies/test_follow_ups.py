@@ -93,3 +93,7 @@ async def test_unwitnessed_fall_gets_the_signs_to_watch_for(owner, answer):
     await send_text(owner, "She fell in the bathroom")
 
     assert "a knock to the head is possible" in await get_reply_text(owner, answer)
+
+
+async def test_incident_gets_no_routine_question(owner):
+    assert WEIGHT_QUESTION not in await get_reply_text(owner, "She fell but did not hit her head")

@@ -16,7 +16,7 @@ from kithnote.assistant.replies.follow_ups import (
 from kithnote.assistant.replies.repeated_doses import describe_repeated_doses
 from kithnote.assistant.replies.vital_follow_ups import find_vital_follow_up
 from kithnote.assistant.wording import Reader
-from kithnote.catalog.enums import Severity
+from kithnote.catalog.enums import Category, Severity
 from kithnote.circles.access import CircleAccess
 from kithnote.extraction.types import ExtractionInput
 from kithnote.observations.schemas import ObservationCreate
@@ -69,7 +69,8 @@ async def assess_report(
         return Assessment(warnings, doubt, follow_up or _NUMBER_CHECK)
     if warnings:
         return Assessment(warnings, follow_up=follow_up)
-    if may_ask_for_vital and follow_up is None:
+    has_incident = any(row.category == Category.INCIDENT for row in rows)
+    if may_ask_for_vital and follow_up is None and not has_incident:
         follow_up = await find_vital_follow_up(session, access, rows, extraction_input, reader)
     return Assessment(remark=_cite_change(change) if change else None, follow_up=follow_up)
 
