@@ -1,7 +1,7 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.service import search_item_codes
@@ -80,12 +80,12 @@ def _build_filters(query: ObservationQuery, circle: Circle) -> Iterator[ColumnEl
     if query.last_date:
         yield Observation.observed_at < get_day_end(query.last_date, circle.zone_info)
     for term in query.search.split():
-        yield or_(
+        matches_fields = or_(
             Observation.item_code.in_(search_item_codes(term)),
             Observation.value_text.icontains(term, autoescape=True),
             Observation.medication_name.icontains(term, autoescape=True),
-            and_(
-                Observation.source_text.icontains(term, autoescape=True),
-                READABLE_SOURCE_MESSAGE.c.id.is_not(None),
-            ),
         )
+        matches_quote = Observation.source_text.icontains(term, autoescape=True)
+        # The second filter implies the first, which spares most rows the lookup of their message.
+        yield matches_fields | matches_quote
+        yield matches_fields | (matches_quote & READABLE_SOURCE_MESSAGE.c.id.is_not(None))
