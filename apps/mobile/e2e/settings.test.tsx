@@ -56,6 +56,16 @@ test('a new name reaches the member list', async () => {
   ]);
 });
 
+test('closing an edited name asks first', async () => {
+  await launchInSettings(owner);
+  await pressButton(/^Anna/);
+  await enterText('Your name', 'Anna Katz');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 test.each([
   ['radio', 'lb, °F, fl oz', { unitSystem: 'us' }],
   ['switch', 'New entries', { notifyEntries: true }],

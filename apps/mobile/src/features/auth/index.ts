@@ -1,5 +1,6 @@
 export { DisplayNameForm } from './components/DisplayNameForm';
 export { EmailField } from './components/EmailField';
+export { useDisplayNameForm } from './hooks/useDisplayNameForm';
 export { useProfileSync, useUpdateProfile } from './hooks/useProfile';
 export { createEmailSchema } from './schemas';
 export { ProfileSetupScreen } from './screens/ProfileSetupScreen';

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, BottomSheet, Icon, ListCard, ListRow } from '@/components/ui';
-import { DisplayNameForm, useUpdateProfile } from '@/features/auth';
+import { Avatar, Icon, ListCard, ListRow } from '@/components/ui';
 import { useCurrentUser } from '@/store';
 
+import { DisplayNameSheet } from './DisplayNameSheet';
+
 export function ProfileSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const user = useCurrentUser();
-  const update = useUpdateProfile();
   const [isEditing, setIsEditing] = useState(false);
-  const stopEditing = (): void => setIsEditing(false);
 
   return (
     <>
@@ -24,15 +23,7 @@ export function ProfileSection(): ReactElement {
           onPress={() => setIsEditing(true)}
         />
       </ListCard>
-      {isEditing && (
-        <BottomSheet title={t('editName')} onClose={stopEditing}>
-          <DisplayNameForm
-            submitLabel={t('common:save')}
-            isSubmitting={update.isPending}
-            onSubmit={(displayName) => update.mutate({ displayName }, { onSuccess: stopEditing })}
-          />
-        </BottomSheet>
-      )}
+      {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
     </>
   );
 }
