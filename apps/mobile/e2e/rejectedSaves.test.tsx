@@ -5,8 +5,9 @@ import { ApiError } from '@/services/api/errors';
 
 import { enterReading } from './support/flows';
 import { enterText, openTab, pressButton } from './support/interactions';
+import { postMessage } from './support/messages';
 import { launchInCircle, restartApp } from './support/phone';
-import { createOwner, listSavedRows } from './support/server';
+import { createOwner, listSavedRows, saveRows } from './support/server';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,6 +40,33 @@ test('a corrected save replaces the rejected one', async () => {
 
   expect(await listSavedRows(owner)).toMatchObject([{ valueNumber: 72 }]);
   expect(screen.queryByText(/^Not saved/)).toBeNull();
+});
+
+describe('a queued save that another phone made with another value', () => {
+  beforeEach(async () => {
+    const owner = await createOwner();
+    const { observations } = await postMessage(owner, 'weight 71.4 kg');
+    const phone = await launchInCircle(owner, 'Chat');
+    await pressButton('Review and save');
+    await pressButton(/^Weight/);
+    await enterText('Reading', '74.1');
+    phone.setAirplaneMode(true);
+    await pressButton('Save all');
+    await openTab('Records');
+    await saveRows(owner, ...observations);
+    phone.setAirplaneMode(false);
+  });
+
+  test('stays listed with the reason', async () => {
+    expect(await screen.findByText(/already saved some of this/)).toBeOnTheScreen();
+  });
+
+  test('marks the row that differs', async () => {
+    await pressButton('Fix or discard');
+    await pressButton('Save all');
+
+    expect(await screen.findByText(/^Already saved with different details/)).toBeOnTheScreen();
+  });
 });
 
 describe('after a restart, an unfinished correction', () => {

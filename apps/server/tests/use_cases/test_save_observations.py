@@ -82,6 +82,41 @@ async def test_replayed_save_does_not_revive_a_deleted_row(owner):
     assert await owner.list_items("observations") == []
 
 
+@pytest.mark.parametrize(
+    ("item_code", "fields"),
+    [
+        ("weight", {"valueNumber": 154.123456, "unit": "lbs"}),
+        ("blood_glucose", {"valueText": "hi"}),
+        ("cough", {"valueText": " dry ", "observedAt": "2025-03-01T08:00:00.1234567-05:00"}),
+    ],
+)
+async def test_replay_of_a_normalized_row_succeeds(owner, item_code, fields):
+    row = build_row(item_code, **fields)
+    await save_rows(owner, row)
+
+    assert (await post_rows(owner, row)).is_success
+
+
+@pytest.mark.parametrize("changes", [{"valueNumber": 71}, {"sensitive": True}])
+async def test_second_save_with_other_values_names_the_row(owner, changes):
+    rows = [build_row("cough"), build_row("weight", 70)]
+    await save_rows(owner, *rows)
+
+    response = await post_rows(owner, rows[0], rows[1] | changes)
+
+    assert (response.status_code, response.json()["code"]) == (409, "already_saved")
+    assert [error["row"] for error in response.json()["errors"]] == [1]
+
+
+async def test_second_save_with_other_values_stores_nothing(owner):
+    row = build_row("weight", 70)
+    await save_rows(owner, row)
+
+    await post_rows(owner, row | {"valueNumber": 71}, build_row("heart_rate", 80))
+
+    assert [item["valueNumber"] for item in await owner.list_items("observations")] == [70]
+
+
 async def test_id_of_another_authors_row_is_a_conflict(owner, contributor):
     row = build_row("cough")
     await save_rows(owner, row)

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import type { FieldPath } from 'react-hook-form';
 
 import type { FieldError } from '@/services/api/types';
@@ -10,6 +11,15 @@ const ROW_FIELDS: Record<string, keyof Row | undefined> = {
   valueNumber: 'numberText',
   valueText: 'valueText',
 };
+
+const MESSAGE_KEYS: Record<string, ParseKeys<'review'> | undefined> = {
+  already_saved: 'errors.alreadySaved',
+  in_future: 'errors.inFuture',
+};
+
+export function getErrorMessageKey({ code }: FieldError): ParseKeys<'review'> {
+  return MESSAGE_KEYS[code] ?? 'errors.rejected';
+}
 
 /** Locates a server error in the form, where one row can stand for two observations. */
 export function findErrorPath(rows: Row[], error: FieldError): FieldPath<RowsFormValues> {

@@ -8,11 +8,8 @@ from kithnote.assistant.dose_groups import expand_dose_groups
 from kithnote.catalog.service import DIASTOLIC_CODE
 from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 from kithnote.medications.models import Medication
-from kithnote.observations.normalization import (
-    BLOOD_PRESSURE_CODES,
-    DOSE_CODES,
-    separate_blood_pressure_pairs,
-)
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES, separate_blood_pressure_pairs
+from kithnote.observations.normalization import DOSE_CODES
 from kithnote.observations.schemas import MAX_ROW_COUNT, ObservationCreate
 
 

@@ -11,8 +11,8 @@ from kithnote.concerns.rules.types import CarePlan, ObservationSnapshot
 from kithnote.concerns.rules.windows import WINDOW_DAYS, find_window_check
 from kithnote.concerns.write import Write
 from kithnote.local_time import DateRange, get_local_date
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 from kithnote.observations.models import Observation, ObservationStatus
-from kithnote.observations.normalization import BLOOD_PRESSURE_CODES
 from kithnote.observations.queries import is_observed_within
 
 

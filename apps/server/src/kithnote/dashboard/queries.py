@@ -1,7 +1,7 @@
 from sqlalchemy import func
 
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 from kithnote.observations.models import Observation
-from kithnote.observations.normalization import BLOOD_PRESSURE_CODES
 
 _IS_BLOOD_PRESSURE = Observation.item_code.in_(BLOOD_PRESSURE_CODES)
 _PAIR_KEY = func.row(Observation.author_id, Observation.observed_at, Observation.created_at)

@@ -1,20 +1,14 @@
 """Conversion of submitted rows to stored values, identical for chat and manual entry."""
 
-from collections import Counter
-from collections.abc import Sequence
-from datetime import datetime, timedelta
 from decimal import Decimal
-from typing import Any, TypeVar
+from typing import Any
 
 from kithnote.catalog.enums import Category, ItemKind, Severity
 from kithnote.catalog.schemas import CatalogItem, Unit
-from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
+from kithnote.catalog.service import ITEMS_BY_CODE
 from kithnote.catalog.units import STORED_DECIMALS, convert_to_canonical, find_unit, round_number
 from kithnote.observations.schemas import ObservationFields
 
-RowT = TypeVar("RowT", bound=ObservationFields)
-
-BLOOD_PRESSURE_CODES = (SYSTOLIC_CODE, DIASTOLIC_CODE)
 DOSE_GIVEN_CODE = "medication_taken"
 DOSE_MISSED_CODE = "medication_missed"
 DOSE_REFUSED_CODE = "medication_refused"
@@ -45,18 +39,6 @@ def build_column_values(row: ObservationFields) -> dict[str, Any]:
             values["unit"] = unit.symbol
             values["canonical_value"] = convert_to_canonical(number, unit)
     return values
-
-
-def separate_blood_pressure_pairs(rows: Sequence[RowT]) -> list[RowT]:
-    """Move each repeated reading one second later, so that `observed_at` identifies one pair."""
-    occurrence_counts: Counter[tuple[str, datetime]] = Counter()
-    separated_rows = []
-    for row in rows:
-        offset = timedelta(seconds=occurrence_counts[row.item_code, row.observed_at])
-        separated_rows.append(row.model_copy(update={"observed_at": row.observed_at + offset}))
-        if row.item_code in BLOOD_PRESSURE_CODES:
-            occurrence_counts[row.item_code, row.observed_at] += 1
-    return separated_rows
 
 
 def _get_default_severity(row: ObservationFields, item: CatalogItem) -> Severity:

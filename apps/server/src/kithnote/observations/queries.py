@@ -10,8 +10,8 @@ from kithnote.circles.access import AnyMembership, BoundMembership, CircleAccess
 from kithnote.local_time import DateRange
 from kithnote.messages.models import ChatMessage
 from kithnote.messages.service import is_message_readable_by
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 from kithnote.observations.models import Observation, ObservationStatus
-from kithnote.observations.normalization import BLOOD_PRESSURE_CODES
 from kithnote.observations.schemas import ObservationResponse
 from kithnote.users.service import select_display_name
 

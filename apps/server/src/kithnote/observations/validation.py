@@ -8,6 +8,7 @@ from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.schemas import CatalogItem
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, OTHER_CODE, SYSTOLIC_CODE
 from kithnote.errors import FieldError, InvalidInputError
+from kithnote.observations.blood_pressure import is_blood_pressure_pair
 from kithnote.observations.normalization import DOSE_CODES, find_entered_unit
 from kithnote.observations.schemas import ObservationFields
 
@@ -96,8 +97,7 @@ def _check_against_other_rows(
 
 def _is_inverted_pair(systolic: ObservationFields, diastolic: ObservationFields) -> bool:
     return (
-        (systolic.item_code, diastolic.item_code) == (SYSTOLIC_CODE, DIASTOLIC_CODE)
-        and systolic.observed_at == diastolic.observed_at
+        is_blood_pressure_pair(systolic, diastolic)
         and systolic.value_number is not None
         and diastolic.value_number is not None
         and diastolic.value_number >= systolic.value_number

@@ -1,21 +1,24 @@
 """Changes to saved observations. `use_cases.write_observations` adds their consequences."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess, require_author_or_owner
 from kithnote.database import get_current_time
-from kithnote.errors import ConflictError, ForbiddenError
+from kithnote.errors import ForbiddenError
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES, separate_blood_pressure_pairs
 from kithnote.observations.medication_names import resolve_medication_names
 from kithnote.observations.models import Observation, ObservationStatus
 from kithnote.observations.normalization import build_column_values
 from kithnote.observations.queries import is_in_record_of, is_same_reading_as
 from kithnote.observations.reads import get_observation
-from kithnote.observations.schemas import ObservationCreate, ObservationFields
+from kithnote.observations.replays import require_replay
+from kithnote.observations.schemas import MAX_ROW_COUNT, ObservationCreate, ObservationFields
 
 _INSERT_NEW_ROWS = (
     insert(Observation)
@@ -34,7 +37,7 @@ async def insert_observations(
 ) -> list[Observation]:
     """Insert `rows`, which must not be empty, and return the new ones.
 
-    A row whose id exists is a replay. It is skipped, so it undoes no edit and revives no deletion.
+    A replayed row is skipped, so it undoes no edit and revives no deletion.
     """
     medication_names = await resolve_medication_names(session, access.circle, rows)
     now = get_current_time()
@@ -54,22 +57,8 @@ async def insert_observations(
     ]
     inserted = list(await session.scalars(_INSERT_NEW_ROWS, values))
     if len(inserted) < len(rows):
-        await _require_own_ids(session, access, [row.id for row in rows])
+        await require_replay(session, access, rows)
     return inserted
-
-
-async def _require_own_ids(
-    session: AsyncSession, access: CircleAccess, observation_ids: list[UUID]
-) -> None:
-    own_row_count = await session.scalar(
-        select(func.count()).where(
-            Observation.id.in_(observation_ids),
-            Observation.circle_id == access.circle.id,
-            Observation.author_id == access.user.id,
-        )
-    )
-    if own_row_count != len(observation_ids):
-        raise ConflictError("id_in_use", "An observation id belongs to another author or circle.")
 
 
 async def get_own_observation(
@@ -88,6 +77,8 @@ async def apply_edits(
     rows: Sequence[ObservationFields],
 ) -> None:
     """Replace the fields of each of `observations` with those of the row at the same index."""
+    siblings = await _list_sibling_blood_pressures(session, access, observations, rows)
+    rows = separate_blood_pressure_pairs(rows, siblings)
     medication_names = await resolve_medication_names(session, access.circle, rows)
     for observation, row, medication_name in zip(observations, rows, medication_names, strict=True):
         if row.medication_id != observation.medication_id:
@@ -95,6 +86,26 @@ async def apply_edits(
         for column_name, value in build_column_values(row).items():
             setattr(observation, column_name, value)
         observation.updated_at = observation.edited_at = get_current_time()
+
+
+async def _list_sibling_blood_pressures(
+    session: AsyncSession,
+    access: CircleAccess,
+    observations: Sequence[Observation],
+    rows: Sequence[ObservationFields],
+) -> list[Observation]:
+    """Return the blood pressures saved with `observations` whose times `rows` could take."""
+    times = [row.observed_at for row in rows if row.item_code in BLOOD_PRESSURE_CODES]
+    if not times:
+        return []
+    statement = select(Observation).where(
+        is_in_record_of(access.membership),
+        Observation.item_code.in_(BLOOD_PRESSURE_CODES),
+        Observation.observed_at.between(min(times), max(times) + timedelta(seconds=MAX_ROW_COUNT)),
+        Observation.created_at.in_({observation.created_at for observation in observations}),
+        Observation.id.not_in([row.id for row in rows]),
+    )
+    return list(await session.scalars(statement))
 
 
 async def mark_reading_deleted(

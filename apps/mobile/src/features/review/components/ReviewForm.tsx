@@ -67,7 +67,7 @@ export function ReviewForm({ draftName, createDraft, message }: ReviewFormProps)
   if (hasUnsentConcern) {
     return <UnsentWarning saveId={initialDraft.saveId} />;
   }
-  // Once another phone has saved these rows, the server would ignore the edits made here.
+  // Once another phone has saved these rows, the server would refuse the edits made here.
   if (message && message.review?.status !== 'open' && !hasAttemptedSave) {
     return <ClosedReview />;
   }

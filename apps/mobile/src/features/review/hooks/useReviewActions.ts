@@ -8,7 +8,7 @@ import { useCircle } from '@/features/circles';
 import { isLikelyConcern } from '@/features/observations';
 import { useUserStores, type OutboxRejection } from '@/store';
 
-import { findErrorPath } from '../rejections';
+import { findErrorPath, getErrorMessageKey } from '../rejections';
 import { buildSaveRequest } from '../reviewDraft';
 import type { ReviewDraftStore } from './useReviewDraft';
 
@@ -45,7 +45,7 @@ export function useReviewActions({
 
   function showRejection({ code, fieldErrors }: OutboxRejection): void {
     for (const error of fieldErrors) {
-      const message = t(error.code === 'in_future' ? 'errors.inFuture' : 'errors.rejected');
+      const message = t(getErrorMessageKey(error));
       form.setError(findErrorPath(getDraft().rows, error), { message });
     }
     toast.showErrorMessage(getErrorMessage(code));

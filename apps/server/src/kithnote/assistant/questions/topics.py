@@ -8,8 +8,8 @@ from kithnote.assistant.questions.types import FEVER_CODE, FLUID_CODE, Topic
 from kithnote.catalog.enums import Category, ItemKind
 from kithnote.catalog.service import CATALOG, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.extraction.rule_based.lookup import find_item_words, match_drug_names
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 from kithnote.observations.normalization import (
-    BLOOD_PRESSURE_CODES,
     DOSE_CODES,
     DOSE_MISSED_CODE,
     DOSE_REFUSED_CODE,

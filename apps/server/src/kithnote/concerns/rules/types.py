@@ -8,7 +8,7 @@ from kithnote.catalog.enums import AdlLevel, Category, Severity
 from kithnote.circles.care_plan import NormalRange
 from kithnote.concerns.enums import ConcernRule
 from kithnote.concerns.evidence import Evidence
-from kithnote.observations.normalization import BLOOD_PRESSURE_CODES
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 
 
 @dataclass(frozen=True)

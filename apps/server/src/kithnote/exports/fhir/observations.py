@@ -15,7 +15,7 @@ from kithnote.exports.fhir.elements import (
     omit_empty,
 )
 from kithnote.exports.record import Entry
-from kithnote.observations.normalization import BLOOD_PRESSURE_CODES
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 
 _CATALOG_SYSTEM = "urn:kithnote:catalog"
 _GLUCOSE_CODE = "blood_glucose"

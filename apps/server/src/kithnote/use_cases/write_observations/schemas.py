@@ -20,7 +20,11 @@ class SaveRequest(ApiModel):
         default=False,
         description="Share the source message, unless a row is sensitive or a draft was removed.",
     )
-    observations: list[ObservationCreate] = Field(min_length=1, max_length=MAX_ROW_COUNT)
+    observations: list[ObservationCreate] = Field(
+        min_length=1,
+        max_length=MAX_ROW_COUNT,
+        description="A diastolic row directly follows the systolic row of its pair.",
+    )
 
 
 class EditRequest(ApiModel):

@@ -17,9 +17,9 @@ from kithnote.messages.service import get_own_message, mark_message_saved, unsha
 from kithnote.notifications.models import NotificationKind
 from kithnote.notifications.queueing import QueuedDeliveries, Topic, queue_notifications
 from kithnote.observations import writes
+from kithnote.observations.blood_pressure import separate_blood_pressure_pairs
 from kithnote.observations.drafts import delete_drafts, find_draft_message_id
 from kithnote.observations.models import Observation
-from kithnote.observations.normalization import separate_blood_pressure_pairs
 from kithnote.observations.reads import list_observations_by_id
 from kithnote.observations.validation import validate_rows
 from kithnote.use_cases.write_observations.schemas import EditRequest, SaveRequest, WriteResponse
