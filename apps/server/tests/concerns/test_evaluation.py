@@ -15,6 +15,7 @@ from tests.factories.observations import (
     build_blood_pressure_rows,
     build_row,
     edit_observation,
+    edit_rows,
     save_rows,
 )
 
@@ -167,7 +168,7 @@ async def test_editing_one_half_updates_the_concern_of_a_blood_pressure_pair(own
     systolic, diastolic = build_blood_pressure_rows(170, 90)
     await save_rows(owner, systolic, diastolic)
 
-    await edit_observation(owner, diastolic, valueNumber=125)
+    await edit_rows(owner, systolic, diastolic | {"valueNumber": 125})
 
     [concern] = await owner.list_items("concerns")
     assert (concern["facts"], concern["severity"]) == ("170/125 mmHg", "severe")

@@ -40,5 +40,9 @@ async def save_observation(member, item_code, value_number=None, **overrides):
     return body["observations"][0]
 
 
+async def edit_rows(member, *rows):
+    return await member.patch("observations", json={"observations": rows})
+
+
 async def edit_observation(member, observation, **changes):
-    return await member.patch("observations", json={"observations": [observation | changes]})
+    return await edit_rows(member, observation | changes)

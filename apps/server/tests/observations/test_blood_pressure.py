@@ -5,6 +5,7 @@ from tests.factories.observations import (
     build_blood_pressure_rows,
     build_row,
     edit_observation,
+    edit_rows,
     format_time_ago,
     save_rows,
 )
@@ -39,20 +40,29 @@ async def test_single_systolic_takes_no_diastolic_of_the_next_pair(owner, observ
 
 
 @pytest.mark.parametrize(
-    "text",
+    ("text", "expected"),
     [
-        "BP was 150, rechecked 140/90",
-        "BP 150/90, rechecked 140/90",
-        "diastolic 100, then BP 140/90",
-        "systolic 140, pulse 80, diastolic 90",
+        ("BP was 150, rechecked 140/90", [{150}, {140, 90}]),
+        ("BP 140/90, then systolic 150", [{140, 90}, {150}]),
+        ("BP 150/90, rechecked 140/90", [{150, 90}, {140, 90}]),
+        ("diastolic 100, then BP 140/90", [{100}, {140, 90}]),
+        ("BP was 150, rechecked systolic 140, diastolic 90", [{150}, {140, 90}]),
+        ("systolic 150, then systolic 140, pulse 80, diastolic 90", [{150}, {140, 90}, {80}]),
+        ("BP was 150, rechecked 140/90, later diastolic 70", [{150}, {140, 90}, {70}]),
+        ("BP 170/100 then 150/95, no wait the top was 140", [{170, 100}, {140, 95}]),
+        (
+            "bottom number 110, top number 190. Rechecked: bottom number 80, top number 130",
+            [{190, 110}, {130, 80}],
+        ),
     ],
 )
-async def test_last_reading_of_a_message_keeps_its_own_halves(owner, text):
+async def test_each_reading_of_a_message_keeps_its_own_halves(owner, text, expected):
     exchange = await send_text(owner, text)
 
     saved = await save_drafts(owner, exchange)
 
-    assert await get_reading_values(owner, saved["observations"][-1]) == {140, 90}
+    readings = {frozenset(await get_reading_values(owner, row)) for row in saved["observations"]}
+    assert readings == set(map(frozenset, expected))
 
 
 async def test_pair_edited_to_the_time_of_another_keeps_its_own_halves(owner, observed_at):
@@ -61,15 +71,25 @@ async def test_pair_edited_to_the_time_of_another_keeps_its_own_halves(owner, ob
     await save_rows(owner, *first_pair, *second_pair)
     edited_rows = [row | {"observedAt": observed_at} for row in second_pair]
 
-    (await owner.patch("observations", json={"observations": edited_rows})).raise_for_status()
+    (await edit_rows(owner, *edited_rows)).raise_for_status()
 
     assert await get_reading_values(owner, second_pair[0]) == {150, 90}
 
 
-async def test_edited_half_stays_in_its_pair(owner):
-    systolic, diastolic = build_blood_pressure_rows(180, 100)
+async def test_single_half_edited_to_the_time_of_another_stays_single(owner, observed_at):
+    systolic = build_row("blood_pressure_systolic", 95, observedAt=observed_at)
+    diastolic = build_row("blood_pressure_diastolic", 100)
     await save_rows(owner, systolic, diastolic)
 
-    await edit_observation(owner, systolic, valueNumber=170)
+    (await edit_observation(owner, diastolic, observedAt=observed_at)).raise_for_status()
 
-    assert await get_reading_values(owner, diastolic) == {170, 100}
+    assert await get_reading_values(owner, diastolic) == {100}
+
+
+async def test_edit_of_one_half_of_a_pair_is_refused(owner):
+    systolic, diastolic = build_blood_pressure_rows(140, 90)
+    await save_rows(owner, systolic, diastolic)
+
+    response = await edit_observation(owner, systolic, valueNumber=80)
+
+    assert [error["code"] for error in response.json()["errors"]] == ["incomplete_pair"]

@@ -51,3 +51,11 @@ test('blood pressures with the same time keep their own bottom numbers', () => {
 
   expect(readings.map(({ diastolic }) => diastolic?.valueNumber)).toEqual([undefined, 95, 80]);
 });
+
+test('two reviews of one top number give its bottom number the same id', () => {
+  const [firstRow] = buildDraft(SYSTOLIC_CODE).rows;
+  const [secondRow] = buildDraft(SYSTOLIC_CODE).rows;
+
+  expect(firstRow.diastolicId).not.toBeNull();
+  expect(secondRow.diastolicId).toBe(firstRow.diastolicId);
+});

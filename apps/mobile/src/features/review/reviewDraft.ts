@@ -5,7 +5,7 @@ import { groupReadings, type ObservationValues } from '@/features/observations';
 import type { MessageResponse, SaveRequest } from '@/services/api/types';
 import type { OutboxItemOfKind } from '@/store';
 
-import { convertToObservations, convertToRow, type Row } from './rows';
+import { convertToObservations, convertToRow, deriveDiastolicId, type Row } from './rows';
 
 /** The state of one review. It is kept on the phone until it is saved or discarded. */
 export interface ReviewDraft {
@@ -103,9 +103,8 @@ function separateBloodPressures(rows: Row[]): Row[] {
 function convertToUnsavedRows(observations: ObservationValues[]): Row[] {
   return groupReadings(observations)
     .map(convertToRow)
-    .map((row) =>
-      row.itemCode === SYSTOLIC_CODE && !row.diastolicId
-        ? { ...row, diastolicId: createUuid() }
-        : row
-    );
+    .map((row) => ({
+      ...row,
+      diastolicId: row.diastolicId ?? deriveDiastolicId(row.id, row.itemCode),
+    }));
 }

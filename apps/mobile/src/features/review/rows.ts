@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
 import {
   DIASTOLIC_CODE,
@@ -50,10 +50,11 @@ export function convertToRow(reading: Reading<ObservationValues>): Row {
 
 export function createRow(item: CatalogItem): Row {
   const { code: itemCode, category } = item;
+  const id = createUuid();
   const observedAt = new Date().toISOString();
   return {
-    ...convertToRow({ id: createUuid(), itemCode, category, observedAt }),
-    diastolicId: createDiastolicId(item),
+    ...convertToRow({ id, itemCode, category, observedAt }),
+    diastolicId: deriveDiastolicId(id, itemCode),
     severity: isProblem(item) ? 'mild' : 'none',
   };
 }
@@ -72,7 +73,7 @@ export function changeItem(row: Row, item: CatalogItem): Row {
     category: isOther ? row.category : item.category,
     unit: keepsUnit ? row.unit : null,
     numberText: keepsUnit ? row.numberText : '',
-    diastolicId: createDiastolicId(item),
+    diastolicId: deriveDiastolicId(row.id, item.code),
     diastolicText: '',
     adlLevel: item.kind === 'adl' ? row.adlLevel : null,
     severity: isOther ? row.severity : itemSeverity,
@@ -115,12 +116,13 @@ export function findTextReading(
   );
 }
 
-function isProblem({ kind, category }: CatalogItem): boolean {
-  return kind === 'symptom' || category === 'incident';
+/** Every phone derives the same id, so that the server detects two saves of one draft. */
+export function deriveDiastolicId(rowId: string, itemCode: string): string | null {
+  return itemCode === SYSTOLIC_CODE ? deriveUuid(rowId, deriveUuid.URL) : null;
 }
 
-function createDiastolicId({ code }: CatalogItem): string | null {
-  return code === SYSTOLIC_CODE ? createUuid() : null;
+function isProblem({ kind, category }: CatalogItem): boolean {
+  return kind === 'symptom' || category === 'incident';
 }
 
 function readNumber(text: string): number | null {

@@ -1,16 +1,17 @@
 """A blood pressure is two rows. Within one save, only `observed_at` links them."""
 
-from collections.abc import Iterable, Sequence
-from datetime import timedelta
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import datetime, timedelta
 from typing import TypeVar
 
 from kithnote.catalog.service import DIASTOLIC_CODE, SYSTOLIC_CODE
-from kithnote.observations.models import Observation
-from kithnote.observations.schemas import ObservationFields
+from kithnote.observations.schemas import MAX_ROW_COUNT, ObservationCreate, ObservationFields
 
 RowT = TypeVar("RowT", bound=ObservationFields)
 
 BLOOD_PRESSURE_CODES = (SYSTOLIC_CODE, DIASTOLIC_CODE)
+SEPARATION_STEP = timedelta(seconds=1)
+MAX_SEPARATION_OFFSET = MAX_ROW_COUNT * SEPARATION_STEP
 
 
 def is_blood_pressure_pair(systolic: ObservationFields, diastolic: ObservationFields) -> bool:
@@ -22,27 +23,41 @@ def is_blood_pressure_pair(systolic: ObservationFields, diastolic: ObservationFi
 
 
 def separate_blood_pressure_pairs(
-    rows: Sequence[RowT], stored_observations: Iterable[Observation] = ()
+    rows: Sequence[RowT], reserved_times: Iterable[datetime] = ()
 ) -> list[RowT]:
-    """Move each blood pressure to the first second that no earlier or stored one occupies."""
-    used_keys = {(stored.item_code, stored.observed_at) for stored in stored_observations}
-    separated_rows = []
-    for reading in _group_readings(rows):
-        codes = [row.item_code for row in reading if row.item_code in BLOOD_PRESSURE_CODES]
-        observed_at = reading[0].observed_at
-        while any((code, observed_at) in used_keys for code in codes):
-            observed_at += timedelta(seconds=1)
-        used_keys.update((code, observed_at) for code in codes)
-        separated_rows += [row.model_copy(update={"observed_at": observed_at}) for row in reading]
-    return separated_rows
+    """Give each blood pressure a time of its own, by moving a repeated one seconds later."""
+    used_times = set(reserved_times)
+    times_by_id = {}
+    for halves in _group_halves(rows):
+        observed_at = halves[0].observed_at
+        while observed_at in used_times:
+            observed_at += SEPARATION_STEP
+        used_times.add(observed_at)
+        times_by_id.update({half.id: observed_at for half in halves})
+    return [
+        row.model_copy(update={"observed_at": times_by_id.get(row.id, row.observed_at)})
+        for row in rows
+    ]
 
 
-def _group_readings(rows: Sequence[RowT]) -> list[list[RowT]]:
-    """Group each diastolic row with the systolic row directly before it."""
-    readings: list[list[RowT]] = []
-    for row in rows:
-        if readings and is_blood_pressure_pair(readings[-1][-1], row):
-            readings[-1].append(row)
-        else:
-            readings.append([row])
-    return readings
+def _group_halves(rows: Sequence[RowT]) -> Iterator[list[RowT]]:
+    """Yield the one or two rows of each blood pressure."""
+    halves = [row for row in rows if row.item_code in BLOOD_PRESSURE_CODES]
+    halves.sort(key=lambda half: half.observed_at)
+    while halves:
+        half_count = 2 if _starts_with_pair(*halves[:3]) else 1
+        yield halves[:half_count]
+        del halves[:half_count]
+
+
+def _starts_with_pair(first: RowT, second: RowT | None = None, third: RowT | None = None) -> bool:
+    if second is None:
+        return False
+    # In "diastolic 100, then 140/90", the second row belongs to the third.
+    if third and is_blood_pressure_pair(second, third) and _get_quote(second) == _get_quote(third):
+        return False
+    return is_blood_pressure_pair(first, second) or is_blood_pressure_pair(second, first)
+
+
+def _get_quote(row: ObservationFields) -> str | None:
+    return row.source_text if isinstance(row, ObservationCreate) else None

@@ -86,6 +86,6 @@ def _build_filters(query: ObservationQuery, circle: Circle) -> Iterator[ColumnEl
             Observation.medication_name.icontains(term, autoescape=True),
         )
         matches_quote = Observation.source_text.icontains(term, autoescape=True)
-        # The second filter implies the first, which spares most rows the lookup of their message.
+        # The first filter is redundant, but excludes most rows before the message lookup.
         yield matches_fields | matches_quote
         yield matches_fields | (matches_quote & READABLE_SOURCE_MESSAGE.c.id.is_not(None))

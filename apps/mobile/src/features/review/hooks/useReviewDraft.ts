@@ -11,7 +11,7 @@ export interface ReviewDraftStore {
   initialDraft: ReviewDraft;
   getDraft: () => ReviewDraft;
   setShareMessage: (shareMessage: boolean) => void;
-  /** Also stops storing changes: the server ignores a later save of rows with the same ids. */
+  /** Also stops storing changes: the server refuses a later save of these ids with other values. */
   removeDraft: () => void;
   /** Stores changes again, under the id by which a rejected save is reopened. */
   reopenDraft: () => void;

@@ -28,7 +28,11 @@ class SaveRequest(ApiModel):
 
 
 class EditRequest(ApiModel):
-    observations: list[ObservationFields] = Field(min_length=1, max_length=MAX_ROW_COUNT)
+    observations: list[ObservationFields] = Field(
+        min_length=1,
+        max_length=MAX_ROW_COUNT,
+        description="A blood pressure needs both of its rows.",
+    )
 
 
 class WriteResponse(ApiModel):
