@@ -9,9 +9,8 @@ from kithnote.extraction.types import (
 
 
 class FaultInjectingExtractor:
-    reads_context_summary = True
-
     def __init__(self, extractor: Extractor) -> None:
+        self.reads_context_summary = extractor.reads_context_summary
         self._extractor = extractor
         self._failing_texts: set[str] = set()
 

@@ -16,17 +16,16 @@ class SentPush:
 
 
 class FakePushGateway:
-    """Records tokens and pushes in memory, or fails to send while `is_available` is false."""
+    """Records pushes in memory, or fails to send while `is_available` is false."""
 
     def __init__(self) -> None:
-        self.user_ids_by_token: dict[str, UUID] = {}
         self.pushes: list[SentPush] = []
         self.is_available = True
 
     async def register_token(
         self, session: AsyncSession, claims: AccessClaims, token: str, platform: DevicePlatform
     ) -> None:
-        self.user_ids_by_token[token] = claims.user_id
+        """Discard `token`, since `send` records pushes by user id."""
 
     async def send(
         self, session: AsyncSession, user_ids: Sequence[UUID], title: str, body: str

@@ -13,6 +13,7 @@ from kithnote.database import Base, parse_database_url
 from kithnote.gateways import create_gateways
 from kithnote.main import create_app
 from tests.factories.members import MemberFactory
+from tests.factories.sockets import serve_sockets
 
 
 @pytest.fixture(scope="session")
@@ -91,3 +92,9 @@ async def viewer(members, owner):
 async def non_member(members, owner):
     """A signed-in user whose relative requests address the owner's circle."""
     return replace(await members.create_user("Sam"), circle_id=owner.circle_id)
+
+
+@pytest.fixture
+async def sockets(app):
+    async with serve_sockets(app) as socket_factory:
+        yield socket_factory

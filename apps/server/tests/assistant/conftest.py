@@ -6,7 +6,7 @@ import pytest
 
 from kithnote.extraction.types import ExtractionError
 from tests.factories.messages import build_message, post_message
-from tests.factories.sockets import TIMEOUT_SECONDS, serve_sockets
+from tests.factories.sockets import TIMEOUT_SECONDS
 
 
 class ExtractorSpy:
@@ -67,9 +67,3 @@ async def failed_message(owner, extractor):
     await post_message(owner, message)
     extractor.error = None
     return message
-
-
-@pytest.fixture
-async def sockets(app):
-    async with serve_sockets(app) as socket_factory:
-        yield socket_factory

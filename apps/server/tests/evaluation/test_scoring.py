@@ -1,15 +1,10 @@
 import pytest
 
+from dev.extractor import FaultInjectingExtractor
 from evaluation.cases import Case, split_cases
 from evaluation.report import compute_figures, run_case
 from kithnote.extraction.rule_based.extractor import RuleBasedExtractor
-from kithnote.extraction.types import ExtractionError
 from tests.factories.extraction import FRIDAY_EVENING, TIME_ZONE
-
-
-class FailingExtractor:
-    async def extract_observations(self, extraction_input):
-        raise ExtractionError
 
 
 def build_case(text, code, **label):
@@ -66,7 +61,10 @@ async def test_present_symptom_against_an_absent_label_is_unexpected():
 
 
 async def test_failed_extraction_counts_against_recall():
-    result = await run_case(FailingExtractor(), build_case("she fell", "fall"))
+    extractor = FaultInjectingExtractor(RuleBasedExtractor())
+    extractor.inject_failure("she fell")
+
+    result = await run_case(extractor, build_case("she fell", "fall"))
 
     assert compute_figures([result])["Recall"] == "0.000 (0/1)"
 

@@ -46,3 +46,7 @@ async def edit_rows(member, *rows):
 
 async def edit_observation(member, observation, **changes):
     return await edit_rows(member, observation | changes)
+
+
+def list_field_errors(response):
+    return [(error["row"], error["field"], error["code"]) for error in response.json()["errors"]]

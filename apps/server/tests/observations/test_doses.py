@@ -1,16 +1,18 @@
 import pytest
 
 from tests.factories.medications import create_medication, edit_medication, save_dose
-from tests.factories.observations import build_row, edit_observation, format_time_ago, post_rows
+from tests.factories.observations import (
+    build_row,
+    edit_observation,
+    format_time_ago,
+    list_field_errors,
+    post_rows,
+)
 
 
 @pytest.fixture
 async def lasix(owner):
     return await create_medication(owner, name="Lasix")
-
-
-def get_field_errors(response):
-    return [(error["row"], error["field"], error["code"]) for error in response.json()["errors"]]
 
 
 async def test_search_finds_a_dose_by_medication_name(owner, lasix):
@@ -81,7 +83,7 @@ async def test_save_rejects_a_medication_of_another_circle(members, lasix):
 
     response = await post_rows(await members.create_owner(), *rows)
 
-    assert get_field_errors(response) == [(1, "medicationId", "unknown_medication")]
+    assert list_field_errors(response) == [(1, "medicationId", "unknown_medication")]
 
 
 async def test_edit_rejects_a_medication_of_another_circle(owner, members, lasix):
@@ -90,19 +92,19 @@ async def test_edit_rejects_a_medication_of_another_circle(owner, members, lasix
 
     response = await edit_observation(owner, dose, medicationId=other_medication["id"])
 
-    assert get_field_errors(response) == [(0, "medicationId", "unknown_medication")]
+    assert list_field_errors(response) == [(0, "medicationId", "unknown_medication")]
 
 
 async def test_only_a_dose_carries_a_medication(owner, lasix):
     response = await post_rows(owner, build_row("cough", medicationId=lasix["id"]))
 
-    assert get_field_errors(response) == [(0, "medicationId", "not_applicable")]
+    assert list_field_errors(response) == [(0, "medicationId", "not_applicable")]
 
 
 async def test_dose_of_a_listed_medication_cannot_be_sensitive(owner, lasix):
     row = build_row("medication_refused", medicationId=lasix["id"], sensitive=True)
 
-    assert get_field_errors(await post_rows(owner, row)) == [(0, "sensitive", "not_applicable")]
+    assert list_field_errors(await post_rows(owner, row)) == [(0, "sensitive", "not_applicable")]
 
 
 async def test_dose_of_an_unlisted_medication_can_be_sensitive(owner):

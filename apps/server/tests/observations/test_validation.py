@@ -4,6 +4,7 @@ from tests.factories.observations import (
     build_blood_pressure_rows,
     build_row,
     format_time_ago,
+    list_field_errors,
     post_rows,
 )
 
@@ -17,17 +18,13 @@ BOUNDS = [
 ]
 
 
-def list_errors(response):
-    return [(error["row"], error["field"], error["code"]) for error in response.json()["errors"]]
-
-
 @pytest.mark.parametrize(("item_code", "minimum", "maximum"), BOUNDS)
 async def test_only_values_outside_the_bounds_are_errors(owner, item_code, minimum, maximum):
     values = [minimum - 0.1, minimum, maximum, maximum + 0.1]
 
     response = await post_rows(owner, *[build_row(item_code, value) for value in values])
 
-    assert list_errors(response) == [
+    assert list_field_errors(response) == [
         (0, "valueNumber", "out_of_range"),
         (3, "valueNumber", "out_of_range"),
     ]
@@ -50,7 +47,7 @@ async def test_only_values_outside_the_bounds_are_errors(owner, item_code, minim
 async def test_invalid_field_is_named(owner, item_code, overrides, field, code):
     response = await post_rows(owner, build_row(item_code, **overrides))
 
-    assert list_errors(response) == [(0, field, code)]
+    assert list_field_errors(response) == [(0, field, code)]
 
 
 async def test_observed_at_may_be_at_most_one_hour_ahead(owner):
@@ -58,13 +55,13 @@ async def test_observed_at_may_be_at_most_one_hour_ahead(owner):
 
     response = await post_rows(owner, *rows)
 
-    assert list_errors(response) == [(1, "observedAt", "in_future")]
+    assert list_field_errors(response) == [(1, "observedAt", "in_future")]
 
 
 async def test_diastolic_must_be_below_systolic(owner):
     response = await post_rows(owner, *build_blood_pressure_rows(80, 120))
 
-    assert list_errors(response) == [(1, "valueNumber", "not_below_systolic")]
+    assert list_field_errors(response) == [(1, "valueNumber", "not_below_systolic")]
 
 
 async def test_one_invalid_row_among_five_saves_nothing(owner):
@@ -72,5 +69,5 @@ async def test_one_invalid_row_among_five_saves_nothing(owner):
 
     response = await post_rows(owner, *rows)
 
-    assert list_errors(response) == [(2, "valueNumber", "out_of_range")]
+    assert list_field_errors(response) == [(2, "valueNumber", "out_of_range")]
     assert await owner.list_items("observations") == []

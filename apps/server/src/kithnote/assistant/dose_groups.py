@@ -6,9 +6,9 @@ from dataclasses import replace
 from datetime import datetime
 
 from kithnote.assistant.day_parts import DAY_PARTS, DayPart
+from kithnote.catalog.service import DOSE_CODES
 from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 from kithnote.medications.models import Medication
-from kithnote.observations.normalization import DOSE_CODES
 
 _GROUP_NOUN = "meds|medications?|medicines?|pills|tablets"
 # With these words, the message is about only some medications of the group.

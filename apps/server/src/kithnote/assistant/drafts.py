@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from kithnote.assistant.dose_groups import expand_dose_groups
-from kithnote.catalog.service import DIASTOLIC_CODE
+from kithnote.catalog.service import DIASTOLIC_CODE, DOSE_CODES
 from kithnote.extraction.types import ExtractedObservation, ExtractionInput
 from kithnote.medications.models import Medication
 from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES, separate_blood_pressure_pairs
-from kithnote.observations.normalization import DOSE_CODES
 from kithnote.observations.schemas import MAX_ROW_COUNT, ObservationCreate
 
 

@@ -31,6 +31,13 @@ def get_preferred_unit(item: CatalogItem, preferences: UnitPreferences) -> Unit:
     return item.units[0]
 
 
+def infer_unit(item: CatalogItem, value: Decimal, preferences: UnitPreferences) -> Unit:
+    """Return the preferred unit, unless `value` is within the bounds of another unit only."""
+    preferred_unit = get_preferred_unit(item, preferences)
+    units = [preferred_unit, *item.units]
+    return next((unit for unit in units if unit.min <= value <= unit.max), preferred_unit)
+
+
 def round_number(value: Decimal, decimals: int) -> Decimal:
     return value.quantize(Decimal(10) ** -decimals, ROUND_HALF_UP)
 

@@ -6,14 +6,13 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.catalog.enums import Category
-from kithnote.catalog.service import ITEMS_BY_CODE, SYSTOLIC_CODE
+from kithnote.catalog.service import ITEMS_BY_CODE, SYSTOLIC_CODE, list_daily_item_codes
 from kithnote.circles.access import CircleAccess
 from kithnote.dashboard.queries import ENTRY_COUNT
 from kithnote.dashboard.schemas import CategoryCount, TodaySummary
 from kithnote.local_time import get_range_ending_today
 from kithnote.observations.models import Observation
 from kithnote.observations.queries import IS_IN_RECORD, IS_OBSERVED_FROM_START_TO_END
-from kithnote.trends.charts import list_daily_item_codes
 
 
 @dataclass(frozen=True)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kithnote.observations.normalization import DOSE_GIVEN_CODE, DOSE_MISSED_CODE, DOSE_REFUSED_CODE
+from kithnote.catalog.service import DOSE_GIVEN_CODE, DOSE_MISSED_CODE, DOSE_REFUSED_CODE
 from kithnote.schemas import ApiModel
 
 

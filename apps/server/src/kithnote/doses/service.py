@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Select, case, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kithnote.catalog.service import DOSE_CODES, DOSE_GIVEN_CODE
 from kithnote.circles.access import CircleAccess
 from kithnote.database import get_current_time
 from kithnote.doses.schedule import build_day, find_slot_time
@@ -12,10 +13,6 @@ from kithnote.local_time import get_day_start, get_local_date
 from kithnote.medications.models import Medication
 from kithnote.medications.service import list_medications
 from kithnote.observations.models import Observation
-from kithnote.observations.normalization import (
-    DOSE_CODES,
-    DOSE_GIVEN_CODE,
-)
 from kithnote.observations.queries import is_in_record_of
 from kithnote.users.service import select_display_name
 

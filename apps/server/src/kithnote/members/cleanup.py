@@ -9,7 +9,8 @@ from kithnote.invites.service import close_invites
 from kithnote.mail.models import OutgoingMail
 from kithnote.messages.models import ChatMessage, ReviewStatus, SyncState
 from kithnote.messages.service import is_awaiting_review
-from kithnote.observations.models import Observation, ObservationStatus
+from kithnote.observations.drafts import is_draft_of
+from kithnote.observations.models import Observation
 from kithnote.users.models import User
 
 
@@ -53,10 +54,4 @@ async def clean_up_after_removal(session: AsyncSession, membership: Membership) 
 
 
 async def _delete_drafts(session: AsyncSession, membership: Membership) -> None:
-    await session.execute(
-        delete(Observation).where(
-            Observation.circle_id == membership.circle_id,
-            Observation.author_id == membership.user_id,
-            Observation.status == ObservationStatus.DRAFT,
-        )
-    )
+    await session.execute(delete(Observation).where(is_draft_of(membership)))

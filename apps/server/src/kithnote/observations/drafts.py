@@ -3,20 +3,25 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kithnote.circles.access import BoundMembership, CircleAccess
+from kithnote.circles.access import AnyMembership, BoundMembership, CircleAccess
 from kithnote.database import get_current_time
 from kithnote.observations.models import DRAFT_LIFETIME, Observation, ObservationStatus
 from kithnote.observations.queries import RESPONSES, fetch_responses
 from kithnote.observations.schemas import ObservationResponse
 
-IS_OWN_DRAFT = and_(
-    Observation.circle_id == BoundMembership.circle_id,
-    Observation.author_id == BoundMembership.user_id,
-    Observation.status == ObservationStatus.DRAFT,
-)
+
+def is_draft_of(membership: AnyMembership) -> ColumnElement[bool]:
+    return and_(
+        Observation.circle_id == membership.circle_id,
+        Observation.author_id == membership.user_id,
+        Observation.status == ObservationStatus.DRAFT,
+    )
+
+
+IS_OWN_DRAFT = is_draft_of(BoundMembership)
 _IS_LISTED_DRAFT = and_(Observation.id.in_(bindparam("draft_ids")), IS_OWN_DRAFT)
 _UNEXPIRED_DRAFTS = RESPONSES.where(
     _IS_LISTED_DRAFT, Observation.updated_at > bindparam("expired_until")

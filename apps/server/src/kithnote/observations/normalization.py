@@ -9,11 +9,6 @@ from kithnote.catalog.service import ITEMS_BY_CODE
 from kithnote.catalog.units import STORED_DECIMALS, convert_to_canonical, find_unit, round_number
 from kithnote.observations.schemas import ObservationFields
 
-DOSE_GIVEN_CODE = "medication_taken"
-DOSE_MISSED_CODE = "medication_missed"
-DOSE_REFUSED_CODE = "medication_refused"
-DOSE_CODES = (DOSE_GIVEN_CODE, DOSE_MISSED_CODE, DOSE_REFUSED_CODE)
-
 # Drafts are not validated, and rounding a larger number can exceed the precision of Decimal.
 _MAX_STORED_NUMBER = Decimal(10) ** 15
 

@@ -6,10 +6,16 @@ from datetime import datetime, timedelta
 
 from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.schemas import CatalogItem
-from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, OTHER_CODE, SYSTOLIC_CODE
+from kithnote.catalog.service import (
+    DIASTOLIC_CODE,
+    DOSE_CODES,
+    ITEMS_BY_CODE,
+    OTHER_CODE,
+    SYSTOLIC_CODE,
+)
 from kithnote.errors import FieldError, InvalidInputError
 from kithnote.observations.blood_pressure import is_blood_pressure_pair
-from kithnote.observations.normalization import DOSE_CODES, find_entered_unit
+from kithnote.observations.normalization import find_entered_unit
 from kithnote.observations.schemas import ObservationFields
 
 MAX_FUTURE_OFFSET = timedelta(hours=1)

@@ -9,12 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.circles.access import CircleAccess, require_author_or_owner
 from kithnote.database import get_current_time
-from kithnote.errors import FieldError, ForbiddenError
-from kithnote.observations.blood_pressure import (
-    BLOOD_PRESSURE_CODES,
-    MAX_SEPARATION_OFFSET,
-    separate_blood_pressure_pairs,
-)
+from kithnote.errors import ForbiddenError
+from kithnote.observations.blood_pressure_edits import prepare_edited_rows
 from kithnote.observations.medication_names import resolve_medication_names
 from kithnote.observations.models import Observation, ObservationStatus
 from kithnote.observations.normalization import build_column_values
@@ -22,7 +18,6 @@ from kithnote.observations.queries import is_in_record_of, is_same_reading_as
 from kithnote.observations.reads import get_observation
 from kithnote.observations.replays import require_replay
 from kithnote.observations.schemas import ObservationCreate, ObservationFields
-from kithnote.observations.validation import raise_for_field_errors
 
 _INSERT_NEW_ROWS = (
     insert(Observation)
@@ -82,9 +77,7 @@ async def apply_edits(
     rows: Sequence[ObservationFields],
 ) -> None:
     """Replace the fields of each of `observations` with those of the row at the same index."""
-    siblings = await _list_sibling_blood_pressures(session, access, observations, rows)
-    _require_whole_pairs(observations, siblings)
-    rows = separate_blood_pressure_pairs(rows, [sibling.observed_at for sibling in siblings])
+    rows = await prepare_edited_rows(session, access, observations, rows)
     medication_names = await resolve_medication_names(session, access.circle, rows)
     for observation, row, medication_name in zip(observations, rows, medication_names, strict=True):
         if row.medication_id != observation.medication_id:
@@ -92,42 +85,6 @@ async def apply_edits(
         for column_name, value in build_column_values(row).items():
             setattr(observation, column_name, value)
         observation.updated_at = observation.edited_at = get_current_time()
-
-
-async def _list_sibling_blood_pressures(
-    session: AsyncSession,
-    access: CircleAccess,
-    observations: Sequence[Observation],
-    rows: Sequence[ObservationFields],
-) -> list[Observation]:
-    """Return the other blood pressure rows of the same saves, around the old and new times."""
-    versions: list[Observation | ObservationFields] = [*observations, *rows]
-    times = [row.observed_at for row in versions if row.item_code in BLOOD_PRESSURE_CODES]
-    if not times:
-        return []
-    statement = select(Observation).where(
-        is_in_record_of(access.membership),
-        Observation.item_code.in_(BLOOD_PRESSURE_CODES),
-        Observation.observed_at.between(min(times), max(times) + MAX_SEPARATION_OFFSET),
-        Observation.created_at.in_({observation.created_at for observation in observations}),
-        Observation.id.not_in([row.id for row in rows]),
-    )
-    return list(await session.scalars(statement))
-
-
-def _require_whole_pairs(
-    observations: Sequence[Observation], siblings: Sequence[Observation]
-) -> None:
-    """An edit of one half could not be validated against the other, and could split the pair."""
-    sibling_keys = {(sibling.observed_at, sibling.created_at) for sibling in siblings}
-    raise_for_field_errors(
-        [
-            FieldError("id", "incomplete_pair", "The other half of id's pair is missing.", index)
-            for index, observation in enumerate(observations)
-            if observation.item_code in BLOOD_PRESSURE_CODES
-            and (observation.observed_at, observation.created_at) in sibling_keys
-        ]
-    )
 
 
 async def mark_reading_deleted(

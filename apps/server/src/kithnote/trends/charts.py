@@ -8,10 +8,11 @@ from kithnote.catalog.enums import AdlLevel, Category, ItemKind
 from kithnote.catalog.schemas import Unit
 from kithnote.catalog.service import (
     CATALOG,
-    CONDITIONS_BY_CODE,
     DIASTOLIC_CODE,
+    FLUID_CODE,
     ITEMS_BY_CODE,
     SYSTOLIC_CODE,
+    list_daily_item_codes,
 )
 from kithnote.catalog.units import UnitPreferences, get_preferred_unit
 from kithnote.trends.schemas import ChartType, ValueRange
@@ -58,7 +59,7 @@ WEIGHT = _define_item_chart("weight")
 BLOOD_PRESSURE = Chart(
     "blood_pressure", "Blood pressure", Category.PHYSICAL, [SYSTOLIC_CODE, DIASTOLIC_CODE]
 )
-FLUIDS = _define_item_chart("fluid_intake", ChartType.BAR)
+FLUIDS = _define_item_chart(FLUID_CODE, ChartType.BAR)
 MEALS = Chart(
     "meals",
     "Meals",
@@ -96,18 +97,6 @@ CHARTS = [
     MEALS,
     ADL,
 ]
-
-
-def list_daily_item_codes(conditions: Sequence[str]) -> list[str]:
-    """Return the items that `conditions` call for each day, most important first."""
-    return list(
-        dict.fromkeys(
-            item_code
-            for condition in conditions
-            if condition in CONDITIONS_BY_CODE
-            for item_code in CONDITIONS_BY_CODE[condition].daily_item_codes
-        )
-    )
 
 
 def sort_charts(conditions: Sequence[str]) -> list[Chart]:

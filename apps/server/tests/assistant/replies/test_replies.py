@@ -67,10 +67,15 @@ async def test_hidden_reading_is_not_compared(owner, contributor):
     assert await get_reply_text(contributor, "weight 71.4 kg") == f"Thanks. {REVIEW_REMINDER_TEXT}"
 
 
-async def test_exhausted_caregiver_gets_a_kind_answer_and_no_draft(owner):
+async def test_exhausted_caregiver_gets_a_kind_answer(owner):
     exchange = await send_text(owner, "I'm so exhausted")
 
     assert exchange["reply"]["text"].startswith(STRAIN_TEXT)
+
+
+async def test_exhaustion_of_the_caregiver_gives_no_draft(owner):
+    exchange = await send_text(owner, "I'm so exhausted")
+
     assert exchange["observations"] == []
 
 

@@ -10,10 +10,10 @@ from kithnote.assistant.answers.queries import TOO_MANY_ENTRIES_TEXT, load_perio
 from kithnote.assistant.findings import collect_vital_findings
 from kithnote.assistant.lines import Line, Paragraph, cite_readings, list_readings
 from kithnote.assistant.questions.periods import Period
-from kithnote.assistant.questions.types import FLUID_CODE
 from kithnote.assistant.readings import Reading, select_first_per_item
 from kithnote.assistant.wording import Reader, format_entry_count, format_value
 from kithnote.catalog.enums import Category, ItemKind
+from kithnote.catalog.service import FLUID_CODE
 from kithnote.circles.access import CircleAccess
 from kithnote.circles.models import Circle
 from kithnote.concerns.reads import list_unresolved_concerns

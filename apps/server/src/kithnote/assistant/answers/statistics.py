@@ -5,7 +5,7 @@ from decimal import Decimal
 from statistics import mean
 
 from kithnote.assistant.lines import Line, cite_readings, link_reading
-from kithnote.assistant.questions.types import FLUID_CODE, QuestionKind
+from kithnote.assistant.questions.types import QuestionKind
 from kithnote.assistant.readings import Reading
 from kithnote.assistant.wording import (
     Reader,
@@ -15,6 +15,7 @@ from kithnote.assistant.wording import (
     format_reading_value,
     format_value,
 )
+from kithnote.catalog.service import FLUID_CODE
 from kithnote.catalog.units import round_number
 
 

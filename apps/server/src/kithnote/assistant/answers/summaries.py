@@ -11,16 +11,10 @@ from kithnote.assistant.questions.types import Topic
 from kithnote.assistant.readings import Reading
 from kithnote.assistant.wording import Reader, format_entry_count
 from kithnote.catalog.enums import ItemKind
-from kithnote.observations.normalization import DOSE_GIVEN_CODE, DOSE_MISSED_CODE, DOSE_REFUSED_CODE
+from kithnote.doses.schemas import OUTCOMES_BY_ITEM_CODE
 
 MAX_LISTED_COUNT = 6
 MAX_EPISODE_GAP_DAYS = 7
-
-_OUTCOMES_BY_DOSE_CODE = {
-    DOSE_GIVEN_CODE: "given",
-    DOSE_MISSED_CODE: "missed",
-    DOSE_REFUSED_CODE: "refused",
-}
 
 
 def describe_readings(
@@ -75,7 +69,7 @@ def _summarize_readings(
     period_label: str, topic: Topic, readings: Sequence[Reading], reader: Reader
 ) -> str:
     if topic.is_about_doses:
-        counts = Counter(_OUTCOMES_BY_DOSE_CODE[reading.item_code] for reading in readings)
+        counts = Counter(OUTCOMES_BY_ITEM_CODE[reading.item_code] for reading in readings)
         outcomes = ", ".join(f"{count} {outcome}" for outcome, count in sorted(counts.items()))
         return f"{outcomes} {period_label}."
 

@@ -7,10 +7,10 @@ from datetime import date, datetime, timedelta
 from kithnote.assistant.questions.periods import (
     Period,
     build_date_range,
+    build_datetime,
     build_day,
     build_days,
     build_recent_days,
-    get_hour,
 )
 
 LAST_NIGHT_LABEL = "last night"
@@ -27,7 +27,6 @@ _COUNTS_BY_WORD = {word: count for count, word in enumerate(_COUNT_WORDS, start=
     "few": 3,
 }
 _DAY_COUNTS_BY_UNIT = {"day": 1, "night": 1, "week": 7, "fortnight": 14, "month": 30, "year": 365}
-_HOURS_BY_DAY_PART = {"morning": (0, 12), "afternoon": (12, 18), "evening": (17, 24)}
 
 COUNT_PATTERN = rf"(?P<count>[1-9]\d{{0,2}}|{'|'.join(_COUNTS_BY_WORD)})"
 _UNIT = rf"(?P<unit>{'|'.join(_DAY_COUNTS_BY_UNIT)})s?"
@@ -60,13 +59,15 @@ def _build_latest_date(month: int, day_of_month: int, now: datetime) -> Period:
 
 
 def _build_last_night(_match: re.Match[str], now: datetime) -> Period:
-    return Period(get_hour(now.date() - _DAY, 17), get_hour(now.date(), 6), LAST_NIGHT_LABEL)
+    return Period(
+        build_datetime(now.date() - _DAY, 17), build_datetime(now.date(), 6), LAST_NIGHT_LABEL
+    )
 
 
 def _build_recent_hours(match: re.Match[str], now: datetime) -> Period:
     hour_count = read_count(match)
     label = "in the last hour" if hour_count == 1 else f"in the last {hour_count} hours"
-    return Period(now - timedelta(hours=hour_count), get_hour(now.date(), 24), label)
+    return Period(now - timedelta(hours=hour_count), build_datetime(now.date(), 24), label)
 
 
 def _build_previous_week(_match: re.Match[str], now: datetime) -> Period:

@@ -49,8 +49,8 @@ def build_date_range(first_date: date, last_date: date, now: datetime) -> Period
 
 
 def build_days(first_date: date, last_date: date, label: str) -> Period:
-    return Period(get_hour(first_date, 0), get_hour(last_date, 24), label)
+    return Period(build_datetime(first_date, 0), build_datetime(last_date, 24), label)
 
 
-def get_hour(day: date, hour: int) -> datetime:
+def build_datetime(day: date, hour: int) -> datetime:
     return datetime.combine(day, time.min) + timedelta(hours=hour)

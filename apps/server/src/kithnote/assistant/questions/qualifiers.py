@@ -12,7 +12,7 @@ from kithnote.catalog.units import (
     convert_to_canonical,
     find_unit,
     format_quantity,
-    get_preferred_unit,
+    infer_unit,
 )
 
 _FIRST = r"first(?! thing)|start(?:ed)?|beg[aiu]n|how long(?= ha(?:s|ve) )(?!.* since)"
@@ -92,10 +92,10 @@ def _read_numeric_threshold(
     """A number without a unit has the first one in which it is plausible."""
     number = Decimal(match["number"])
     stated_unit = find_unit(item, match["unit"] or "")
-    for unit in [stated_unit] if stated_unit else [get_preferred_unit(item, units), *item.units]:
-        if unit.min <= number <= unit.max:
-            label = f"{'above' if match['upper'] else 'below'} {format_quantity(number, unit)}"
-            threshold = Threshold(label, bool(match["upper"]), convert_to_canonical(number, unit))
-            end = match.end("unit" if stated_unit else "number")
-            return threshold, match.string[: match.start()] + match.string[end:]
-    return None, match.string
+    unit = stated_unit or infer_unit(item, number, units)
+    if not unit.min <= number <= unit.max:
+        return None, match.string
+    label = f"{'above' if match['upper'] else 'below'} {format_quantity(number, unit)}"
+    threshold = Threshold(label, bool(match["upper"]), convert_to_canonical(number, unit))
+    end = match.end("unit" if stated_unit else "number")
+    return threshold, match.string[: match.start()] + match.string[end:]

@@ -4,16 +4,19 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
-from kithnote.assistant.questions.types import FEVER_CODE, FLUID_CODE, Topic
+from kithnote.assistant.questions.types import FEVER_CODE, Topic
 from kithnote.catalog.enums import Category, ItemKind
-from kithnote.catalog.service import CATALOG, ITEMS_BY_CODE, SYSTOLIC_CODE
-from kithnote.extraction.rule_based.lookup import find_item_words, match_drug_names
-from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
-from kithnote.observations.normalization import (
+from kithnote.catalog.service import (
+    CATALOG,
     DOSE_CODES,
     DOSE_MISSED_CODE,
     DOSE_REFUSED_CODE,
+    FLUID_CODE,
+    ITEMS_BY_CODE,
+    SYSTOLIC_CODE,
 )
+from kithnote.extraction.rule_based.lookup import find_item_words, match_drug_names
+from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 
 
 def _build_item_topic(item_code: str, *related_codes: str) -> Topic:

@@ -5,11 +5,9 @@ from enum import Enum, auto
 from kithnote.assistant.questions.periods import Period
 from kithnote.catalog.enums import ItemKind
 from kithnote.catalog.schemas import CatalogItem
-from kithnote.catalog.service import ITEMS_BY_CODE
-from kithnote.observations.normalization import DOSE_CODES
+from kithnote.catalog.service import DOSE_CODES, FLUID_CODE, ITEMS_BY_CODE
 
 FEVER_CODE = "fever"
-FLUID_CODE = "fluid_intake"
 
 
 class QuestionKind(Enum):

@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.assistant.lines import Line
 from kithnote.assistant.wording import Reader, format_time
+from kithnote.catalog.service import DOSE_GIVEN_CODE
 from kithnote.circles.access import CircleAccess
 from kithnote.doses.schemas import DoseOutcome, DoseSchedule, RecordedDose
 from kithnote.doses.service import get_dose_schedule
-from kithnote.observations.normalization import DOSE_GIVEN_CODE
 from kithnote.observations.schemas import ObservationCreate
 
 # Doses that are closer together are pointed out even if they do not answer the same slot.

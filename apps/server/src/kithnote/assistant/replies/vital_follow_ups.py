@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kithnote.assistant.replies.follow_ups import FollowUp, list_present_codes
 from kithnote.assistant.wording import Reader
-from kithnote.catalog.service import CONDITIONS_BY_CODE, SYSTOLIC_CODE
+from kithnote.catalog.service import SYSTOLIC_CODE, list_daily_item_codes
 from kithnote.circles.access import CircleAccess
 from kithnote.extraction.types import ExtractionInput
 from kithnote.local_time import DateRange
@@ -64,12 +64,7 @@ def _list_relevant_vital_codes(
 ) -> list[str]:
     """Return the vitals that go with the symptoms or conditions, unless given or asked for."""
     symptom_codes = [_VITAL_CODES_BY_SYMPTOM_CODE.get(code) for code in list_present_codes(rows)]
-    daily_codes = [
-        code
-        for condition in extraction_input.conditions
-        if condition in CONDITIONS_BY_CODE
-        for code in CONDITIONS_BY_CODE[condition].daily_item_codes
-    ]
+    daily_codes = list_daily_item_codes(extraction_input.conditions)
     excluded_codes = {message.asked_item_code for message in extraction_input.history}
     excluded_codes |= {row.item_code for row in rows}
     return [

@@ -3,12 +3,12 @@
 from decimal import Decimal
 
 from kithnote.catalog.enums import Severity
+from kithnote.catalog.service import DIASTOLIC_CODE, GLUCOSE_CODE, SYSTOLIC_CODE
 from kithnote.circles.care_plan import NormalRange
 from kithnote.concerns.enums import ConcernRule
 from kithnote.concerns.evidence import Evidence
 from kithnote.concerns.rules.types import CarePlan, Finding, Reading
 
-GLUCOSE_CODE = "blood_glucose"
 GLUCOSE_RANGE = NormalRange(Decimal(70), Decimal(300))
 
 # A meter shows these words just beyond the range that it can measure.
@@ -18,8 +18,8 @@ _UNBOUNDED = Decimal("Infinity")
 # A value is urgent at or below the first limit, and at or above the second.
 _URGENT_LIMITS = {
     "heart_rate": (Decimal(40), Decimal(131)),
-    "blood_pressure_systolic": (Decimal(90), Decimal(180)),
-    "blood_pressure_diastolic": (-_UNBOUNDED, Decimal(120)),
+    SYSTOLIC_CODE: (Decimal(90), Decimal(180)),
+    DIASTOLIC_CODE: (-_UNBOUNDED, Decimal(120)),
     "temperature": (Decimal(35), Decimal("39.1")),
     "oxygen_saturation": (Decimal(91), _UNBOUNDED),
     "respiratory_rate": (Decimal(8), Decimal(25)),

@@ -5,8 +5,8 @@ Days are calendar days, so that a weight taken a little later than yesterday's i
 
 from collections.abc import Callable, Sequence
 from decimal import Decimal
-from statistics import multimode
 
+from kithnote.catalog.adl_levels import find_usual_level
 from kithnote.catalog.enums import ItemKind, Severity
 from kithnote.catalog.service import ITEMS_BY_CODE
 from kithnote.concerns.enums import ConcernRule
@@ -32,12 +32,11 @@ def check_weight_gain(trigger: ObservationSnapshot, window: Window) -> Finding |
 
 
 def check_adl_decline(trigger: ObservationSnapshot, window: Window) -> Finding | None:
-    """Compare with the mode of `window`. A tie takes the more independent level."""
+    """Compare `trigger` with the usual level of `window`."""
     window = _exclude_simultaneous(trigger, window)
-    levels = [earlier.adl_level for earlier in window if earlier.adl_level]
-    if trigger.adl_level is None or not levels:
+    usual_level = find_usual_level(earlier.adl_level for earlier in window)
+    if trigger.adl_level is None or usual_level is None:
         return None
-    usual_level = min(multimode(levels), key=lambda level: level.score)
     usual_score, score = Decimal(usual_level.score), Decimal(trigger.adl_level.score)
     if score - usual_score < MIN_ADL_DECLINE_STEPS:
         return None

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Hashable, Iterator, Sequence
 
 from kithnote.catalog.enums import Category, ItemKind
-from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
+from kithnote.catalog.service import DIASTOLIC_CODE, GLUCOSE_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
 from kithnote.circles.models import Circle
 from kithnote.exports.fhir.elements import (
     Element,
@@ -18,7 +18,6 @@ from kithnote.exports.record import Entry
 from kithnote.observations.blood_pressure import BLOOD_PRESSURE_CODES
 
 _CATALOG_SYSTEM = "urn:kithnote:catalog"
-_GLUCOSE_CODE = "blood_glucose"
 _BLOOD_PRESSURE_PANEL_LOINC = "85354-9"
 _LOINC_BY_ITEM = {
     "heart_rate": ["8867-4"],
@@ -27,7 +26,7 @@ _LOINC_BY_ITEM = {
     "temperature": ["8310-5"],
     "oxygen_saturation": ["2708-6", "59408-5"],
     "respiratory_rate": ["9279-1"],
-    _GLUCOSE_CODE: ["41653-7"],
+    GLUCOSE_CODE: ["41653-7"],
     "weight": ["29463-7"],
 }
 # LOINC codes molar glucose apart from glucose by mass, and has one code for any 0-10 pain score.
@@ -91,7 +90,7 @@ def _list_notes(entry: Entry) -> list[str]:
 
 def _get_category_code(entry: Entry) -> str:
     if entry.item.kind == ItemKind.VITAL:
-        return "laboratory" if entry.item_code == _GLUCOSE_CODE else "vital-signs"
+        return "laboratory" if entry.item_code == GLUCOSE_CODE else "vital-signs"
     return "activity" if entry.category == Category.ACTIVITY else "survey"
 
 

@@ -1,9 +1,9 @@
 """The concerns, symptoms and help levels of one period."""
 
 from collections import defaultdict
-from statistics import multimode
 from zoneinfo import ZoneInfo
 
+from kithnote.catalog.adl_levels import find_usual_level
 from kithnote.catalog.enums import AdlLevel, ItemKind, Severity
 from kithnote.concerns.enums import ConcernRule, ConcernStatus
 from kithnote.concerns.schemas import ConcernResponse
@@ -21,9 +21,7 @@ def find_worst_severity(entries: list[Entry]) -> Severity:
 
 
 def find_usual_adl_level(entries: list[Entry]) -> AdlLevel | None:
-    """Return the most frequent level. A tie takes the more independent one."""
-    modes = multimode(entry.adl_level for entry in entries if entry.adl_level)
-    return min(modes, key=lambda level: level.score, default=None)
+    return find_usual_level(entry.adl_level for entry in entries)
 
 
 def build_concern_table(concerns: list[ConcernResponse], time_zone: ZoneInfo) -> TableSection:

@@ -7,7 +7,7 @@ from decimal import Decimal
 from kithnote.catalog.enums import ItemKind, Severity
 from kithnote.catalog.schemas import CatalogItem, Unit
 from kithnote.catalog.service import ITEMS_BY_CODE, OTHER_CODE
-from kithnote.catalog.units import UnitPreferences, find_unit, get_preferred_unit
+from kithnote.catalog.units import find_unit, infer_unit
 from kithnote.extraction.model.output import ModelRow
 from kithnote.extraction.rule_based.lookup import find_stated_numbers, match_drug_names
 from kithnote.extraction.types import ExtractedObservation, ExtractionInput
@@ -84,7 +84,7 @@ def _verify_quantity(
     for unit in [model_unit, *item.units]:
         if _is_named_in(unit, " ".join([source_text, *following_words])):
             return value, unit.symbol
-    return value, _infer_unit(item, value, extraction_input.units).symbol
+    return value, infer_unit(item, value, extraction_input.units).symbol
 
 
 def _may_be_estimated(item: CatalogItem, source_text: str) -> bool:
@@ -97,12 +97,6 @@ def _may_be_estimated(item: CatalogItem, source_text: str) -> bool:
 def _is_named_in(unit: Unit, text: str) -> bool:
     names = "|".join(map(re.escape, [unit.symbol, *unit.aliases]))
     return bool(re.search(rf"(?<![a-z])(?:{names})(?![a-z/])", text, re.IGNORECASE))
-
-
-def _infer_unit(item: CatalogItem, value: Decimal, preferences: UnitPreferences) -> Unit:
-    preferred_unit = get_preferred_unit(item, preferences)
-    units = [preferred_unit, *item.units]
-    return next((unit for unit in units if unit.min <= value <= unit.max), preferred_unit)
 
 
 def _verify_time(local_time: str | None, extraction_input: ExtractionInput) -> datetime:

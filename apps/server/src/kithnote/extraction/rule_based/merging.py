@@ -8,7 +8,7 @@ from math import isclose
 from zoneinfo import ZoneInfo
 
 from kithnote.catalog.enums import ItemKind
-from kithnote.catalog.service import OTHER_CODE
+from kithnote.catalog.service import FLUID_CODE, OTHER_CODE
 from kithnote.catalog.units import convert_to_canonical, find_unit
 from kithnote.extraction.rule_based.findings import STATEMENT, TOPIC, Finding
 from kithnote.extraction.rule_based.lexicon import SPECIFIC_CODES_BY_GENERAL_CODE
@@ -56,18 +56,18 @@ def merge_duplicates(findings: Sequence[Finding], time_zone: ZoneInfo) -> list[F
 def _is_more_specific(message: Message, neighbor: Finding, finding: Finding) -> bool:
     clause, neighbor_clause = map(message.get_clause, (finding.mention, neighbor.mention))
     if finding.item.code == OTHER_CODE:
-        is_placed = neighbor.item.code != OTHER_CODE and neighbor.is_complete
+        is_classified = neighbor.item.code != OTHER_CODE and neighbor.is_complete
         # "Her sugar was high, 320" says nothing beyond the reading.
         if neighbor.item.kind == ItemKind.VITAL:
             return neighbor.item.code in [mention.label for mention in clause.mentions]
         describes_problem = neighbor.takes_severity or neighbor.item.kind == ItemKind.ADL
-        return clause is neighbor_clause and is_placed and describes_problem
+        return clause is neighbor_clause and is_classified and describes_problem
     return (
         neighbor.item.code in SPECIFIC_CODES_BY_GENERAL_CODE.get(finding.item.code, ())
         and (neighbor.is_complete or clause.sentence_index == neighbor_clause.sentence_index)
         and neighbor.is_absent == finding.is_absent
         and abs(neighbor.observed_at - finding.observed_at) < timedelta(days=1)
-        and not _differ(finding.quantity, neighbor.quantity)
+        and not _are_conflicting_values(finding.quantity, neighbor.quantity)
     )
 
 
@@ -75,13 +75,13 @@ def _is_repeat(finding: Finding, original: Finding) -> bool:
     if _is_conversion(finding, original):
         return True
     # Two equal glasses of water are two drinks, and two equal readings may be half of two pairs.
-    is_countable = finding.item.code == "fluid_intake" or finding.item.kind == ItemKind.VITAL
+    is_countable = finding.item.code == FLUID_CODE or finding.item.kind == ItemKind.VITAL
     both_have_clock_times = finding.has_clock_time and original.has_clock_time
     return not (
         (is_countable and finding.quantity and original.quantity)
         or (both_have_clock_times and finding.observed_at != original.observed_at)
-        or _differ(finding.quantity, original.quantity)
-        or _differ(_get_name(finding), _get_name(original))
+        or _are_conflicting_values(finding.quantity, original.quantity)
+        or _are_conflicting_values(_get_name(finding), _get_name(original))
     )
 
 
@@ -104,7 +104,7 @@ def _get_name(finding: Finding) -> str | None:
     return finding.medication_name or finding.value_text
 
 
-def _differ(first: object, second: object) -> bool:
+def _are_conflicting_values(first: object, second: object) -> bool:
     return first is not None and second is not None and first != second
 
 

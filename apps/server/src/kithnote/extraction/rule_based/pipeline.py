@@ -5,7 +5,7 @@ from datetime import timedelta
 from decimal import Decimal
 
 from kithnote.catalog.enums import ItemKind, Severity
-from kithnote.extraction.rule_based.context.complaints import list_unplaced_mentions
+from kithnote.extraction.rule_based.context.complaints import list_unclassified_mentions
 from kithnote.extraction.rule_based.context.corrections import apply_corrections
 from kithnote.extraction.rule_based.context.history import Conversation, find_implied_findings
 from kithnote.extraction.rule_based.context.modality import is_factual
@@ -54,7 +54,7 @@ def _collect_findings(message: Message, extraction_input: ExtractionInput) -> li
         *VitalReader(message, conversation, extraction_input).read_findings(),
         *(
             resolve_site(message, _build_finding(message, mention, extraction_input))
-            for mention in [*mentions, *list_unplaced_mentions(message)]
+            for mention in [*mentions, *list_unclassified_mentions(message)]
             if not is_vital(mention.label)
         ),
     ]

@@ -8,7 +8,7 @@ from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 
 
-def list_unplaced_mentions(message: Message) -> Iterator[Match]:
+def list_unclassified_mentions(message: Message) -> Iterator[Match]:
     for clause in message.clauses:
         words = message.words[clause.start : clause.end]
         has_statement = any(mention.group != TOPIC for mention in clause.mentions)

@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
+from kithnote.catalog.service import DOSE_CODES
 from kithnote.extraction.rule_based.findings import Finding
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Match, Message
-from kithnote.extraction.rule_based.values.doses import DOSE_CODES
 
 MAX_CORRECTION_LENGTH = 25
 

@@ -6,11 +6,10 @@ from functools import cached_property
 from itertools import takewhile
 
 from kithnote.catalog.enums import ItemKind
-from kithnote.catalog.service import ITEMS_BY_CODE
+from kithnote.catalog.service import DOSE_CODES, ITEMS_BY_CODE
 from kithnote.extraction.rule_based.findings import STATEMENT, TOPIC, Finding, is_vital
 from kithnote.extraction.rule_based.lookup import find_mentioned_item_codes
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
-from kithnote.extraction.rule_based.values.doses import DOSE_CODES
 from kithnote.extraction.types import HistoryMessage
 
 MAX_HISTORY_MESSAGE_COUNT = 3

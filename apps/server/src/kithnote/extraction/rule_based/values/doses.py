@@ -4,12 +4,12 @@ from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from itertools import groupby, takewhile
 
+from kithnote.catalog.service import DOSE_CODES
 from kithnote.extraction.rule_based.findings import Finding
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.parser import normalize_medication_name
 from kithnote.extraction.rule_based.parsing.types import Match, Message
 
-DOSE_CODES = ("medication_taken", "medication_missed", "medication_refused")
 MAX_LIST_LENGTH = 30
 
 

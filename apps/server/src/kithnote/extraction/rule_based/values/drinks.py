@@ -2,13 +2,13 @@
 
 from collections.abc import Sequence
 
+from kithnote.catalog.service import FLUID_CODE
 from kithnote.catalog.units import UnitPreferences, get_preferred_unit, round_number
 from kithnote.extraction.rule_based.findings import Finding, Quantity
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Message
 from kithnote.extraction.rule_based.values.quantities import read_quantity
 
-FLUID_CODE = "fluid_intake"
 OUNCE_UNIT = "fl oz"
 # The factor of US food labels, by which a cup of 240 ml is exactly 8 fl oz.
 MILLILITERS_PER_OUNCE = 30

@@ -49,7 +49,7 @@ def _has_readings_first(message: Message, label: Match) -> bool:
     )
 
 
-def is_within_reach(message: Message, label: Match, reading: Reading) -> bool:
+def can_label_reading(message: Message, label: Match, reading: Reading) -> bool:
     if message.get_clause(label) is message.get_clause(reading.cue):
         words_between = message.words[label.end : reading.cue.start]
         is_linked = WORD_CLASSES["reading_link"].issuperset(words_between) and "to" in words_between

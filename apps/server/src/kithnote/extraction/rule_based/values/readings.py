@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from kithnote.catalog.schemas import CatalogItem, Unit
 from kithnote.catalog.service import DIASTOLIC_CODE, ITEMS_BY_CODE, SYSTOLIC_CODE
-from kithnote.catalog.units import UnitPreferences, find_unit, get_preferred_unit
+from kithnote.catalog.units import UnitPreferences, find_unit, infer_unit
 from kithnote.extraction.rule_based.context.clock import list_clock_cues
 from kithnote.extraction.rule_based.context.days import list_day_cues
 from kithnote.extraction.rule_based.findings import MAX_PAIN_SCORE, PAIN_SCORE_UNIT, is_vital
@@ -129,7 +129,7 @@ def is_worded_as_reading(message: Message, reading: Reading) -> bool:
     )
 
 
-def is_bodily(message: Message, reading: Reading) -> bool:
+def has_vital_context(message: Message, reading: Reading) -> bool:
     """A unit alone makes no vital sign: "they won 112/98", "it hit 98 degrees"."""
     clause = message.get_clause(reading.cue)
     preceding_words = message.words[clause.start : reading.cue.start]
@@ -167,8 +167,7 @@ def select_unit(reading: Reading, item: CatalogItem, preferences: UnitPreference
     """Return the stated unit, or the author's unless only another fits: 37.2 is never °F."""
     if stated_unit := find_unit(item, reading.unit_word or ""):
         return stated_unit
-    units = [get_preferred_unit(item, preferences), *item.units]
-    return next((unit for unit in units if unit.min <= reading.value <= unit.max), units[0])
+    return infer_unit(item, reading.value, preferences)
 
 
 def is_plausible(reading: Reading, code: str, preferences: UnitPreferences) -> bool:

@@ -3,22 +3,26 @@
 from collections.abc import Iterator
 from dataclasses import replace
 
-from kithnote.catalog.service import CONDITIONS_BY_CODE, DIASTOLIC_CODE, ITEMS_BY_CODE
+from kithnote.catalog.service import (
+    DIASTOLIC_CODE,
+    ITEMS_BY_CODE,
+    list_daily_item_codes,
+)
 from kithnote.catalog.units import get_preferred_unit
 from kithnote.extraction.rule_based.context.history import Conversation
 from kithnote.extraction.rule_based.findings import TOPIC, Finding, Quantity, is_vital
 from kithnote.extraction.rule_based.lexicon import WORD_CLASSES
 from kithnote.extraction.rule_based.parsing.types import Clause, Match, Message
 from kithnote.extraction.rule_based.values.labels import (
+    can_label_reading,
     find_first_listed_label,
     is_trailing_label,
-    is_within_reach,
 )
 from kithnote.extraction.rule_based.values.readings import (
     MAX_TYPICAL_COUNT,
     Reading,
+    has_vital_context,
     is_age,
-    is_bodily,
     is_plausible,
     is_portion_or_score,
     is_unnamed,
@@ -100,7 +104,7 @@ class VitalReader:
                 for label in self._open_labels
                 if is_trailing_label(self._message, label, reading)
             ),
-            *(label for label in labels if is_within_reach(self._message, label, reading)),
+            *(label for label in labels if can_label_reading(self._message, label, reading)),
         ]
         return next((label for label in candidates if self._is_typical(reading, label.label)), None)
 
@@ -128,7 +132,9 @@ class VitalReader:
     def _infer_code(self, reading: Reading) -> str | None:
         if reading.implied_code and reading.unit_word != "%":
             code = reading.implied_code
-            is_vital_sign = code in self._list_recent_codes() or is_bodily(self._message, reading)
+            is_vital_sign = code in self._list_recent_codes() or has_vital_context(
+                self._message, reading
+            )
             return (
                 code if is_vital_sign and is_plausible(reading, code, self._input.units) else None
             )
@@ -157,12 +163,7 @@ class VitalReader:
         """With heart failure, "he was 198 this morning" is a weight, if nothing else fits."""
         if not is_worded_as_reading(self._message, reading):
             return []
-        codes = {
-            code
-            for condition in self._input.conditions
-            if condition in CONDITIONS_BY_CODE
-            for code in CONDITIONS_BY_CODE[condition].daily_item_codes
-        }
+        codes = set(list_daily_item_codes(self._input.conditions))
         if reading.value % 1:
             codes.add("temperature")
         fitting_codes = [
