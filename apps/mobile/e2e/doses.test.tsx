@@ -104,30 +104,54 @@ test('a dose from another phone appears with who and when', async () => {
   expect(screen.queryByRole('button', { name: GIVEN_BUTTON })).toBeNull();
 });
 
-test('a second dose warns with who and when, and still saves', async () => {
-  const { owner, medicationId } = await createCircleWithLasix();
-  await giveDoseAsMaria(owner, medicationId);
-  await launchInCircle(owner);
-  await pressButton(/^8:00 AM/);
-  await pressButton(/^Lasix · 40 mg/);
+describe('a second dose', () => {
+  let owner;
+  let medicationId;
 
-  expect(await screen.findByText(MARIA_WARNING)).toBeVisible();
-  await pressButton(GIVEN_BUTTON);
+  beforeEach(async () => {
+    ({ owner, medicationId } = await createCircleWithLasix());
+    await giveDoseAsMaria(owner, medicationId);
+    await launchInCircle(owner);
+    await pressButton(/^8:00 AM/);
+    await pressButton(/^Lasix · 40 mg/);
+  });
 
-  await waitForSavedRows(owner, [{ authorName: 'Anna' }, { authorName: 'Maria' }]);
+  test('warns with who and when', async () => {
+    expect(await screen.findByText(MARIA_WARNING)).toBeVisible();
+  });
+
+  test('is saved despite the warning', async () => {
+    await screen.findByText(MARIA_WARNING);
+
+    await pressButton(GIVEN_BUTTON);
+
+    await waitForSavedRows(owner, [{ authorName: 'Anna' }, { authorName: 'Maria' }]);
+  });
 });
 
-test('a second dose from Chat warns in Review, and still saves', async () => {
-  const { owner, medicationId } = await createCircleWithLasix();
-  await giveDoseAsMaria(owner, medicationId);
-  await launchInCircle(owner, 'Chat');
-  await sendMessage('Gave her the Lasix');
-  await pressButton('Review and save');
+describe('a second dose from Chat', () => {
+  let owner;
+  let medicationId;
 
-  expect(await screen.findByText(MARIA_WARNING)).toBeVisible();
-  await pressButton(/^Save/);
+  beforeEach(async () => {
+    ({ owner, medicationId } = await createCircleWithLasix());
+    await giveDoseAsMaria(owner, medicationId);
+    await launchInCircle(owner, 'Chat');
+    await sendMessage('Gave her the Lasix');
+    await pressButton('Review and save');
+  });
 
-  await waitForSavedRows(owner, [{ authorName: 'Anna', medicationId }, { authorName: 'Maria' }]);
+  test('warns in Review', async () => {
+    expect(await screen.findByText(MARIA_WARNING)).toBeVisible();
+  });
+
+  test('is saved despite the warning', async () => {
+    await screen.findByText(MARIA_WARNING);
+
+    await pressButton(/^Save/);
+
+    await waitForSavedRows(owner, [{ authorName: 'Anna', medicationId }, { authorName: 'Maria' }]);
+  });
 });
 
 test('an as-needed dose answers no slot', async () => {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 
-import { createAuthenticatedClient } from '@/services/api/client';
 import {
   deleteAttachment,
   downloadAttachment,
@@ -14,6 +13,7 @@ import { createFakePhotoPicker } from '../dev/standIns/photoPicker';
 import { pressButton } from './support/interactions';
 import { launchInCircle } from './support/phone';
 import { addMember, createOwner, saveRows, type Member } from './support/server';
+import { createClientWithExpiredToken } from './support/tokens';
 
 const THUMBNAIL = 'Photo 1 of 1';
 
@@ -35,15 +35,6 @@ async function uploadPhoto(client: ApiClient) {
   const { photo } = await createFakePhotoPicker().pickPhoto('camera');
   const upload = { id: createUuid(), observationId, photo };
   return uploadAttachment(client, owner.circleId, upload, jest.fn());
-}
-
-function createClientWithExpiredToken() {
-  let session = { ...owner.session, accessToken: 'expired' };
-  return createAuthenticatedClient(owner.client.defaults.baseURL!, {
-    getSession: () => session,
-    onRefreshed: async (newSession) => void (session = newSession),
-    onRefreshRejected: jest.fn(),
-  });
 }
 
 test.each([
@@ -96,15 +87,25 @@ test('a denied camera explains how to allow it', async () => {
   expect(await screen.findByText(/allow it in Settings/)).toBeVisible();
 });
 
-test('a viewer opens the full photo and cannot delete it', async () => {
-  await uploadPhoto(owner.client);
-  await openRash(await addMember(owner, 'Dr. Patel', 'viewer'));
+describe('a viewer who opens a photo', () => {
+  beforeEach(async () => {
+    await uploadPhoto(owner.client);
+    await openRash(await addMember(owner, 'Dr. Patel', 'viewer'));
 
-  await pressButton(THUMBNAIL);
+    await pressButton(THUMBNAIL);
+  });
 
-  const image = await screen.findByRole('img', { name: 'Photo' });
-  expect(image.props.source.uri).toMatch('data:image/jpeg;base64,/9j/');
-  expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
+  test('sees the full image', async () => {
+    const image = await screen.findByRole('img', { name: 'Photo' });
+
+    expect(image.props.source.uri).toMatch('data:image/jpeg;base64,/9j/');
+  });
+
+  test('cannot delete it', async () => {
+    await screen.findByRole('img', { name: 'Photo' });
+
+    expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
+  });
 });
 
 test('only the author is offered to add a photo', async () => {
@@ -140,12 +141,14 @@ test('an open photo disappears when it is deleted on another phone', async () =>
 });
 
 test('an upload refreshes an expired access token', async () => {
-  expect(await uploadPhoto(createClientWithExpiredToken())).toMatchObject({ observationId });
+  expect(await uploadPhoto(createClientWithExpiredToken(owner).client)).toMatchObject({
+    observationId,
+  });
 });
 
 test('a download refreshes an expired access token', async () => {
   const attachment = await uploadPhoto(owner.client);
-  const client = createClientWithExpiredToken();
+  const { client } = createClientWithExpiredToken(owner);
 
   const bytes = await downloadAttachment(client, owner.circleId, attachment, 'full');
 

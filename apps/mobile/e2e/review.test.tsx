@@ -39,8 +39,8 @@ test('a message becomes a meal, a mood and a weight to review', async () => {
   expect(screen.getByText('Weight · 71.4 kg')).toBeVisible();
 });
 
-test('an edited weight reaches Records and leaves no drafts', async () => {
-  const { owner } = await openReview();
+test('an edited weight reaches Records', async () => {
+  await openReview();
 
   await changeWeight('71.0');
   await pressButton('Save all');
@@ -48,6 +48,15 @@ test('an edited weight reaches Records and leaves no drafts', async () => {
   await openTab('Records');
 
   expect(await screen.findByText('Weight · 71.0 kg')).toBeVisible();
+});
+
+test('a save leaves no drafts', async () => {
+  const { owner } = await openReview();
+  await changeWeight('71.0');
+
+  await pressButton('Save all');
+  await screen.findByText('3 observations saved');
+
   expect((await getMessage(owner)).review).toMatchObject({ status: 'saved', drafts: [] });
 });
 

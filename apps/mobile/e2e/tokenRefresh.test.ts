@@ -1,19 +1,10 @@
-import { createAuthenticatedClient } from '@/services/api/client';
-import { deleteSession } from '@/services/api/endpoints/auth';
+import * as authEndpoints from '@/services/api/endpoints/auth';
 import { getProfile } from '@/services/api/endpoints/profile';
+import { ApiError } from '@/services/api/errors';
 
 import { startProxy } from './support/proxy';
 import { API_URL, createAccount } from './support/server';
-
-function createClientWithExpiredToken(account, apiUrl = API_URL) {
-  let session = { ...account.session, accessToken: 'expired' };
-  const source = {
-    getSession: () => session,
-    onRefreshed: jest.fn((newSession) => (session = newSession)),
-    onRefreshRejected: jest.fn(),
-  };
-  return { client: createAuthenticatedClient(apiUrl, source), ...source };
-}
+import { createClientWithExpiredToken } from './support/tokens';
 
 test('concurrent requests share one refresh', async () => {
   const { client, onRefreshed } = createClientWithExpiredToken(await createAccount('Anna'));
@@ -25,7 +16,7 @@ test('concurrent requests share one refresh', async () => {
 
 test('a rejected refresh signs out', async () => {
   const account = await createAccount('Anna');
-  await deleteSession(account.client);
+  await authEndpoints.deleteSession(account.client);
   const { client, onRefreshRejected } = createClientWithExpiredToken(account);
 
   await expect(getProfile(client)).rejects.toMatchObject({ status: 401 });
@@ -43,5 +34,13 @@ test('a network error does not sign out', async () => {
   await expect(getProfile(client).finally(proxy.close)).rejects.toMatchObject({
     code: 'network_error',
   });
+  expect(onRefreshRejected).not.toHaveBeenCalled();
+});
+
+test('a network error during the refresh does not sign out', async () => {
+  const { client, onRefreshRejected } = createClientWithExpiredToken(await createAccount('Anna'));
+  jest.spyOn(authEndpoints, 'refreshSession').mockRejectedValueOnce(new ApiError('network_error'));
+
+  await expect(getProfile(client)).rejects.toMatchObject({ code: 'network_error' });
   expect(onRefreshRejected).not.toHaveBeenCalled();
 });

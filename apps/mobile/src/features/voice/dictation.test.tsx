@@ -193,14 +193,21 @@ describe('with permission', () => {
     expect(screen.getByText(/didn’t hear anything/)).toBeOnTheScreen();
   });
 
-  test('closes the microphone after the silence timeout and says so', async () => {
-    await tapMic();
-    emitTranscript('Ate lunch');
+  describe('after the silence timeout', () => {
+    beforeEach(async () => {
+      await tapMic();
+      emitTranscript('Ate lunch');
 
-    act(() => jest.advanceTimersByTime(SILENCE_TIMEOUT_MS));
+      act(() => jest.advanceTimersByTime(SILENCE_TIMEOUT_MS));
+    });
 
-    expect(services.speech.getIsListening()).toBe(false);
-    expect(screen.getByText(/after a long pause/)).toBeOnTheScreen();
+    test('closes the microphone', () => {
+      expect(services.speech.getIsListening()).toBe(false);
+    });
+
+    test('shows the reason', () => {
+      expect(screen.getByText(/after a long pause/)).toBeOnTheScreen();
+    });
   });
 
   test('measures the silence timeout from the last word', async () => {
@@ -213,15 +220,25 @@ describe('with permission', () => {
     expect(services.speech.getIsListening()).toBe(true);
   });
 
-  test('keeps the words and explains when the app leaves the foreground', async () => {
-    await tapMic();
-    emitTranscript('Ate lunch');
+  describe('when the app leaves the foreground', () => {
+    beforeEach(async () => {
+      await tapMic();
+      emitTranscript('Ate lunch');
 
-    await emitAppState('background');
+      await emitAppState('background');
+    });
 
-    expect(services.speech.getIsListening()).toBe(false);
-    expect(getTextBox()).toHaveDisplayValue('Ate lunch');
-    expect(screen.getByText(/was interrupted/)).toBeOnTheScreen();
+    test('closes the microphone', () => {
+      expect(services.speech.getIsListening()).toBe(false);
+    });
+
+    test('keeps the transcript', () => {
+      expect(getTextBox()).toHaveDisplayValue('Ate lunch');
+    });
+
+    test('shows the reason', () => {
+      expect(screen.getByText(/was interrupted/)).toBeOnTheScreen();
+    });
   });
 
   test.each([
@@ -241,15 +258,25 @@ describe('with permission', () => {
 });
 
 describe('without permission', () => {
-  test('disables the mic with an explanation when the prompt is refused', async () => {
-    services.permissions.dictation.setPromptAnswer('denied');
-    await renderComposer();
+  describe('when the prompt is refused', () => {
+    beforeEach(async () => {
+      services.permissions.dictation.setPromptAnswer('denied');
+      await renderComposer();
 
-    await tapMic();
+      await tapMic();
+    });
 
-    expect(getMic()).toBeDisabled();
-    expect(screen.getByText(/allow the microphone/)).toBeOnTheScreen();
-    expect(services.speech.getIsListening()).toBe(false);
+    test('disables the mic', () => {
+      expect(getMic()).toBeDisabled();
+    });
+
+    test('shows the reason', () => {
+      expect(screen.getByText(/allow the microphone/)).toBeOnTheScreen();
+    });
+
+    test('does not listen', () => {
+      expect(services.speech.getIsListening()).toBe(false);
+    });
   });
 
   test('offers the system settings', async () => {
