@@ -18,6 +18,8 @@ interface Formatters {
   formatTime: (instant: string | Date, timeZone: string) => string;
   /** "Today, 2:10 PM". */
   formatDayAndTime: (instant: string | Date, timeZone: string) => string;
+  /** "8:05 PM" today, otherwise "Yesterday, 8:05 PM". */
+  formatInstant: (instant: string, timeZone: string) => string;
 }
 
 export function useFormatters(): Formatters {
@@ -45,6 +47,13 @@ function createFormatters(locale: string, t: TFunction): Formatters {
     return getDateTimeFormat(locale, options).format(new Date(instant));
   }
 
+  function formatDayAndTime(instant: string | Date, timeZone: string): string {
+    return t('dayAndTime', {
+      day: formatDay(getLocalDate(new Date(instant), timeZone), timeZone),
+      time: formatTime(instant, timeZone),
+    });
+  }
+
   return {
     formatNumber: (value, minimumFractionDigits = 0) =>
       getNumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 3 }).format(value),
@@ -55,10 +64,10 @@ function createFormatters(locale: string, t: TFunction): Formatters {
       ),
     formatDay,
     formatTime,
-    formatDayAndTime: (instant, timeZone) =>
-      t('dayAndTime', {
-        day: formatDay(getLocalDate(new Date(instant), timeZone), timeZone),
-        time: formatTime(instant, timeZone),
-      }),
+    formatDayAndTime,
+    formatInstant: (instant, timeZone) =>
+      getLocalDate(new Date(instant), timeZone) === getToday(timeZone)
+        ? formatTime(instant, timeZone)
+        : formatDayAndTime(instant, timeZone),
   };
 }

@@ -1,7 +1,9 @@
+import type { TrendRangeDays } from '@/services/api/types';
+
 export interface Preferences {
   /** The circle that the app opens at launch. */
   lastCircleId: string | null;
-  trendRangeDays: 7 | 30 | 90;
+  trendRangeDays: TrendRangeDays;
   hasAnsweredNotificationPrompt: boolean;
   /** The circles for which this phone shows medication reminders. */
   reminderCircleIds: string[];

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import { createAuthenticatedClient } from '@/services/api/client';
 import type { ApiClient, SessionResponse } from '@/services/api/types';
+import { clearDeviceData } from '@/services/clearDeviceData';
 import {
   clearStorage,
   createScopedStorage,
@@ -65,9 +66,7 @@ export async function openUserStores(
         await Promise.all([
           sessionStore.getState().clearSession(),
           clearStorage(cacheStorage),
-          services.sharing.clearSharedFiles(),
-          services.photoPicker.clearPickedPhotos(),
-          services.notifications.cancelAll(),
+          clearDeviceData(services),
         ]);
       }
     },

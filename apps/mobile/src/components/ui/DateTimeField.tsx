@@ -26,10 +26,10 @@ export function DateTimeField({
   const [isOpen, setIsOpen] = useState(false);
   const closePicker = (): void => setIsOpen(false);
 
-  const valueTexts = {
-    date: formatDay(getLocalDate(value, timeZone), timeZone),
-    time: formatTime(value, timeZone),
-    datetime: formatDayAndTime(value, timeZone),
+  const formattersByMode = {
+    date: () => formatDay(getLocalDate(value, timeZone), timeZone),
+    time: () => formatTime(value, timeZone),
+    datetime: () => formatDayAndTime(value, timeZone),
   };
   const picker = (
     <Picker
@@ -45,7 +45,7 @@ export function DateTimeField({
     <>
       <SelectField
         icon={mode === 'date' ? 'calendar-outline' : 'clock-outline'}
-        valueText={valueTexts[mode]}
+        valueText={formattersByMode[mode]()}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />

@@ -1,8 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from './BottomSheet';
-import { ConfirmSheet } from './ConfirmSheet';
+import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 interface FormSheetProps {
   title: string;
@@ -17,19 +16,12 @@ export function FormSheet({
   onClose,
   children,
 }: PropsWithChildren<FormSheetProps>): ReactElement {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <BottomSheet title={title} onClose={isDirty ? () => setIsConfirming(true) : onClose}>
       {children}
       {isConfirming && (
-        <ConfirmSheet
-          title={t('unsavedTitle')}
-          message={t('unsavedMessage')}
-          confirmLabel={t('unsavedAction')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirming(false)}
-        />
+        <UnsavedChangesSheet onConfirm={onClose} onClose={() => setIsConfirming(false)} />
       )}
     </BottomSheet>
   );

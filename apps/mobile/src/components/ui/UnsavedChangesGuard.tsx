@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 interface UnsavedChangesGuardProps {
   /** Must be false while saving, so that the navigation that follows a save is not intercepted. */
@@ -12,17 +11,13 @@ interface UnsavedChangesGuardProps {
 
 /** Asks before the back button, the back gesture or a link closes an edited form. */
 export function UnsavedChangesGuard({ isActive, onDiscard }: UnsavedChangesGuardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
 
   return (
     blockedAction && (
-      <ConfirmSheet
-        title={t('unsavedTitle')}
-        message={t('unsavedMessage')}
-        confirmLabel={t('unsavedAction')}
+      <UnsavedChangesSheet
         onConfirm={() => {
           onDiscard?.();
           navigation.dispatch(blockedAction);

@@ -55,7 +55,7 @@ export function createRow(item: CatalogItem): Row {
   return {
     ...convertToRow({ id, itemCode, category, observedAt }),
     diastolicId: deriveDiastolicId(id, itemCode),
-    severity: isProblem(item) ? 'mild' : 'none',
+    severity: isSymptomOrIncident(item) ? 'mild' : 'none',
   };
 }
 
@@ -66,7 +66,7 @@ export function changeItem(row: Row, item: CatalogItem): Row {
   const keepsUnit = isSameKind && item.units.some(({ symbol }) => symbol === row.unit);
   // For a symptom, "none" means "not present", which must not become "mild".
   const problemSeverity = row.severity === 'none' && !isSameKind ? 'mild' : row.severity;
-  const itemSeverity = isProblem(item) ? problemSeverity : 'none';
+  const itemSeverity = isSymptomOrIncident(item) ? problemSeverity : 'none';
   return {
     ...row,
     itemCode: item.code,
@@ -81,7 +81,7 @@ export function changeItem(row: Row, item: CatalogItem): Row {
   };
 }
 
-/** Gives a row that has no unit yet the one in which `user` thinks. */
+/** Sets `row.unit` to the preferred unit of `user` if it has none. */
 export function addDefaultUnit(row: Row, user: UserResponse): Row {
   const item = findCatalogItem(row.itemCode);
   return { ...row, unit: row.unit ?? (item && findPreferredUnit(item, user)?.symbol) ?? null };
@@ -121,7 +121,7 @@ export function deriveDiastolicId(rowId: string, itemCode: string): string | nul
   return itemCode === SYSTOLIC_CODE ? deriveUuid(rowId, deriveUuid.URL) : null;
 }
 
-function isProblem({ kind, category }: CatalogItem): boolean {
+function isSymptomOrIncident({ kind, category }: CatalogItem): boolean {
   return kind === 'symptom' || category === 'incident';
 }
 

@@ -21,11 +21,8 @@ import type { LocalNotification, NotificationData, Notifications } from './types
 
 const MINIMUM_TRIGGER_DELAY_MS = 1_000;
 
-/** Creates the notification's Android channel if it does not exist. */
-async function prepareNotification(
-  { kind, ...content }: LocalNotification,
-  i18n: I18n
-): Promise<Notification> {
+/** Creates the Android channel of `kind` if it does not exist. */
+async function createChannel(kind: LocalNotification['kind'], i18n: I18n): Promise<void> {
   await notifee.createChannel({
     id: kind,
     name: i18n.t(`channels.${kind}`, { ns: 'notifications' }),
@@ -35,6 +32,9 @@ async function prepareNotification(
         : AndroidImportance.DEFAULT,
     sound: 'default',
   });
+}
+
+function buildNotification({ kind, ...content }: LocalNotification): Notification {
   return {
     ...content,
     android: {
@@ -93,15 +93,19 @@ export function createNativeNotifications(languageTag: string): Notifications {
     requestPermission: async () =>
       mapRequest([(await requestNotifications(['alert', 'sound'])).status]),
     displayNotification: (notification) =>
-      enqueueTask(async () =>
-        notifee.displayNotification(await prepareNotification(notification, i18n))
-      ),
+      enqueueTask(async () => {
+        await createChannel(notification.kind, i18n);
+        return notifee.displayNotification(buildNotification(notification));
+      }),
     subscribeToTaps: listenForTaps(),
     replaceReminders: (reminders) =>
       enqueueTask(async () => {
         await notifee.cancelTriggerNotifications();
+        if (reminders.length > 0) {
+          await createChannel('reminder', i18n);
+        }
         for (const { triggerAt, ...content } of reminders) {
-          const notification = await prepareNotification({ ...content, kind: 'reminder' }, i18n);
+          const notification = buildNotification({ ...content, kind: 'reminder' });
           await notifee.createTriggerNotification(notification, createTrigger(triggerAt));
         }
       }),

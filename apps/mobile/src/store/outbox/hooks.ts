@@ -26,8 +26,15 @@ export function useIsOutboxWaiting(): boolean {
   return !useIsOnline() || isRetrying;
 }
 
-export function useDeliveryListener(listener: (delivery: Delivery) => void): void {
+export function useDeliveryListener(
+  circleId: string,
+  listener: (delivery: Delivery) => void
+): void {
   const { outbox } = useUserStores();
-  const handleDelivery = useEffectEvent(listener);
+  const handleDelivery = useEffectEvent((delivery: Delivery) => {
+    if (delivery.circleId === circleId) {
+      listener(delivery);
+    }
+  });
   useEffect(() => outbox.subscribeToDeliveries((delivery) => handleDelivery(delivery)), [outbox]);
 }

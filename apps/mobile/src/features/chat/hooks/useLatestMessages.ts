@@ -28,13 +28,11 @@ export function useLatestMessagesSync(): void {
   useLatestMessages();
 
   // A delivered item leaves the outbox before the refetch returns, and must not vanish meanwhile.
-  useDeliveryListener((delivery) => {
-    if (delivery.circleId === circleId) {
-      queryClient.setQueryData<PageMessageResponse>(getLatestMessagesKey(circleId), (page) => ({
-        items: applyDelivery(page?.items ?? [], delivery),
-        nextCursor: page?.nextCursor ?? null,
-      }));
-    }
+  useDeliveryListener(circleId, (delivery) => {
+    queryClient.setQueryData<PageMessageResponse>(getLatestMessagesKey(circleId), (page) => ({
+      items: applyDelivery(page?.items ?? [], delivery),
+      nextCursor: page?.nextCursor ?? null,
+    }));
   });
 }
 

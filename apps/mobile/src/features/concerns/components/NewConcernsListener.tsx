@@ -12,8 +12,8 @@ export function NewConcernsListener(): ReactNode {
   const [concernsById, setConcernsById] = useState<Record<string, ConcernResponse>>({});
   const concerns = Object.values(concernsById).filter(({ status }) => status === 'open');
 
-  useDeliveryListener((delivery) => {
-    if (delivery.kind === 'save' && delivery.circleId === circleId) {
+  useDeliveryListener(circleId, (delivery) => {
+    if (delivery.kind === 'save') {
       const entries = delivery.response.concerns.map((concern) => [concern.id, concern] as const);
       // Saves that were queued offline are delivered in a burst.
       setConcernsById((previous) => ({ ...previous, ...Object.fromEntries(entries) }));

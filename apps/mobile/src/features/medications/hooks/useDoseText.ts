@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCircle } from '@/features/circles';
 import { useAuthorName } from '@/features/observations';
-import { getLocalDate, getToday, joinDetails, useFormatters } from '@/localization';
+import { joinDetails, useFormatters } from '@/localization';
 import { useIsOutboxWaiting } from '@/store';
 
 import type { Dose, DoseTarget } from '../doses';
@@ -19,13 +19,12 @@ interface DoseText {
 export function useDoseText(): DoseText {
   const { t } = useTranslation(['medications', 'common']);
   const { timeZone } = useCircle();
-  const { formatTime, formatDayAndTime } = useFormatters();
+  const formatters = useFormatters();
   const getAuthorName = useAuthorName();
   const isOutboxWaiting = useIsOutboxWaiting();
 
   function formatInstant(instant: string): string {
-    const isToday = getLocalDate(new Date(instant), timeZone) === getToday(timeZone);
-    return isToday ? formatTime(instant, timeZone) : formatDayAndTime(instant, timeZone);
+    return formatters.formatInstant(instant, timeZone);
   }
 
   return {

@@ -16,8 +16,8 @@ export function useMedicationSync(): void {
   useDoseSchedule();
 
   // A delivered dose leaves the outbox, so its slot would look empty until a refetch succeeds.
-  useDeliveryListener((delivery) => {
-    if (delivery.kind === 'save' && delivery.circleId === circle.id) {
+  useDeliveryListener(circle.id, (delivery) => {
+    if (delivery.kind === 'save') {
       queryClient.setQueryData<Schedule>(
         getScheduleKey(circle.id),
         (schedule) => schedule && addDoses(schedule, delivery.response.observations, user)

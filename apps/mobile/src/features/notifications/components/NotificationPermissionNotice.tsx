@@ -5,7 +5,7 @@ import { Button, Notice, OpenSettingsButton } from '@/components/ui';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
-/** Keeps a switch from promising notifications that the phone will not show. */
+/** Shows a warning while the notification permission is not granted. */
 export function NotificationPermissionNotice(): ReactNode {
   const { t } = useTranslation('notifications', { keyPrefix: 'permission' });
   const { status, requestPermission } = useNotificationPermission();

@@ -22,13 +22,16 @@ export function useNotificationDelivery(): void {
   useQuery({
     queryKey: NOTIFICATIONS_KEY,
     queryFn: async () => {
-      await enqueueTask(() => deliverPending(stores, notifications));
+      await enqueueTask(() => deliverPendingNotifications(stores, notifications));
       return null;
     },
   });
 }
 
-async function deliverPending(stores: UserStores, notifications: Notifications): Promise<void> {
+async function deliverPendingNotifications(
+  stores: UserStores,
+  notifications: Notifications
+): Promise<void> {
   const { items, nextCursor } = await listNotifications(stores.apiClient);
   // The user may have signed out during the request.
   if (items.length === 0 || !stores.getSession()) {
@@ -40,6 +43,6 @@ async function deliverPending(stores: UserStores, notifications: Notifications):
     items.map(({ id }) => id)
   );
   if (nextCursor) {
-    await deliverPending(stores, notifications);
+    await deliverPendingNotifications(stores, notifications);
   }
 }

@@ -18,7 +18,7 @@ type ObservationQuery = Pick<UseQueryResult, 'error' | 'refetch'> & {
   data: ReadingDetail | undefined;
 };
 
-/** Returns the reading that contains an observation. The record cache answers while offline. */
+/** Returns the reading that contains an observation, from the record cache while offline. */
 export function useObservation(observationId: string): ObservationQuery {
   const { apiClient } = useUserStores();
   const circleId = useCircle().id;

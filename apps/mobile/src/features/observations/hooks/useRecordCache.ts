@@ -38,9 +38,9 @@ export function useRecordCacheSync(): void {
   useRecordCache();
 
   // A delivered save leaves the outbox at once, and the connection can drop before the next sync.
-  useDeliveryListener((delivery) => {
+  useDeliveryListener(circleId, (delivery) => {
     const cache = queryClient.getQueryData<RecordCache>(getRecordCacheKey(circleId));
-    if (cache && delivery.kind === 'save' && delivery.circleId === circleId) {
+    if (cache && delivery.kind === 'save') {
       const response = buildLocalSyncResponse(cache, delivery.response.observations);
       queryClient.setQueryData(getRecordCacheKey(circleId), applySyncResponse(cache, response));
       void writeSyncResponse(getCircleCache(circleId), response);

@@ -18,7 +18,7 @@ interface RecordsFooterProps extends RecordList {
 export function RecordsFooter({
   items,
   olderStatus,
-  loadOlder,
+  loadOlderPage,
   onClearFilters,
 }: RecordsFooterProps): ReactElement {
   const { t } = useTranslation(['records', 'common']);
@@ -46,7 +46,7 @@ export function RecordsFooter({
       )}
       {olderStatus === 'failed' && (
         <Notice icon="wifi-off" message={t('olderUnavailable')}>
-          <Button label={t('common:retry')} variant="secondary" onPress={loadOlder} />
+          <Button label={t('common:retry')} variant="secondary" onPress={loadOlderPage} />
         </Notice>
       )}
     </View>

@@ -61,7 +61,7 @@ export function RecordsList({ cache, filters, onChangeFilters }: RecordsListProp
           onClearFilters={hasFilters(filters) ? () => onChangeFilters(NO_FILTERS) : undefined}
         />
       }
-      onEndReached={recordList.loadOlder}
+      onEndReached={recordList.loadOlderPage}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -15,7 +15,7 @@ export interface RecordList {
   items: RecordListItem[];
   /** The state of the entries that are older than the cache. */
   olderStatus: 'complete' | 'pending' | 'failed';
-  loadOlder: () => void;
+  loadOlderPage: () => void;
 }
 
 /** Returns the matching cached entries, followed by older pages from the server. */
@@ -57,7 +57,7 @@ export function useRecordList(cache: RecordCache, filters: RecordFilters): Recor
       [cachedObservations, olderPages]
     ),
     olderStatus: isComplete ? 'complete' : incompleteStatus,
-    loadOlder: () => {
+    loadOlderPage: () => {
       setHasReachedEnd(true);
       if (!isComplete) {
         void olderQuery.fetchNextPage({ cancelRefetch: false });

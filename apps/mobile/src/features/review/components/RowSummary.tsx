@@ -6,7 +6,7 @@ import { Icon, ListRow, Touchable } from '@/components/ui';
 import { useCircle } from '@/features/circles';
 import { useMedications } from '@/features/medications';
 import { CategoryTile, groupReadings, useReadingText } from '@/features/observations';
-import { getLocalDate, getToday, joinDetails, useFormatters } from '@/localization';
+import { joinDetails, useFormatters } from '@/localization';
 import { spacing, useColors } from '@/theme';
 
 import type { RowEditor } from '../hooks/useRow';
@@ -21,11 +21,10 @@ export function RowSummary({ row, updateRow, isExpanded, onToggle }: RowSummaryP
   const { t } = useTranslation(['review', 'catalog']);
   const colors = useColors();
   const { timeZone } = useCircle();
-  const { formatTime, formatDayAndTime } = useFormatters();
+  const { formatInstant } = useFormatters();
   const { formatLabel, formatTitle } = useReadingText();
   const medication = useMedications().data?.find(({ id }) => id === row.medicationId);
   const [reading = row] = groupReadings(convertToObservations(row));
-  const isToday = getLocalDate(new Date(row.observedAt), timeZone) === getToday(timeZone);
 
   return (
     <View style={styles.summary}>
@@ -39,7 +38,7 @@ export function RowSummary({ row, updateRow, isExpanded, onToggle }: RowSummaryP
           )}
           subtitle={joinDetails(
             row.sourceText && t('quote', { text: row.sourceText }),
-            (isToday ? formatTime : formatDayAndTime)(row.observedAt, timeZone)
+            formatInstant(row.observedAt, timeZone)
           )}
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
           onPress={onToggle}

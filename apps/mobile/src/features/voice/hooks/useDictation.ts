@@ -19,8 +19,6 @@ export interface Dictation {
   start: () => void;
   /** Waits for the last words. */
   stop: () => void;
-  /** Leaves the text as it is, and clears any problem but `denied`. */
-  cancel: () => void;
 }
 
 /** Dictates into a text box. Dictation ends when the text is edited or the screen loses focus. */
@@ -65,6 +63,7 @@ export function useDictation(options: DictationOptions): Dictation {
     recordingRef.current?.stop();
   }, []);
 
+  /** Leaves the text as it is, and clears any problem but `denied`. */
   const cancel = useCallback(() => {
     isStartPendingRef.current = false;
     recordingRef.current?.cancel();
@@ -84,5 +83,5 @@ export function useDictation(options: DictationOptions): Dictation {
 
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
-  return { isListening, problem: isDenied ? 'denied' : problem, start, stop, cancel };
+  return { isListening, problem: isDenied ? 'denied' : problem, start, stop };
 }
